@@ -1,0 +1,9 @@
+/** Unit tests beside the source, and the server's integration tests. They need nothing but Node. */
+export default {
+  testEnvironment: 'node',
+  roots: ['<rootDir>/contract', '<rootDir>/analysis', '<rootDir>/server'],
+  testMatch: ['**/src/**/*.test.ts', '**/analysis/tests/**/*.test.ts', '**/server/tests/integration/**/*.test.ts'],
+  extensionsToTreatAsEsm: ['.ts'],
+  transform: { '\\.ts$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+  testTimeout: 120_000,
+};
