@@ -1,0 +1,15 @@
+export const LIMITS = {
+  linkChars: 4_000,
+  noteChars: 500,
+  titleChars: 200,
+  entryChars: 5_000,
+  pastedChars: 50_000,
+  entriesPerAd: 500,
+  imagesPerEntry: 6,
+  imageBytes: 10 * 1024 * 1024,
+  imageLongSide: 1_600,
+  imagePixels: 50_000_000,
+  priceCents: 2_000_000_000,
+  adsPerPage: 100,
+  detailsPerRequest: 25,
+} as const;

@@ -1,0 +1,33 @@
+import { z } from 'zod';
+
+export const marketplaceSchema = z.enum(['leboncoin', 'vinted', 'facebook']);
+export const categorySchema = z.enum(['electronics', 'vehicles', 'fashion', 'appliances', 'other']);
+export const buyingMethodSchema = z.enum(['pickup', 'delivery']);
+export const fetchStatusSchema = z.enum(['pending', 'fetched', 'partial', 'failed']);
+export const adStateSchema = z.enum(['live', 'reserved', 'sold', 'removed']);
+export const triggerSchema = z.enum(['initial', 'seller_info', 'method_change', 'retry']);
+export const reportStatusSchema = z.enum(['queued', 'analyzing', 'ready', 'failed']);
+export const verdictSchema = z.enum(['buy', 'negotiate', 'check_first', 'pass']);
+export const checklistGroupSchema = z.enum(['ask_seller', 'before_paying', 'unconfirmed']);
+export const localeSchema = z.enum(['fr', 'en']);
+export const topicStateSchema = z.enum(['unknown', 'claimed', 'shown', 'denied']);
+export const confidenceSchema = z.enum(['high', 'medium', 'low']);
+export const purchaseStatusSchema = z.enum(['pending', 'paid', 'failed', 'refunded']);
+export const storeSchema = z.enum(['app_store', 'google_play', 'test']);
+export const ledgerReasonSchema = z.enum(['signup', 'purchase', 'analysis', 'refund_failed_analysis', 'refund_purchase']);
+
+export type Marketplace = z.infer<typeof marketplaceSchema>;
+export type Category = z.infer<typeof categorySchema>;
+export type BuyingMethod = z.infer<typeof buyingMethodSchema>;
+export type FetchStatus = z.infer<typeof fetchStatusSchema>;
+export type AdState = z.infer<typeof adStateSchema>;
+export type Trigger = z.infer<typeof triggerSchema>;
+export type ReportStatus = z.infer<typeof reportStatusSchema>;
+export type Verdict = z.infer<typeof verdictSchema>;
+export type ChecklistGroup = z.infer<typeof checklistGroupSchema>;
+export type Locale = z.infer<typeof localeSchema>;
+export type TopicState = z.infer<typeof topicStateSchema>;
+export type Confidence = z.infer<typeof confidenceSchema>;
+export type PurchaseStatus = z.infer<typeof purchaseStatusSchema>;
+export type Store = z.infer<typeof storeSchema>;
+export type LedgerReason = z.infer<typeof ledgerReasonSchema>;
