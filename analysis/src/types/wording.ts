@@ -1,0 +1,3 @@
+import type { Locale } from '@analyser/contract/schemas/enums';
+
+export type Bilingual = Record<Locale, string>;
