@@ -1,0 +1,83 @@
+import { fold } from '../../text/fold.ts';
+import { opensWith, toKey, wholly } from '../lines.ts';
+import { STAMP } from './furniture.ts';
+import type { Speaker } from './message.ts';
+
+/** What may be a speaker's name, before a message or on a line of its own. Only the whole chat can tell whether it is one. */
+export interface Label {
+  /** Folded. */
+  name: string;
+  /** Set when the label says who speaks, as "Moi" and "Vendeur" do. */
+  role: Speaker | null;
+  stamped: boolean;
+  /** The rest of the line; empty for a heading. */
+  said: string;
+}
+
+const BUYER = wholly(
+  /moi|me|myself|vous|you|toi|q|(?:l')?achet(?:eur|euse)|(?:the )?buyer|ma question|mon message/,
+  /vous avez (?:envoye|repondu(?: a .+)?)|you (?:sent|replied(?: to .+)?)|(?:moi|me|acheteur) \(.+\)|.+ \((?:moi|me|vous|you|acheteur|buyer)\)/
+);
+const SELLER = wholly(
+  /lui|elle|him|her|them|r|(?:sa )?reponse(?: du vendeur| de la vendeuse)?|(?:his|her|their) (?:reply|answer)/,
+  /(?:le |la |the )?(?:vendeur|vendeuse|seller)(?: \(.+\))?|.+ \((?:vendeur|vendeuse|seller)\)/
+);
+
+/** Words that head a fact ("Batterie : 89 %") or make a short message, and so never start a name. */
+const ORDINARY_WORD = opensWith(
+  /batterie|battery|etat|condition|prix|price|taille|size|pointure|marque|brand|modele?|couleur|colou?r|stockage|storage|memoire|ram/,
+  /capacit[ey]|cycles?|ecran|screen|facture|invoice|receipt|garantie|warranty|accessoires?|accessories|boite|box|chargeur|charger/,
+  /imei|vin|serial|serie|numero|num|ref|reference|code|iban|rib|bic|paypal|wero|tel|telephone|phone|e?-?mail|whatsapp|adresse|address/,
+  /lien|link|site|https?|kilometrage|km|mileage|annee|year|ct|controle|mot|carte|cg|distribution|courroie|pneus?|freins?|moteur|embrayage/,
+  /entretien|vidange|revision|carrosserie|dimensions?|mesures?|longueur|largeur|hauteur|length|width|height|poids|matiere|defauts?|rayures?/,
+  /paiement|payment|virement|acompte|deposit|livraison|envoi|shipping|delivery|frais|total|montant|date|lieu|rdv|heure|probleme|panne/,
+  /ps|nb|note|info|important|attention|urgent|edit|question|precision|details?|rappel|objet|subject|option|exemple|vinted|leboncoin/,
+  /oui|ouais|non|nan|yes|yeah|yep|no|nope|ok|okay|d'accord|bonjour|bonsoir|bjr|bsr|salut|coucou|hello|hi|hey|merci|thanks?|sure|sorry/,
+  /parfait|super|nickel|desolee?|cordialement|cdlt|voila|voici|bien|bonne|aucune?|jamais|never|rien|tout|tres|pas|dispo|disponible|neuf/,
+  /je|j'ai|tu|il|elle|on|nous|vous|c'est|ca|le|la|les|une?|mon|ma|mes|pour|par|et|mais|donc|alors|sinon|i|it|the|my|here|just|only/
+);
+const HANDLE = /^@?[a-z][a-z\d]*(?:[._][a-z\d]+)+$/;
+const INLINE_NAME = /^(?:~ ?|@)?\p{L}[\p{L}\d_.'-]*(?: [^\s,!?]+){0,2}$|^\+\d[\d ()-]{7,20}$/u;
+const HEADING_NAME = /^\p{Lu}[\p{L}'-]+(?: \p{Lu}(?:[\p{L}'-]+|\.)?){0,2}$|^@?[a-zA-Z]{2,20}[\d_.]\w[\w.]*$/u;
+const LONGEST_LABEL = 90;
+
+const LEADING_STAMP = new RegExp(String.raw`^[[(]?${STAMP}[\])]?\s{0,3}(?:- )?`);
+const TRAILING_STAMP = new RegExp(String.raw`[ ,·•|-]{1,3}[[(]?${STAMP}[\])]?$`);
+const REPORTING_VERB = / (?:a ecrit|wrote|(?:vous |m')?a repondu|replied(?: to you)?|a envoye|sent|dit|says)$/;
+/** A colon that is not part of a time or of a link. */
+const LABEL_END = /(?<!\d):(?!\/\/)|:(?![\d/])/;
+const ROLE_THEN_DASH = /^(?:\[(\w{2,9})\]|(\w{2,9})(?: (?:-|>|->|=>|→) |\t))/;
+
+function roleOf(name: string): Speaker | null {
+  if (BUYER.test(name)) return 'buyer';
+  return SELLER.test(name) ? 'seller' : null;
+}
+
+const isOrdinary = (name: string): boolean => ORDINARY_WORD.test(name) && !HANDLE.test(name);
+
+function roleBeforeDash(text: string): Label | null {
+  const match = ROLE_THEN_DASH.exec(fold(text.slice(0, LONGEST_LABEL)));
+  const name = match?.[1] ?? match?.[2] ?? '';
+  const role = roleOf(name);
+  return match && role ? { name, role, stamped: false, said: text.slice(match[0].length).trim() } : null;
+}
+
+export function readLabel(line: string): Label | null {
+  const stampLength = LEADING_STAMP.exec(fold(line.slice(0, LONGEST_LABEL)))?.[0].length ?? 0;
+  const text = line.slice(stampLength);
+  const dashed = roleBeforeDash(text);
+  if (dashed) return dashed;
+
+  const colon = text.search(LABEL_END);
+  const head = (colon < 0 ? text : text.slice(0, colon)).replace(/^[-•] |\*/g, '').trim();
+  if (head.length > LONGEST_LABEL) return null;
+  const written = head.slice(0, TRAILING_STAMP.exec(fold(head))?.index);
+  const reported = REPORTING_VERB.test(toKey(written)) && !roleOf(toKey(written));
+  const name = reported ? toKey(written).replace(REPORTING_VERB, '') : toKey(written);
+  const role = roleOf(name);
+  const looksLikeName = colon >= 0 || reported ? INLINE_NAME.test(name) : HEADING_NAME.test(written);
+  if (!role && (!looksLikeName || isOrdinary(name))) return null;
+
+  const said = colon < 0 ? '' : text.slice(colon + 1).replace(/^[\s*]+/, '');
+  return { name, role, stamped: stampLength > 0 || written !== head, said };
+}
