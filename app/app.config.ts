@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withGradleProperties } from 'expo/config-plugins';
 import { firebaseFiles } from './firebaseFiles';
 
 const appId = process.env.APP_ID ?? 'com.example.adanalyser';
@@ -55,8 +56,13 @@ const config: ExpoConfig = {
       'expo-share-intent',
       {
         iosShareExtensionName: 'Ad Analyser',
-        iosActivationRules: { NSExtensionActivationSupportsText: true, NSExtensionActivationSupportsWebURLWithMaxCount: 1 },
-        androidIntentFilters: ['text/*'],
+        iosActivationRules: {
+          NSExtensionActivationSupportsText: true,
+          NSExtensionActivationSupportsWebURLWithMaxCount: 1,
+          NSExtensionActivationSupportsImageWithMaxCount: 6,
+        },
+        androidIntentFilters: ['text/*', 'image/*'],
+        androidMultiIntentFilters: ['image/*'],
       },
     ],
     [
@@ -77,4 +83,9 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+// Android caps AsyncStorage at 6 MB by default, too little for the offline copy of a long History.
+export default withGradleProperties(config, gradle => {
+  const key = 'AsyncStorage_db_size_in_MB';
+  const others = gradle.modResults.filter(item => item.type !== 'property' || item.key !== key);
+  return { ...gradle, modResults: [...others, { type: 'property', key, value: '200' }] };
+});
