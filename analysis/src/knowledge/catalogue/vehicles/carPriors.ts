@@ -1,0 +1,68 @@
+import { TRIMS } from './trims.ts';
+
+/** Bands of age in years, each with the yearly change in the log of the price. Past the last, age costs nothing more. */
+export const AGE_BANDS = [
+  { from: 0, to: 1, prior: -0.08 },
+  { from: 1, to: 3, prior: -0.05 },
+  { from: 3, to: 6, prior: -0.045 },
+  { from: 6, to: 10, prior: -0.055 },
+  { from: 10, to: 15, prior: -0.08 },
+  { from: 15, to: 20, prior: -0.07 },
+  { from: 20, to: 25, prior: -0.03 },
+];
+
+/** Bands of mileage in units of 10,000 km, each with the change per unit. */
+export const MILEAGE_BANDS = [
+  { from: 0, to: 1, prior: -0.04 },
+  { from: 1, to: 5, prior: -0.03 },
+  { from: 5, to: 10, prior: -0.028 },
+  { from: 10, to: 15, prior: -0.03 },
+  { from: 15, to: 20, prior: -0.035 },
+  { from: 20, to: 28, prior: -0.035 },
+  { from: 28, to: 50, prior: -0.015 },
+];
+
+/**
+ * The level of used car prices by date: straight lines between these points, flat outside them.
+ * Prices rose by about a fifth during the shortage of new cars of 2021 to 2023, and have eased since.
+ */
+export const MARKET_LEVELS = [
+  { year: 2020.5, prior: -0.13 },
+  { year: 2022.2, prior: 0.02 },
+  { year: 2023.2, prior: 0.08 },
+  { year: 2025, prior: 0.02 },
+  { year: 2026, prior: 0 },
+];
+
+/** Model-labelled effects on the log of a car's price. The fit adds its corrections to them, so they stand where listings are few. */
+export const PRICE_PRIORS: Record<string, number> = {
+  base: -0.12,
+  power: 0.45,
+  fiscalPower: 0.35,
+  automatic: 0.06,
+  'fuel:hybrid': 0.04,
+  'ageing:fuel:electric': -0.06,
+  professional: 0.08,
+  'ageing:professional': 0.008,
+  otherSite: 0.08,
+  'ageing:otherSite': 0.008,
+  ...Object.fromEntries(AGE_BANDS.map(({ from, prior }) => [`age:${from}`, prior])),
+  ...Object.fromEntries(MILEAGE_BANDS.map(({ from, prior }) => [`mileage:${from}`, prior])),
+  ...Object.fromEntries(MARKET_LEVELS.map(({ year, prior }) => [`date:${year}`, prior])),
+  ...Object.fromEntries(Object.entries(TRIMS).map(([id, { prior }]) => [`trim:${id}`, prior])),
+};
+
+/** Model-labelled parts of the mean error on the log of a car's price, corrected by the fit in the same way. */
+export const SPREAD_PRIORS: Record<string, number> = {
+  base: 0.06,
+  age: 0.003,
+  oldAge: 0.015,
+  highMileage: 0.003,
+  ourSites: 0.03,
+  noYear: 0.05,
+  noMileage: 0.06,
+  noYearNorMileage: 0.15,
+  noPower: 0.02,
+  noModel: 0.15,
+  noMake: 0.1,
+};
