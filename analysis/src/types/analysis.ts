@@ -32,8 +32,8 @@ export interface AnalysisInput {
 
 export interface Analysis {
   category: Category;
-  /** The catalogue priced this very model, so a language model's range would be ignored. */
-  modelKnown: boolean;
+  /** The ad may have a range but the catalogue knows no model for it, so a language model's range would count. */
+  wantsRange: boolean;
   signals: Signal[];
   content: ReportContent;
   checklist: ChecklistLine[];

@@ -49,6 +49,8 @@ export type Topic = (typeof TOPICS)[number];
 export interface Quoted {
   quote: string;
   source: Source;
+  /** Proposed by the operator's language model, not found by the rules. */
+  proposed?: true;
 }
 
 export interface Signal extends Quoted {

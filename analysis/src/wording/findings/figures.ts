@@ -1,0 +1,67 @@
+import { TOPIC_ADVICE } from '../../knowledge/advice/topicAdvice.ts';
+import type { Situation } from '../../types/situation.ts';
+import type { Voice } from '../voice.ts';
+import { latestFact, type Draft } from './draft.ts';
+
+const TIRED_BATTERY_PERCENT = 85;
+const HEAVY_USE_KM_A_YEAR = 25_000;
+const POORLY_RATED = { score: 0.8, count: 3 };
+
+function tiredBattery({ evidence }: Situation): Draft[] {
+  const battery = latestFact(evidence, 'battery_percent');
+  if (!battery || Number(battery.value) >= TIRED_BATTERY_PERCENT || evidence.topics.battery_health?.state === 'denied') return [];
+  const percent = Number(battery.value);
+  const text = {
+    fr: `À ${percent} %, la batterie approche de son remplacement.`,
+    en: `At ${percent}%, the battery is nearing replacement.`,
+  };
+  return [{ code: 'tired_battery', text, why: TOPIC_ADVICE.battery_health.why, quotes: [battery] }];
+}
+
+function heavyUse({ evidence, identity, product, asOf }: Situation, voice: Voice): Draft[] {
+  const mileage = latestFact(evidence, 'mileage_km');
+  if (!mileage || identity.year === null || product.handling !== 'vehicle') return [];
+  const kmAYear = Number(mileage.value) / Math.max(1, Number(asOf.slice(0, 4)) - identity.year);
+  if (kmAYear < HEAVY_USE_KM_A_YEAR) return [];
+  const km = voice.number(Math.round(kmAYear / 1000) * 1000);
+  return [
+    {
+      code: 'heavy_use',
+      text: { fr: `Environ ${km} km par an : c'est un usage intensif.`, en: `About ${km} km a year is heavy use.` },
+      advice: {
+        fr: "Vérifiez que l'entretien a suivi les kilomètres, pas seulement les années.",
+        en: 'Check that servicing kept up with the distance, not only with the years.',
+      },
+      quotes: [mileage],
+    },
+  ];
+}
+
+function highPrice({ askedCents, estimate }: Situation, voice: Voice): Draft[] {
+  if (!askedCents || !estimate || askedCents <= estimate.highCents) return [];
+  const gap = voice.money(askedCents - estimate.highCents);
+  return [
+    {
+      code: 'overpriced',
+      severity: 'caution',
+      text: { fr: `Le prix dépasse de ${gap} le haut de la fourchette.`, en: `The price is ${gap} above the top of the range.` },
+    },
+  ];
+}
+
+function poorRating({ ad: { sellerRating } }: Situation): Draft[] {
+  if (!sellerRating || sellerRating.count < POORLY_RATED.count || sellerRating.score >= POORLY_RATED.score) return [];
+  return [
+    {
+      code: 'poorly_rated',
+      severity: 'caution',
+      text: { fr: 'Le compte du vendeur est noté sous 4/5.', en: "The seller's account is rated below 4/5." },
+      advice: { fr: 'Lisez ses avis négatifs les plus récents.', en: 'Read their most recent negative reviews.' },
+    },
+  ];
+}
+
+/** What the ad's own figures say, once set against what is usual. */
+export function tellingFigures(situation: Situation, voice: Voice): Draft[] {
+  return [...highPrice(situation, voice), ...tiredBattery(situation), ...heavyUse(situation, voice), ...poorRating(situation)];
+}

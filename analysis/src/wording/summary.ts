@@ -1,0 +1,147 @@
+import { adviceFor } from '../knowledge/advice/signalAdvice.ts';
+import { isPaymentTrap, isSeriousDefect } from '../knowledge/advice/signalRoles.ts';
+import { TOPIC_ADVICE } from '../knowledge/advice/topicAdvice.ts';
+import type { Signal } from '../types/evidence.ts';
+import type { Decision, Reason, Situation } from '../types/situation.ts';
+import type { Bilingual } from '../types/wording.ts';
+import type { Voice } from './voice.ts';
+
+const NAMES_AT_MOST = 3;
+const SHORT_CLAUSE = /^[^.!?\n]{1,70}$/;
+
+/** Only the ad is quoted here: an entry's words must stay in citations, where deleting the entry erases them. */
+function named(signal: Signal, voice: Voice): string {
+  const { name } = adviceFor(signal);
+  const quotable = signal.source.kind === 'ad' && signal.code !== 'price_too_low' && !signal.against && SHORT_CLAUSE.test(signal.quote);
+  return voice.say(quotable ? { fr: `${name.fr} (« ${signal.quote} »)`, en: `${name.en} ("${signal.quote}")` } : name);
+}
+
+function signalReason({ kind, signal }: Extract<Reason, { signal: Signal }>, voice: Voice): Bilingual {
+  const what = named(signal, voice);
+  if (kind === 'deal_breaker')
+    return { fr: `Un point suffit à écarter cette annonce : ${what}.`, en: `One thing is enough to rule this ad out: ${what}.` };
+  if (kind === 'warning')
+    return {
+      fr: `Un point doit être éclairci avant d'aller plus loin : ${what}.`,
+      en: `One thing needs clearing up before you go further: ${what}.`,
+    };
+  if (kind === 'defect')
+    return { fr: `Vous avez de quoi faire baisser le prix : ${what}.`, en: `You have grounds for a lower price: ${what}.` };
+  return signal.omittedByAd
+    ? {
+        fr: `Les réponses du vendeur révèlent ce que l'annonce taisait : ${what}.`,
+        en: `The seller's replies reveal what the ad left out: ${what}.`,
+      }
+    : { fr: `Le coût de la remise en état est inconnu pour ${what}.`, en: `The cost of repair is unknown for ${what}.` };
+}
+
+function priceReason({ askedCents, estimate }: Situation, voice: Voice): Bilingual {
+  if (!estimate)
+    return {
+      fr: 'Aucune alerte dans le texte, mais le prix ne peut pas être situé.',
+      en: 'The text raises no alarm, but the price cannot be judged.',
+    };
+  if (askedCents === null) return { fr: "Le prix demandé n'est pas connu.", en: 'The asked price is not known.' };
+  if (askedCents === 0)
+    return { fr: "L'article est donné et le texte ne contient aucune alerte.", en: 'The item is free and the text raises no alarm.' };
+  const asked = voice.money(askedCents);
+  const rough = estimate.confidence === 'low';
+  const market = voice.say({
+    fr: `une estimation ${rough ? 'approximative ' : ''}de ${voice.range(estimate)}`,
+    en: `${rough ? 'a rough' : 'an'} estimate of ${voice.range(estimate)}`,
+  });
+  if (askedCents > estimate.highCents) return { fr: `${asked}, c'est cher pour ${market}.`, en: `${asked} is high against ${market}.` };
+  const level = voice.say(
+    askedCents < estimate.lowCents ? { fr: 'un bon prix', en: 'a good price' } : { fr: 'un prix cohérent', en: 'a fair price' }
+  );
+  return {
+    fr: `${asked} est ${level} pour ${market}, et le texte ne contient aucune alerte.`,
+    en: `${asked} is ${level} against ${market}, and the text raises no alarm.`,
+  };
+}
+
+function reasonSentence(situation: Situation, reason: Reason, voice: Voice): Bilingual {
+  if ('signal' in reason) return signalReason(reason, voice);
+  if (reason.kind === 'scam_signs') {
+    const signs = voice.list(reason.signals.slice(0, NAMES_AT_MOST).map(signal => adviceFor(signal).name));
+    return { fr: `Plusieurs signes d'arnaque se cumulent : ${signs}.`, en: `Several signs of a scam add up: ${signs}.` };
+  }
+  if ('topics' in reason) {
+    const facts = voice.list(reason.topics.slice(0, NAMES_AT_MOST).map(topic => TOPIC_ADVICE[topic].name));
+    if (reason.kind === 'denied_facts')
+      return {
+        fr: `À ce prix, ce que dit le vendeur sur ${facts} pose problème.`,
+        en: `At this price, what the seller says about ${facts} is a problem.`,
+      };
+    return situation.buyingMethod === 'delivery'
+      ? {
+          fr: `Pour acheter sans voir l'article, il manque une réponse sur ${facts}.`,
+          en: `To buy without seeing the item, you still need an answer on ${facts}.`,
+        }
+      : {
+          fr: `Avant de vous déplacer, il manque une réponse sur ${facts}.`,
+          en: `Before making the trip, you still need an answer on ${facts}.`,
+        };
+  }
+  if (reason.kind === 'unavailable')
+    return { fr: "D'après l'annonce, l'article n'est plus disponible.", en: 'According to the ad, the item is no longer available.' };
+  return priceReason(situation, voice);
+}
+
+function closing({ route }: Situation): Bilingual {
+  if (route.cover === 'in_person')
+    return { fr: 'faites les contrôles sur place avant de payer', en: 'do the checks on site before paying' };
+  if (route.cover === 'covered')
+    return {
+      fr: "payez par le site et contrôlez l'article dès réception",
+      en: 'pay through the site and check the item as soon as it arrives',
+    };
+  return { fr: "ne payez d'avance qu'avec une protection des achats", en: 'pay in advance only with purchase protection' };
+}
+
+function stepToCheck({ noRangeReason }: Situation, reason: Reason): Bilingual {
+  if (reason.kind === 'unavailable')
+    return {
+      fr: "Demandez au vendeur s'il est encore à vendre avant toute autre démarche.",
+      en: 'Ask the seller whether it is still for sale before anything else.',
+    };
+  if (reason.kind === 'no_asked_price')
+    return { fr: 'Demandez-le au vendeur, saisissez-le et relancez une analyse.', en: 'Ask the seller for it, enter it and reassess.' };
+  if (reason.kind === 'no_estimate') {
+    return noRangeReason === 'too_little'
+      ? { fr: "Complétez le titre et le prix, puis relancez l'analyse.", en: 'Fill in the title and the price, then reassess.' }
+      : {
+          fr: 'Comparez avec quelques annonces semblables avant de faire une offre.',
+          en: 'Compare it with a few similar ads before making an offer.',
+        };
+  }
+  if (reason.kind === 'open_defect' && isSeriousDefect(reason.signal))
+    return { fr: 'Faites chiffrer la réparation avant de parler du prix.', en: 'Have the repair costed before you talk about price.' };
+  if (reason.kind === 'denied_facts')
+    return { fr: "N'achetez que si vous pouvez lever ce doute autrement.", en: 'Buy only if you can settle that doubt some other way.' };
+  return {
+    fr: "Envoyez au vendeur les questions ci-dessous, et ne payez rien d'ici sa réponse.",
+    en: 'Send the seller the questions below, and pay nothing until they reply.',
+  };
+}
+
+function nextStep(situation: Situation, { verdict, reason, offer }: Decision, voice: Voice): Bilingual {
+  if (verdict === 'check_first') return stepToCheck(situation, reason);
+  if (verdict === 'pass') {
+    return situation.evidence.signals.some(isPaymentTrap)
+      ? { fr: "Ne payez rien et arrêtez l'échange.", en: 'Pay nothing and end the conversation.' }
+      : { fr: 'Gardez votre argent et cherchez une autre annonce.', en: 'Keep your money and look for another ad.' };
+  }
+  const then = closing(situation);
+  if (!offer || offer.cents === situation.askedCents)
+    return { fr: `Vous pouvez y aller : ${then.fr}.`, en: `You can go ahead: ${then.en}.` };
+  const amount = voice.money(offer.cents);
+  return verdict === 'buy'
+    ? { fr: `Tentez ${amount}, puis ${then.fr}.`, en: `Try ${amount}, then ${then.en}.` }
+    : { fr: `Proposez ${amount}, puis ${then.fr}.`, en: `Offer ${amount}, then ${then.en}.` };
+}
+
+/** Two sentences: why this verdict, and what to do next. */
+export function summarise(situation: Situation, decision: Decision, voice: Voice): string {
+  return `${voice.say(reasonSentence(situation, decision.reason, voice))} ${voice.say(nextStep(situation, decision, voice))}`;
+}
