@@ -1,3 +1,4 @@
+import { LIMITS } from '@analyser/contract/rules/limits';
 import { fold } from '../text/fold.ts';
 
 /** A trimmed, non-empty line and its place in the source. */
@@ -32,3 +33,10 @@ export const wholly = (...patterns: RegExp[]): RegExp => new RegExp(`^${anyOf(pa
 
 /** Matches a key that opens with one of the patterns. */
 export const opensWith = (...patterns: RegExp[]): RegExp => new RegExp(`^[^a-z\\d]{0,8}${anyOf(patterns)}(?![a-z])`);
+
+/** Cut between two words where it is too long. */
+export function fitTitle(title: string, maxChars: number = LIMITS.titleChars): string {
+  if (title.length <= maxChars) return title;
+  const lastSpace = title.lastIndexOf(' ', maxChars);
+  return title.slice(0, lastSpace > 0 ? lastSpace : maxChars).replace(/[\uD800-\uDBFF]$/, '');
+}

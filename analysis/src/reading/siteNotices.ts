@@ -23,3 +23,9 @@ const UNPROTECTED_PAYMENT = /\b(?:payez|pay) (?:\w+ )?(?:par|en|via|by|with) (?:
 /** A site's own safety or legal notice. Scammers imitate these, so one that links, demands or speaks for itself is not a notice. */
 export const isSiteNotice = (key: string): boolean =>
   NOTICE.test(key) && ![LINK_OR_CONTACT, DEMAND, FIRST_PERSON, UNPROTECTED_PAYMENT].some(pattern => pattern.test(key));
+
+export const REMOVED_NOTICE = opensWith(
+  /cette annonce (?:est desactivee|n'est plus (?:disponible|en ligne)|a ete supprimee|n'existe plus)|annonce introuvable/,
+  /cet article (?:n'est plus disponible|a ete supprime)|this (?:listing|item) (?:is no longer|isn't|is not) available/,
+  /page (?:introuvable|not found)|(?:la|cette) page n'existe pas/
+);
