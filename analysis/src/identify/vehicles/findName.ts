@@ -9,7 +9,7 @@ import { withoutMileage } from './readMileage.ts';
 export interface VehicleName {
   make: VehicleMake | null;
   model: VehicleModel | null;
-  /** The make is written, not deduced from the model. */
+  /** The make is written apart from the model's name. */
   makeStated: boolean;
   /** The index of the title's token where the name begins; null when the title has no name. */
   titlePosition: number | null;
@@ -42,7 +42,7 @@ function nameIn(tokens: string[], knownMakes: VehicleMake[]): VehicleName {
   return {
     make: VEHICLE_MAKES.get(found.model.make) ?? null,
     model: found.model,
-    makeStated: isOfStatedMake(found.model) && !repeatsMake(found.start, found.end),
+    makeStated: isOfStatedMake(found.model) && (knownMakes.length > 0 || makePosition !== found.start),
     titlePosition: Math.min(found.start, makePosition ?? Infinity),
     following: tokens.slice(found.end),
   };
@@ -50,8 +50,9 @@ function nameIn(tokens: string[], knownMakes: VehicleMake[]): VehicleName {
 
 /** Looks in the title, then in the site's attributes, then at the opening of the description. */
 export function findName({ titleTokens, fields, description }: AdText): VehicleName {
-  const filed = nameIn(tokenise(`${fields.make ?? ''} ${fields.model ?? ''}`), []);
-  const titled = nameIn(titleTokens, filed.make ? [filed.make] : []);
+  const filedMakes = MAKES.findLongest(tokenise(fields.make ?? '')).flatMap(match => match.values);
+  const filed = nameIn(tokenise(`${filedMakes[0]?.name ?? ''} ${fields.model ?? ''}`), []);
+  const titled = nameIn(titleTokens, filedMakes);
   const filedIsFuller = titled.model && filed.model?.name.startsWith(`${titled.model.name} `);
   if (titled.model && !filedIsFuller) return titled;
   if (filed.model) return { ...filed, titlePosition: titled.titlePosition };

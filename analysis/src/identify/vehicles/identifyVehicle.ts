@@ -68,7 +68,7 @@ export function identifyVehicle(ad: AdFields): VehicleIdentity | null {
   const spokenKind = KIND_WORDS.find(([kind]) => kindMatches.some(match => match.values.includes(kind)))?.[0];
   const vehicle = readVehicle(text, name, spokenKind, ad.professional);
   const kindPosition = kindMatches[0]?.start ?? null;
-  if (!isWholeVehicle({ text, name, kindPosition, vehicle, filedAsVehicle: ad.siteCategory === 'vehicles' })) return null;
+  if (!isWholeVehicle({ text, name, kindPosition, vehicle, siteCategory: ad.siteCategory })) return null;
   const year = vehicle.registered === null ? null : Math.floor(vehicle.registered);
   return { category: 'vehicles', typeId: typeIdOf(vehicle), label: labelOf(vehicle), year, oftenFaked: false, vehicle };
 }

@@ -1,4 +1,4 @@
-import { isCarKind } from '../../knowledge/catalogue/vehicles/kinds.ts';
+import type { Category } from '@analyser/contract/schemas/enums';
 import { LEADING_PARTS, OTHER_GOODS, PARTS } from '../../knowledge/catalogue/vehicles/lookalikes.ts';
 import type { Vehicle } from '../../types/vehicle.ts';
 import type { AdText } from './adText.ts';
@@ -15,7 +15,7 @@ export interface Candidate {
   /** The index of the title's token that names a kind of vehicle. */
   kindPosition: number | null;
   vehicle: Vehicle;
-  filedAsVehicle: boolean;
+  siteCategory: Category | null;
 }
 
 const withPlurals = (words: string[]): string[] => words.flatMap(word => [word, `${word}s`]);
@@ -26,59 +26,64 @@ const LOOKALIKES = new PhraseIndex<Lookalike>([
 ]);
 
 const TOY = /\b1 ?[/:] ?(?:8|10|12|18|24|32|43|64|87)(?:e|eme)?\b(?!\/)|\b(?:enfants?|bebe|kids?|gonflable)\b/;
+const COLLECTOR_TALK = /\b(?:miniatures?|jouets?|echelle 1|1[/:](?:18|24|43)(?:e|eme)?|piles|boite d'origine)\b/;
 const ROAD_TALK =
-  /\b(?:carte grise|cg|ct|controle technique|non.gage|crit.?air|permis|distri(?:bution)?|vidange|1ere main|premiere main|roule|mot|logbook|couchages?|hors.bord)\b/;
+  /\b(?:carte grise|cg|ct|controle technique|non.gage|crit.?air|permis|distri(?:bution)?|vidange|1ere main|premiere main|logbook|couchages?|hors.bord)\b/;
 const PART_STATE = /^(?:hs|neufs?|neuves?|recente?s?|refaite?|changee?s?|cassee?|ok|faite?|a|blown)$/;
-const INCLUDED = /^(?:pour|for|avec|with|sans|et|\+|[234])$/;
+const INCLUDED = /^(?:pour|for|avec|with|sans|et|\+)$/;
 const LOWEST_TELLING_KM = 100;
-/** A title names its subject within its first words: "Vends jolie caravane". */
-const SUBJECT_REACH = 2;
+/** All that a title says before the vehicle that it sells. Any other word there is likelier the item: "Crémaillère Clio 4". */
+const LEAD_IN =
+  /^(?:je|ma|mon|une?|a|vends?|vds?|vendre|vente|donne|echange|ou|loue|location|(?:re)?cherche|urgente?|tres|belle|beau|jolie?|superbe?|super|magnifique|sublime|petite?|grande?|rare|ancienne|nouvelle|nouveau|for|sale|selling|my|lovely|new|lhd|rhd|\d{2,4})$/;
+const VERSION_TOKEN = /^(?:[\d.,]+|[ivr]+|gt[id]?|rs|d|sw|cc|de|phase|essence|diesel|ch|cv)$/;
 
 /** Sites ask these questions together only in their vehicle categories. */
 function hasVehicleForm({ fields }: AdText): boolean {
   const { mileage, fuel, gearbox, fiscalPower, displacement, registration } = fields;
-  return [mileage, fuel, gearbox, fiscalPower, displacement, registration].filter(Boolean).length >= 2;
+  return mileage !== undefined && [fuel, gearbox, fiscalPower, displacement, registration].some(Boolean);
 }
 
-function countRoadSigns({ text, vehicle, filedAsVehicle }: Candidate): number {
-  return [
-    filedAsVehicle,
-    text.fields.mileage !== undefined || (vehicle.mileageKm ?? 0) >= LOWEST_TELLING_KM,
-    ROAD_TALK.test(`${text.title} ${text.description}`),
-  ].filter(Boolean).length;
+function countRoadSigns({ text: { fields, title, description }, name, vehicle, siteCategory }: Candidate): number {
+  const words = `${title} ${description}`;
+  const hasMileage = fields.mileage !== undefined || (vehicle.mileageKm ?? 0) >= LOWEST_TELLING_KM;
+  // On its own, a word such as "CT" or "permis" turns up in all sorts of ads.
+  const isRoadTalk = ROAD_TALK.test(hasMileage || name.makeStated || vehicle.registered !== null ? words : description);
+  const isFormFilled = [fields.mileage, fields.year, fields.fuel, fields.gearbox].filter(Boolean).length >= 2;
+  return [siteCategory === 'vehicles', hasMileage, isRoadTalk, isFormFilled].filter(Boolean).length;
 }
 
-function sellsSomethingElse({ text }: Candidate, subjectPosition: number, roadSigns: number): boolean {
+function sellsSomethingElse({ text, vehicle }: Candidate, subjectPosition: number, roadSigns: number): boolean {
   const tokens = text.titleTokens;
-  const isRemark = ({ start, end }: PhraseMatch<Lookalike>): boolean =>
-    INCLUDED.test(tokens[start - 1] ?? '') || PART_STATE.test(tokens[end] ?? '');
   const matches = LOOKALIKES.findLongest(tokens);
   if (matches.some(({ start }) => start < subjectPosition)) return true;
-  if (roadSigns > 0) return false;
-  return (
-    TOY.test(text.title) || matches.some(match => match.values.includes('goods') || (match.values.includes('part') && !isRemark(match)))
-  );
+  if (roadSigns >= 2) return false;
+  if (subjectPosition < Infinity && !tokens.slice(0, subjectPosition).every(token => LEAD_IN.test(token))) return true;
+  if (matches.some(({ values }) => values.includes('goods')) || (roadSigns === 0 && TOY.test(text.title))) return true;
+  if (roadSigns === 1 && vehicle.registered !== null) return false;
+  const isRemark = ({ start, end }: PhraseMatch<Lookalike>): boolean =>
+    INCLUDED.test(tokens[start - 1] ?? '') || PART_STATE.test(tokens[end] ?? '');
+  return matches.some(match => match.values.includes('part') && !isRemark(match));
 }
 
-/** Whether the title alone says "vehicle": "Renault Clio", "Twingo", "208 PureTech", "Golf 7", "Scooter 50cc". */
-function titleSuffices({ text, name, kindPosition, vehicle }: Candidate, subjectPosition: number): boolean {
-  if (subjectPosition > SUBJECT_REACH) return false;
-  if (ENGINE_BADGE.test(text.title)) return true;
-  if (name.model && name.titlePosition !== null) {
-    const onlyFiguresFollow =
-      subjectPosition === 0 && name.following.length > 0 && name.following.every(token => /^(?:[\d.,]+|[ivr]+|gt[id]?|rs|d)$/.test(token));
-    if (name.makeStated || name.model.unmistakable || (onlyFiguresFollow && (vehicle.generation?.codes.length || vehicle.fuel)))
-      return true;
-  }
-  if (kindPosition === null) return false;
-  const isOftenAToy = isCarKind(vehicle.kind) || ['motorbike', 'scooter', 'quad', 'boat'].includes(vehicle.kind);
-  return (
-    name.makeStated ||
-    vehicle.displacementCc !== null ||
-    vehicle.fuel === 'diesel' ||
-    vehicle.registered !== null ||
-    (!isOftenAToy && kindPosition === 0)
-  );
+/** "Renault Clio", "Twingo", "208 PureTech" or "Golf 7", but not "Polo" or "Puma 42". */
+function titleNamesModel({ text, name, vehicle }: Candidate): boolean {
+  if (!name.model || name.titlePosition === null) return false;
+  if (name.makeStated || name.model.unmistakable || ENGINE_BADGE.test(text.title)) return true;
+  const saysWhich = Boolean(vehicle.generation?.codes.length || vehicle.fuel || vehicle.registered);
+  return saysWhich && name.following.length > 0 && name.following.every(token => VERSION_TOKEN.test(token));
+}
+
+/** "Scooter 50cc" or "Caravane", but not a bare "Voiture" or "Bateau", which is as often a toy. */
+function titleNamesKind({ name, kindPosition, vehicle }: Candidate): boolean {
+  const { kind, displacementCc, fuel, registered } = vehicle;
+  const isDetailed = name.makeStated || displacementCc !== null || fuel === 'diesel' || registered !== null;
+  return kindPosition !== null && (isDetailed || ['camper', 'caravan', 'microcar', 'van'].includes(kind));
+}
+
+/** The site's category, an unknown brand or the description speaks of something else. */
+function isPresentedAsGoods({ text, name, siteCategory }: Candidate): boolean {
+  if (siteCategory !== null || (text.fields.make !== undefined && !name.makeStated)) return true;
+  return COLLECTOR_TALK.test(text.description);
 }
 
 /** Tells a whole motor vehicle from its parts, its miniatures and the other things that its make builds. */
@@ -88,6 +93,6 @@ export function isWholeVehicle(candidate: Candidate): boolean {
   const subjectPosition = Math.min(name.titlePosition ?? Infinity, kindPosition ?? Infinity);
   const roadSigns = countRoadSigns(candidate);
   if (sellsSomethingElse(candidate, subjectPosition, roadSigns)) return false;
-  const isNamed = subjectPosition < Infinity || name.model !== null;
-  return roadSigns >= (isNamed ? 1 : 2) || titleSuffices(candidate, subjectPosition);
+  if (roadSigns > 0) return roadSigns >= 2 || subjectPosition < Infinity || name.model !== null;
+  return !isPresentedAsGoods(candidate) && (titleNamesModel(candidate) || titleNamesKind(candidate));
 }

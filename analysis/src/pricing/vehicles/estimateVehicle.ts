@@ -18,7 +18,7 @@ const FLOOR = { shareOfLow: 0.62, fromEuros: 2500, widestSpread: 0.4 };
 /** The seller's latest figure stands. A document gives a past mileage, so it counts only when it is higher. */
 function latestMileage(inAd: number | null, facts: Fact[]): number | null {
   return facts
-    .filter(({ name, source }) => name === 'mileage_km' && source !== 'ad')
+    .filter(({ name, source }) => name === 'mileage_km' && source.kind === 'entry')
     .reduce((km, { value, shown }) => (shown ? Math.max(km ?? 0, Number(value)) : Number(value)), inAd);
 }
 

@@ -95,7 +95,7 @@ export const PRICE_BY_DISPLACEMENT: Partial<Record<VehicleKind, { at125Cc: numbe
 
 /** What sellers call each kind. An earlier kind wins, so that a "fourgon aménagé" is not a van. */
 export const KIND_WORDS: [VehicleKind, string][] = [
-  ['camper', 'camping car, fourgon amenage, van amenage, camion amenage, motorhome, campervan, camper, capucine'],
+  ['camper', 'camping car, fourgon amenage, van amenage, camion amenage, motorhome, campervan, capucine'],
   ['caravan', 'caravane, caravan'],
   ['jetski', 'jet ski, scooter des mers, scooter de mer, motomarine'],
   ['boat', 'bateau, voilier, semi rigide, peche promenade, catamaran, boat, sailboat'],

@@ -10,7 +10,7 @@ export const OTHER_GOODS = list(`
   tondeuse, mower, lawnmower, autoportee, motoculteur, motobineuse, debroussailleuse, tronconneuse, groupe electrogene, generator, aspirateur,
   club de golf, clubs de golf, golf club, de golf, putter, shirt, tshirt, sweat, pull, chemise, casquette, maillot, ralph lauren, veste, blouson,
   jacket, pantalon, combinaison, gant, glove, botte, boot, chaussure, basket, sneaker, montre, parfum, lunettes, porte cle, mug,
-  affiche, poster, livre, revue, brochure, catalogue, magazine, notice, plaque emaillee, jeu video, ps4, ps5, xbox, iphone, imprimante
+  affiche, poster, livre, revue, brochure, catalogue, magazine, notice, plaque emaillee, jeu video, ps4, ps5, xbox, nintendo, iphone, imprimante
 `);
 
 /** Parts and accessories: the item when they lead the title, but often mere selling points after a vehicle's name. */

@@ -69,10 +69,10 @@ CR-V* | suv | II 1997 145hp 28000 | III 2007 148hp 33000 | IV 2012 150hp 35000 |
 S2000 | sports | 1999-2009 240hp =31000
 
 # Mazda
-Mazda2 | city | I 2003 82hp 14500 | II 2015 92hp 19500
-Mazda3 | compact | I 2003 115hp 21500 | III 2013 130hp 26000 | IV 2019 145hp 31000
-Mazda5 | mpv | 2005-2015 125hp 25000
-Mazda6 | family | I 2002 140hp 27000 | III 2013-2023 165hp 36000
+Mazda2* | city | I 2003 82hp 14500 | II 2015 92hp 19500
+Mazda3* | compact | I 2003 115hp 21500 | III 2013 130hp 26000 | IV 2019 145hp 31000
+Mazda5* | mpv | 2005-2015 125hp 25000
+Mazda6* | family | I 2002 140hp 27000 | III 2013-2023 165hp 36000
 CX-3 | suv | 2015-2021 120hp 25000
 CX-30 | suv | 2019 150hp 32500
 CX-5 | suv | I 2012 160hp 33000 | II 2017 170hp 39500
@@ -86,6 +86,7 @@ Alto, celerio, splash, wagon r | city | 1998-2020 68hp 10500
 Swift | city | II 2005 88hp 14000 | III 2010 92hp 15000 | IV 2017 90hp 17500 | V 2024 83hp 20500
 + Sport | city | 2006-2023 135hp 20500
 Ignis | city | I 2001-2008 88hp 14000 | II 2017-2025 87hp 17500
+Swace* | compact | 2020 130hp 32000
 Baleno | city | 2016-2020 95hp 17000
 SX4 | suv | 2006-2014 115hp 19500
 S-Cross, sx4 s cross | suv | 2013 125hp 27500
@@ -140,6 +141,7 @@ Stonic* | suv | 2017 108hp 23000
 Niro | suv | I 2016 141hp 32000 | II 2022 150hp 37000
 Sportage* | suv | II 2004 135hp 25000 | III 2010 130hp 28500 | IV 2016 135hp 32500 | V 2022 195hp 41000
 Sorento* | suv | I 2002 155hp 34000 | II 2009 197hp 43000 | IV 2020 250hp 60000
+Stinger | family | 2017-2022 320hp 55000
 Carens | mpv | 2002-2019 130hp 25500
 EV3 | electric suv | 2024 204hp 41000
 EV6 | electric suv | 2021 270hp 56000
