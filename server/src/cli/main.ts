@@ -8,7 +8,9 @@ interface Command {
 }
 
 const COMMANDS = new Map<string, Command>([
+  ['serve', { summary: 'Serve the API and the web app', load: () => import('./serve.ts') }],
   ['analyse', { summary: 'Analyse an ad from a text file, or cases from standard input', load: () => import('./analyse.ts') }],
+  ['compact', { summary: 'Finish pending deletions and erase their bytes from the data folder', load: () => import('./compact.ts') }],
 ]);
 
 const USAGE = [
