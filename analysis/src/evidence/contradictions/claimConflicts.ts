@@ -1,0 +1,69 @@
+import type { Concept } from '../../knowledge/language/lexicon.ts';
+import type { Signal, Topic } from '../../types/evidence.ts';
+import { rankOf } from '../chronology.ts';
+import type { Deal } from '../deal.ts';
+import { readDefect } from '../faults.ts';
+import { isAssertion, isMessage, quoteClause, type Statement } from '../parsing/statement.ts';
+import type { TopicStatement } from '../topics/shownTopics.ts';
+import { contradiction } from './contradiction.ts';
+
+/** These cover several things, so that having one and lacking another is no conflict. */
+const LOOSE_TOPICS: Topic[] = ['accessories', 'measurements', 'serial_number'];
+
+/** A topic that was claimed, and is denied in a later entry. */
+export function topicConflicts(history: TopicStatement[]): Signal[] {
+  const standing = new Map<Topic, TopicStatement>();
+  return history.flatMap(latest => {
+    const earlier = standing.get(latest.topic);
+    if (!earlier || latest.state === 'denied') standing.set(latest.topic, latest);
+    const isReversed = earlier && earlier.state !== 'denied' && latest.state === 'denied' && rankOf(earlier) < rankOf(latest);
+    return isReversed && !LOOSE_TOPICS.includes(latest.topic) ? contradiction('topic', earlier, latest, latest.topic) : [];
+  });
+}
+
+function stemsOf({ clause, tokens }: Statement, concepts: Concept[], negated: boolean): string[] {
+  return clause.mentions
+    .filter(mention => concepts.includes(mention.concept) && mention.negated === negated)
+    .flatMap(({ to }) => tokens[to - 1]?.stem.slice(0, 5) ?? []);
+}
+
+const DAMAGE: Concept[] = ['breakage', 'blemish', 'scratch', 'malfunction'];
+
+/** What an ad promises, and what a message takes back, as keys that match when they are about the same thing. */
+function promisesOf(statement: Statement): string[] {
+  const { clause, passage } = statement;
+  return [
+    ...stemsOf(statement, DAMAGE, true),
+    ...(clause.says('missingPart') ? [] : stemsOf(statement, ['accessory'], false)),
+    ...(clause.says('noDamage') && passage.field !== 'attribute' ? ['flawless'] : []),
+    ...(clause.says('complete') || clause.denies('missingPart') ? ['complete'] : []),
+    ...(clause.says('sealed') ? ['unused'] : []),
+  ];
+}
+
+function retractionsOf(statement: Statement): string[] {
+  const { clause } = statement;
+  const isDefect = readDefect(statement) !== null;
+  return [
+    ...(isDefect ? [...stemsOf(statement, DAMAGE, false), 'flawless'] : []),
+    ...(clause.says('missingPart') ? stemsOf(statement, ['accessory'], false) : []),
+    ...(clause.names('trial', 'refusal', 'reassurance') ? [] : stemsOf(statement, ['accessory'], true)),
+    ...(isDefect && clause.says('missingPart') ? ['complete'] : []),
+    ...(clause.says('used') ? ['unused'] : []),
+  ];
+}
+
+/** "Aucune rayure", "complet" or "jamais servi" in the ad, and the opposite in a message. */
+export function conditionConflicts({ statements }: Deal): Signal[] {
+  const assertions = statements.filter(isAssertion);
+  const inAd = assertions.filter(statement => !isMessage(statement));
+  const promises = new Map(inAd.flatMap(statement => promisesOf(statement).map(key => [key, statement] as const)));
+  for (const disclosed of inAd.flatMap(retractionsOf)) promises.delete(disclosed);
+
+  return assertions.filter(isMessage).flatMap(statement => {
+    const promise = retractionsOf(statement)
+      .map(key => promises.get(key))
+      .find(Boolean);
+    return promise ? contradiction('condition', quoteClause(promise), quoteClause(statement)) : [];
+  });
+}

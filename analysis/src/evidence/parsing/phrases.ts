@@ -1,0 +1,130 @@
+import { FILLERS, NEGATIVE_WORDS } from '../../knowledge/language/grammar.ts';
+import { type Concept, LEXICON } from '../../knowledge/language/lexicon.ts';
+import type { Match, Token } from './tokens.ts';
+import { stemOf, wordSet } from './words.ts';
+
+/** The words that may come next. A node that `ends` completes one of the choices. */
+interface Choices {
+  next: Map<string, Choices>;
+  prefixes: string[];
+  ends: boolean;
+}
+
+interface Slot {
+  choices: Choices;
+  optional: boolean;
+  afterGap: boolean;
+}
+
+interface Phrase {
+  concept: Concept;
+  slots: Slot[];
+}
+
+const fillers = wordSet(FILLERS);
+const negativeWords = wordSet(NEGATIVE_WORDS);
+const GAP = '..';
+const GAP_WORDS = 4;
+const GAP_TOKENS = 8;
+const FILLER_TOKENS = 4;
+const INDEX_LETTERS = 4;
+
+const noChoices = (): Choices => ({ next: new Map(), prefixes: [], ends: false });
+const choicesBySpelling = new Map<string, Choices>();
+
+/** The stem of every word in the lexicon. */
+export const vocabulary = new Set<string>();
+
+function compileChoices(spelling: string): Choices {
+  const root = choicesBySpelling.get(spelling) ?? noChoices();
+  if (root.next.size) return root;
+  for (const choice of spelling.split('|')) {
+    let node = root;
+    for (const word of choice.split('_')) {
+      const isPrefix = word.length > 1 && word.endsWith('*');
+      const isExact = word.length > 1 && word.startsWith('=');
+      const key = isPrefix || isExact ? word : stemOf(word);
+      const child = node.next.get(key) ?? noChoices();
+      if (isPrefix) node.prefixes.push(word.slice(0, -1));
+      vocabulary.add(isExact ? stemOf(word.slice(1)) : key);
+      node.next.set(key, child);
+      node = child;
+    }
+    node.ends = true;
+  }
+  choicesBySpelling.set(spelling, root);
+  return root;
+}
+
+function compileSlots(phrase: string): Slot[] {
+  const parts = phrase.trim().split(/\s+/);
+  return parts.flatMap((part, index) => {
+    if (part === GAP) return [];
+    const optional = part.endsWith('?');
+    return { choices: compileChoices(optional ? part.slice(0, -1) : part), optional, afterGap: parts[index - 1] === GAP };
+  });
+}
+
+const prefixKey = (word: string): string => `${word.slice(0, INDEX_LETTERS)}*`;
+
+function indexByFirstWord(): Map<string, Phrase[]> {
+  const index = new Map<string, Phrase[]>();
+  for (const [concept, phrases] of Object.entries(LEXICON) as [Concept, string][]) {
+    for (const slots of phrases.split(',').map(compileSlots)) {
+      const phrase = { concept, slots };
+      for (const word of slots[0]?.choices.next.keys() ?? []) {
+        const key = word.length > 1 && word.endsWith('*') ? prefixKey(word) : word;
+        if (!index.get(key)?.push(phrase)) index.set(key, [phrase]);
+      }
+    }
+  }
+  return index;
+}
+
+const phrasesByFirstWord = indexByFirstWord();
+
+/** Where the longest of the choices that starts at a token ends; -1 when none does. */
+function endOfChoice(node: Choices | undefined, tokens: Token[], at: number): number {
+  if (!node) return -1;
+  const token = tokens[at];
+  let end = node.ends ? at : -1;
+  if (!token || !node.next.size) return end;
+  for (const prefix of node.prefixes) {
+    if (token.word.startsWith(prefix)) end = Math.max(end, endOfChoice(node.next.get(`${prefix}*`), tokens, at + 1));
+  }
+  return Math.max(end, endOfChoice(node.next.get(token.stem), tokens, at + 1), endOfChoice(node.next.get(token.exact), tokens, at + 1));
+}
+
+function endOfSlots(slots: Slot[], position: number, tokens: Token[], from: number): number {
+  const slot = slots[position];
+  if (!slot) return from;
+  const reach = position === 0 ? 0 : slot.afterGap ? GAP_TOKENS : FILLER_TOKENS;
+  let spareWords = slot.afterGap ? GAP_WORDS : 0;
+  for (let at = from; at <= from + reach; at++) {
+    const token = tokens[at];
+    if (!token) break;
+    const choiceEnd = endOfChoice(slot.choices, tokens, at);
+    const end = choiceEnd < 0 ? -1 : endOfSlots(slots, position + 1, tokens, choiceEnd);
+    if (end >= 0) return end;
+    if (!fillers.has(token.word) && (spareWords-- === 0 || negativeWords.has(token.word))) break;
+  }
+  return slot.optional && position > 0 ? endOfSlots(slots, position + 1, tokens, from) : -1;
+}
+
+/** Every phrase of the lexicon in the tokens, in order. Matches overlap, except those of one concept. */
+export function findPhrases(tokens: Token[]): Match[] {
+  const matches: Match[] = [];
+  const latest = new Map<Concept, Match>();
+  tokens.forEach((token, from) => {
+    for (const key of [token.stem, token.exact, prefixKey(token.word)]) {
+      for (const { concept, slots } of phrasesByFirstWord.get(key) ?? []) {
+        const to = endOfSlots(slots, 0, tokens, from);
+        const previous = latest.get(concept);
+        if (to <= (previous?.to ?? 0)) continue;
+        if (previous?.from === from) previous.to = to;
+        else latest.set(concept, (matches[matches.length] = { concept, from, to }));
+      }
+    }
+  });
+  return matches;
+}

@@ -1,0 +1,36 @@
+import type { SignalVariant } from '../../types/evidence.ts';
+import type { Deal } from '../deal.ts';
+import type { Statement } from '../parsing/statement.ts';
+import { admissionRule } from './rule.ts';
+
+const VARIANTS = {
+  blacklisted: 'blacklist',
+  banned: 'ban',
+  managed: 'managed',
+  lockedOut: 'account',
+  found: 'found',
+  unpaid: 'unpaid',
+} as const;
+
+function isTiedToAccount({ clause, sentence, asked }: Statement): boolean {
+  if (sentence.names('bypass', 'pay', 'siteAccount')) return false;
+  if (clause.denies('credentials') && clause.says('notOwned')) return true;
+  return (
+    clause.says('locked') &&
+    (clause.names('account') || ((sentence.says('account') || asked.names('account')) && !clause.names('smallPart', 'vitalPart')))
+  );
+}
+
+export function readLock(statement: Statement, { identity }: Deal): SignalVariant<'locked_device'> | null {
+  const { clause, sentence, turn } = statement;
+  const variant = clause.choose(VARIANTS) ?? (isTiedToAccount(statement) ? 'account' : null);
+  if (!variant || identity.category === 'vehicles' || identity.category === 'fashion') return null;
+  if (identity.category !== 'electronics' && !(variant === 'account' && sentence.names('account'))) return null;
+  const isLifted = (clause.says('released') && !clause.says('cannotRelease')) || (turn.says('willRelease') && !turn.says('cannotRelease'));
+  return isLifted && (variant === 'account' || variant === 'managed') ? null : variant;
+}
+
+export const lockedDevice = admissionRule('locked_device', (statement, deal) => {
+  const variant = readLock(statement, deal);
+  return variant && { variant, firm: true, topic: 'account_unlocked' };
+});

@@ -1,0 +1,91 @@
+import type { Deal } from '../deal.ts';
+import { dateIn, monthsBetween } from '../facts/dates.ts';
+import { batteryPercentIn } from '../facts/figures.ts';
+import { failsToWork, hasWeakBattery, readDefect, readFault } from '../faults.ts';
+import type { Statement } from '../parsing/statement.ts';
+import { admitsFake, hintsAtFake } from '../signals/counterfeit.ts';
+import { readLock } from '../signals/lockedDevice.ts';
+import { isAbout, possession, type Stance } from './stance.ts';
+
+/** Makers call a battery worn below this share of its capacity. */
+const WORN_BATTERY_PERCENT = 80;
+
+export function proofStance(statement: Statement, { identity }: Deal): Stance {
+  const { clause } = statement;
+  const isForWork = identity.category === 'vehicles' || clause.names('servicing');
+  return isForWork && !clause.names('purchaseInvoice') ? null : possession(statement, 'invoice');
+}
+
+export function warrantyStance(statement: Statement, { asOf }: Deal): Stance {
+  const { clause } = statement;
+  if (!isAbout(statement, 'warranty') || clause.names('vouches')) return null;
+  const end = clause.says('until') ? dateIn(statement, asOf) : undefined;
+  if (clause.says('expired') || (end && monthsBetween(end, asOf) > 1)) return 'denied';
+  return end ? 'claimed' : clause.names('warranty') ? possession(statement, 'warranty') : null;
+}
+
+export function workingStance(statement: Statement, { identity }: Deal): Stance {
+  const { clause, sentence } = statement;
+  if (failsToWork(statement)) {
+    const defect = readDefect(statement);
+    const isPartial =
+      defect === 'minor' || identity.category === 'vehicles' || (identity.typeId !== 'watch' && identity.category === 'fashion');
+    return defect === 'dead' || (defect && !(isPartial && statement.turn.says('works'))) ? 'denied' : null;
+  }
+  const isQualified = sentence.says('dead', 'malfunction') && !sentence.says('repaired');
+  return clause.says('works') && !isQualified && !clause.says('unsure', 'agreement') ? 'claimed' : null;
+}
+
+export function accessoriesStance(statement: Statement): Stance {
+  const { clause, sentence, turn, passage } = statement;
+  if (!clause.names('accessory'))
+    return clause.says('complete') && passage.field !== 'title' && !clause.names('servicing') ? 'claimed' : null;
+  if (clause.names('emptyBox', 'gearbox')) return null;
+  if (possession(statement, 'accessory') === 'denied')
+    return clause.names('packaging') && turn.says('accessory') && !clause.says('accessory') ? null : 'denied';
+  return sentence.says('included') || sentence.says('invoice') ? 'claimed' : null;
+}
+
+export function batteryStance(statement: Statement): Stance {
+  const { clause, sentence } = statement;
+  if (hasWeakBattery(statement)) return readFault(statement) === 'repaired' ? 'claimed' : 'denied';
+  const percent = batteryPercentIn(statement);
+  if (sentence.says('weak') && !sentence.says('repaired') && !clause.names('battery')) return null;
+  if (percent) return percent < WORN_BATTERY_PERCENT && sentence.says('weak', 'needsRepair') ? 'denied' : 'claimed';
+  if (clause.denies('battery') && !clause.says('reassurance')) return clause.names('repaired') ? null : 'denied';
+  return (clause.names('battery') || (statement.asked.names('battery') && isAbout(statement, 'battery'))) &&
+    clause.says('healthy', 'reassurance')
+    ? 'claimed'
+    : null;
+}
+
+export function unlockedStance(statement: Statement, deal: Deal): Stance {
+  const { clause } = statement;
+  const lock = readLock(statement, deal);
+  if (lock) return lock === 'found' || lock === 'unpaid' ? null : 'denied';
+  if (deal.identity.category === 'vehicles' || deal.identity.category === 'fashion' || statement.turn.says('cannotRelease')) return null;
+  const isReleased = isAbout(statement, 'account') && (clause.says('released', 'willRelease') || clause.denies('account'));
+  const deniesLock = deal.identity.category === 'electronics' && clause.denies('locked', 'lockedOut', 'blacklisted', 'banned', 'managed');
+  return (isReleased && !clause.names('siteAccount')) || deniesLock || clause.says('unlocked') ? 'claimed' : null;
+}
+
+export function serialStance(statement: Statement): Stance {
+  const { clause, asked, turn, clauseQuote } = statement;
+  if (asked.names('serial') && /\d{6}|\b(?=[A-Z]{0,9}\d)[A-Z\d]{10}/.test(clauseQuote) && !clause.names('phoneNumber')) return 'claimed';
+  if (!clause.names('serial') || turn.says('refusal', 'blacklisted')) return null;
+  if (clause.says('erased')) return 'denied';
+  const held = possession(statement, 'serial');
+  return held === 'denied' && statement.isEcho ? null : held;
+}
+
+export function authenticityStance(statement: Statement, { identity }: Deal): Stance {
+  if (identity.category === 'vehicles') return null;
+  if (admitsFake(statement) || (hintsAtFake(statement) && identity.oftenFaked)) return 'denied';
+  const { clause, turn } = statement;
+  const isClaimed = (clause.says('genuine') && !clause.names('sparePart', 'repaired')) || clause.denies('fake');
+  return isClaimed && !clause.says('unsure') && !turn.says('fakeHint') ? 'claimed' : null;
+}
+
+export function measurementsStance({ clause }: Statement): Stance {
+  return clause.says('dimension') && !clause.says('blemish', 'scratch', 'breakage') ? 'claimed' : null;
+}

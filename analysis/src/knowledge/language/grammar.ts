@@ -1,0 +1,115 @@
+/** Small words that may stand between the words of any phrase. */
+export const FILLERS = `
+  le la les de du des un une mon ma mes ton ta tes son sa ses votre vos notre nos leur ce cet cette ces ne se me te y en a au aux
+  est sont ete etre ai as ont avez avons moi vous lui nous bien tres aussi deja encore toujours vraiment juste donc meme :
+  the an my your its his her our their this that of is are am was were been be has have very really just also still it them you`;
+
+/** A gap in a phrase never passes over one of these. */
+export const NEGATIVE_WORDS = 'pas plus jamais non aucun aucune sans ni rien not no never without nothing';
+
+export const SUBJECTS = 'je il elle ils elles ca i he she we they';
+
+/** Words that open a new clause wherever they stand. */
+export const CLAUSE_OPENERS = `
+  mais donc sinon sauf cependant toutefois neanmoins hormis excepte parce puisque puis malgre pourtant
+  but however except although though because otherwise apart besides unless`;
+
+/** Words that open a new clause only before a subject or an article. */
+export const WEAK_OPENERS = 'et and car so alors juste contre coup as then';
+export const CLAUSE_STARTS = `${SUBJECTS} on vous tu nous ce y le la les un une mon ma tout pas the it you there my no a one`;
+
+export const CONDITION_OPENERS = 'si if unless';
+
+/** Words that carry a negation on from one thing to the next: "pas de paiement par virement ou PayPal". */
+export const NEGATION_LINKS = 'de du des ni ou par via sur en a / pas plus jamais aucun aucune or nor by of on to through any';
+
+export const COMMON_WORDS = {
+  fr: 'le la les de du des un une et est en avec pour sur dans pas tres bon etat vends vend je il elle au aux sans neuf taille cause',
+  en: 'the and with for is are in of to it my no not from has have this only very good condition used works selling included comes size all but',
+};
+
+export const NOT = 'pas|plus|jamais|non|not|never|no_longer';
+
+export const GRAMMAR = {
+  negator: `
+    ne, pas, jamais, aucun, aucune, sans, ni, non, rien, zero, =0, nullement, exempt de, absence de, depourvu de, hors de question,
+    ai|a|avons|est|sont|suis plus, plus sous|aucun|aucune, perdu|egare|jete|paume le|la|les|ma|mon|mes|sa|son,
+    refuse tout|le|la|les|de, impossible de, inutile de, evite le|la|les,
+    no, not, never, without, nothing, none, neither, nor, free of|from, unable to, refuse to, lost|misplaced|binned the|my`,
+  /** Negates what stands before it. */
+  lateNegator: `
+    perdu, egare, jete, paume, introuvable, absent, manquant, disparu, refuse, interdit, exclu, impossible, inutile, neant, non merci,
+    pas|non|plus fourni|inclus|incluse|compris|disponible|accepte|possible|retrouve|garde|conserve|necessaire|envisageable|autorise,
+    le|la|les|en ai|avons|a|retrouve|trouve|prends|accepte|fais|veux|donne|utilise|communique|montre|envoie pas|plus|jamais,
+    : non|aucun|aucune|no|none, ce est non, hors de question, pas question,
+    lost, =missing, long gone, is|are gone, not included|supplied|available|accepted|possible|needed|required|allowed|necessary,
+    not an option, out of the question, do not have it|one|them`,
+  /** Verbs that speech negates with "pas" alone. */
+  spokenVerb: `
+    marche, fonctionne, roule, demarre, tourne, fuit, manque, drift, refuse, bloque, rouille, patine, fume, gresille, bug, rame,
+    surchauffe, clignote, saute, grince, bouloche, boit, consomme, donne, envoie, montre, prends, accepte, paye, paie, presse, passe`,
+  /** Words that a negation passes through on its way to what it denies. */
+  transparent: `
+    avoir, eu, avait, avais, aura, etait, sera, suis, vais, va, fait, faire, fais, ferai, fera, faites, prends, prend, prendre, accepte,
+    veux, veut, souhaite, peux, peut, pouvez, pourrai, pourrez, pourra, pouvoir, pu, possible, possibilite, moyen, besoin, question,
+    necessaire, peine, demande, demanderai, exige, donne, donnerai, =envoie, envoye, enverrai, communique, fournis, transmets, utilise,
+    passe, retrouve, trouve, garde, conserve, possede, presente, subi, connu, constate, remarque, agit, comporte, autorise, laisse,
+    moindre, quelconque, seul, seule, autre, gros, grosse, petit, micro, vrai, tout, signe, trace, marque, point, type, sous, malheureusement,
+    absolument, strictement, surtout, compte, tu, que, declare, signale,
+    do, did, had, got, get, take, taking, accept*, need*, want, ask*, use, using, send*, give, giving, share, sharing, provid*, doing, going,
+    able, to, will, find, keep, kept, allow*, offer*, let, letting, single, any, other, more, extra, further, major, visible, sign, in, under,
+    ever, once, involved, reported, for, longer, show*`,
+  /** Holds a word that would otherwise raise a signal or a negation. */
+  harmless: `
+    hesite pas, ne hesite pas, pas cher|chere|mal|grave|genant, non fumeur, sans fil|sac|permis|contact|plomb|manche|doute|engagement,
+    no frost, pourquoi pas, non seulement, not only, no it|the|i|sorry|they|there|this|that|you|we|just|only|mate, do not hesitate|worry,
+    non le|la|les|un|une|je|il|elle|ce|ca|tout|juste|desole|non|plus|uniquement|que|seulement,
+    blanc|prix|beige|col|ton|blanche casse, casse tete|noix|noisette|croute|cou, faux|fausse|fake|imitation|simili|effet|facon cuir|fourrure|daim|bois|marbre|leather|fur|suede|croco|python|mouton|plafond|cils|ongle|poche|col|plante|parquet|pierre|rotin|peau|chene|beton|perle|uni|jean|laine|lin|serpent|leopard|plant|wood,
+    effet|aspect|style|look|finition|coupe|facon use|dechire|vieilli|troue|rouille|delave|craquele|tache|froisse et? dechire|use|troue|delave?,
+    anti|pare|contre|resiste|resistant|protege|evite|resistance|protection rayure|choc|tache|rouille|fuite|casse|vol|bruit|trace|crevaison|chute,
+    scratch|stain|shock|rust|leak|puncture resistant|proof|free|protection, reduction|reducteur|annulation|suppression active? bruit, noise cancel*,
+    point|angle|temps|nature|mer|poids mort, trou de? serrage|fixation|aeration|reglage|drainage|evacuation|percage, # trous|holes de? fixation,
+    ray ban, boite gants, multi tache, taches menageres|quotidiennes|bureautiques|courantes|lourdes, vide maison|grenier|dressing|poche,
+    blocage|verrouillage|securite enfant|direction|centralise|differentiel|roue|fourche|clavier, child|steering|central|disc|bike lock*,
+    margiela replica, dead stock, walking|red dead, copie scan|scanner|couleur|fax, faux monnayeurs|frais|espoir|plan|bond|billet|profil|acheteur,
+    fausse manip*|note, coup coeur|fil|main|oeil|chiffon|eponge|propre|peinture|neuf, du coup, tombe bien|parfaitement, m1|m2|m3|m4|m5|bionic|nfc chip`,
+  /** The seller warns against something, or turns it away. */
+  warning: `
+    mefiez, mefie toi, mefiance, attention aux, gare aux, avis aux, marre des, stop aux, abstenir, abstenez, passez chemin|route, passe ton chemin,
+    je signale, sera|seront signale|ignore|bloque, ce est? pas moi, brouteur, arnaqueur, escroc, ce est une arnaque, sont des arnaques, = arnaque,
+    pas la? peine .. proposer|demander|parler|essayer_de, inutile .. proposer|tenter, ne me? proposez|parlez pas, reponds pas aux, ne cliquez jamais|pas|sur,
+    ne donnez|communiquez|versez|envoyez|payez jamais, si on|quelqu .. demande|envoie|propose|contacte, ignorez, on me a .. propose|demande, ceux qui .. propos*|veulent|demandent,
+    beware, watch out for, be careful|wary of|with, scammers, is a scam, not from? me, will be reported|ignored|blocked, do not bother, do not even try|ask,
+    if anyone|someone|anybody .. asks|sends|offers|messages|contacts, ignore any`,
+  yes: `
+    oui, si si, ok, bien sur, evidemment, tout a fait, absolument, exact, exactement, effectivement, en effet, affirmatif, carrement, volontiers,
+    avec plaisir, de accord, ca marche, ce est? ca|fait|bon|possible|le_cas, je le|les ai, je vous|te le|la|les|ca envoie|donne|mets|fais|montre,
+    je vous|te envoie|fais ca, voici, voila, bien entendu, quand vous voulez, il|elle est dans|fourni,
+    sure, of course, absolutely, certainly, definitely, correct, indeed, i do, it does, i have it, here you go, here it is, happy to, will do, afraid so`,
+  no: `
+    non, no, pas du tout, du tout, jamais, aucun, aucune, rien, negatif, absolument pas, pas encore|vraiment|possible, meme pas, pas ma connaissance, impossible,
+    je le|la|les|en ai|retrouve|trouve pas|plus|perdu|jete|egare|jamais, perdu, je crois|pense|prefere|peux pas, bien sur que non,
+    never, none, not at all, not really|yet|possible, afraid not, of course not, absolutely not, i do|did not, it does|is not, i lost|threw|binned it|them`,
+  trouble: `probleme, souci, frais, problem, issue, wrong`,
+  /** A question that yes or no cannot answer. */
+  openQuestion: `combien, comment, pourquoi, quel, quelle, quoi, how, why, what, which`,
+  /** "Yes" to a request and "no" to a worry. */
+  reassurance:
+    'pas|aucun|sans|zero souci|probleme, ras, nickel, impeccable, impec, parfaitement, tout est bon|ok, no problem|worries|issues, all good|fine',
+  courtesy: `
+    bonjour, hello, hi, hey, madame, monsieur, merci, ah, oh, euh, bah, ben, alors, bon, eh, hum, re, desole, malheureusement, helas, honnetement,
+    franchement, mais, lol, mdr, haha, sorry, unfortunately, sadly, well, honestly, thanks, um, i am`,
+  only: 'uniquement, seulement, exclusivement, obligatoire*, imperati*, forcement, que par|sur|via|le|les|du, ou rien, rien de autre, seul moyen, only, must, or nothing, required',
+  hypothetical: `en cas de, au cas ou, contre les|la, pour eviter|proteger, risque, responsable, ideal pour, elimine, enleve les, in case, against, to avoid|prevent, not responsible, removes`,
+  optional: `possible, possibilite, eventuellement, si vous voulez|preferez|souhaitez, pouvez, peux, optional, if you like|prefer|want, you can`,
+  demand: 'je demande|exige|veux|prends, il me? faut|faudra, merci de, veuillez, ce sera, i need|require|ask|want',
+  past: `
+    etait, etaient, avait, avaient, a|ai eu, autrefois, auparavant, a le epoque, ancien|ancienne, le an|ete|hiver dernier, le annee derniere,
+    was, were, had, used to, old, previously, last year`,
+  unsure: `
+    faut que je cherche|regarde|verifie|retrouve|voie, je vais chercher|regarder|verifier|voir, dois chercher|verifier|regarder|avoir, sais pas|plus, aucune idee, je ignore,
+    pas sur|certain de|que, peut etre, je cherche|regarde, inconnu, a verifier, saurais pas,
+    not sure, no idea, do not know, dunno, will check|look, have to check|look, maybe, might, unknown`,
+  amount: '# €|=e|eur|euro|balles|quid|£|$, €|£|$ #, # % du|de|of, la moitie, un tiers, une partie, petite? somme, half',
+  number: '#',
+};

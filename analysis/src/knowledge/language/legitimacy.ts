@@ -1,0 +1,82 @@
+import { NOT } from './grammar.ts';
+
+const REAL = 'vrai|original|originaux|authentique|officiel|officielle|real|genuine|authentic|retail|legit';
+const OWNER = 'proprietaire|proprio|utilisateur|vendeur|titulaire|owner|user|keeper';
+
+/** Whether the item is what it seems, and the seller's to sell. */
+export const LEGITIMACY = {
+  fake: `
+    contrefacon, contrefait, replique, replica, repliqua, imitation, fake, counterfeit, knock off, knockoff, bootleg, superclone, super clone, dupe, =reps, ua pair|batch|quality|version, paire|qualite|version ua,
+    un|une|des|du|est|sont faux|fausse, copie aaa|conforme|parfaite|chinoise|haut|de_qualite|identique|exacte, est|sont|belle|bonne|excellente|super|ce|simple copie, =1 : =1, qualite|grade|quality|copy aaa, qualite|quality miroir|mirror|master,
+    mirror|master quality|copy, is|are|good|great|quality|perfect|exact copy|copies|clone|rep, un|une clone|repro|reproduction|rep, cartouche repro, unauthori* authentic, ${NOT} officiel|officielle|official|licensed, unofficial`,
+  fakeHint: `
+    comme|identique|pareil|meme|conforme|proche|ressemble|fidele .. le|les|la|un|une|aux|au ${REAL}, voit|voient|verra|fait|fera|voir|faire pas|aucune|jamais la? diff*, personne .. diff|difference, aucune|zero|impossible .. difference avec, que du feu, se y meprendre,
+    le|la|les|un|une vrai|original|originaux coute|vaut|valent, ce prix .. doutez|doute|imaginez|attendez|rever|sais|savez, vu le prix .. doutez|doute|imaginez, inspire|inspiration de? chanel|dior|hermes|vuitton|gucci|cartier|rolex|marque|luxe|modele, meme usine|fournisseur, sorti|direct de? usine .. sans,
+    top|best|pk|ljr|og|god batch, dhgate, pandabuy, yupoo, weidian, hacoo, cnfans, fournisseur|arrivage|import|vient|viennent|ramene|rapporte .. turquie|chine|thailande|dubai|istanbul|bangkok, marche|souk|bazar .. turquie|marrakech|vintimille|istanbul|bangkok|bali|thailande,
+    garantis|garantir|certifie|certifier pas .. authenticite, pas garantir|certifier .. authenticite|authentique|vrai, passera|passe pas .. authentification|verification, pas .. de la marque .. logo, pas de chez .. logo,
+    same|identical|like|close .. the ${REAL}, not|nobody|no_one|never .. tell|spot|notice .. difference|apart, same factory, inspired by, designer inspired, call you out, not guarantee .. authentic*, not pass .. authenticat*|legit`,
+  genuine: `
+    authentique, authenticite, authentifie, est|sont|ce|un|une|des|du|% vrai|original|originaux, produit|article|maillot|paire|modele|sac|version officiel|officielle|original, certifie, poinconne, legit,
+    achete|commande .. boutique_officielle|site_officiel|revendeur_agree|revendeur_officiel, genuine, authentic, authenticity, authenticated, real thing|deal|ones|one, is|are|%|they|it|not real|original`,
+  fakesElsewhere: `beaucoup|plein|trop|tellement|nombreux|contrairement .. faux|fausse|contrefacon|copie|imitation|fake|replique, circule, deteste, horreur, lots|many|unlike|hate|plenty .. fake|replica|copies`,
+  sparePart: `chargeur, cable, batterie, coque, manette, ecran, de rechange, ligne, pot, echappement, filtre, cartouche de? encre, toner, le bracelet, battery, strap, controller, screen, case`,
+  certificate: `certificat|carte|preuve de? authenticite, certificate|proof of authenticity, authenticity card`,
+  account: `
+    icloud, i cloud, compte apple|google|samsung|xiaomi|mi|nintendo|psn|microsoft|dji|steam|meta|xbox|playstation|garmin|amazon|huawei, mon|mes|son|ses|le|les|aucun|tout|de compte, identifiant, apple id, localiser, localisation, frp, activation, session,
+    code de? deverrouillage|verrouillage|acces|ecran, mot de passe, mdp, bios, efi, account, find my, passcode, password`,
+  siteAccount: `compte leboncoin|vinted|facebook|paypal|bancaire|vendeur, votre|ton compte, vinted|facebook|paypal|bank|your account`,
+  credentials: `mot de passe, mdp, identifiant, le|son code, password, passcode, login`,
+  locked: `
+    bloque, blocage, verrouille, verrouillage, verrou, simlock*, lie, associe, rattache, encore|toujours|reste connecte|dessus|actif|active|present|dedans, reste le|un|son, demande|reclame .. compte|identifiant|code|mot|mdp|icloud, oublie, ancien|ancienne|precedent ${OWNER},
+    connais|souviens|rappelle pas|plus, impossible|arrive_pas|peux_pas|pas_pu|pas_reussi .. enlever|retirer|supprimer|deconnecter|desactiver|debloquer, a debloquer|deverrouiller, faire sauter|debloquer, contourn*, bypass*,
+    lock, locked, linked, tied, still signed|logged|on, asks|asking|wants for, forgot*, previous|old|last ${OWNER}, not remember|remove, stuck on`,
+  lockedOut: `
+    bloque|verrouille .. activation|ecran_bonjour|ecran_hello|code|proprietaire, code .. oublie|inconnu, oublie le code, connais|ai pas|plus le code, iphone|ipad indisponible|desactive,
+    activation lock*, locked to owner, forgot* the pin|code|passcode, not know the pin|code|passcode`,
+  released: `
+    retire, supprime, deconnecte, deconnecterai, dissocie, desactive, efface, enleve, libre, vierge, clean, propre, ok, delie, desassocie, dejumele, debloque, deverrouille,
+    removed, remove, signed|logged|sign|log out, off, disabled, unlinked, unpaired, unbound, wiped, erased, cleared, free, unlocked`,
+  cannotRelease: `impossible|arrive_pas|peux_pas|peut_pas|pas_pu|pas_reussi|sais_pas .. enlever|retirer|supprimer|deconnecter|desactiver|debloquer|deverrouiller, a|faire|faut|faudra|se|pour debloquer|deverrouiller, oublie, not .. remove|unlock|remember, forgot*`,
+  willRelease: `deconnecterai, retirerai, enleverai, supprimerai, desactiverai, dissocierai, reinitialiserai, effacerai, sera|seront|vais deconnecte|retire|supprime|reinitialise|dissocie|enleve|desactive|efface, deconnecte|retire|enleve|supprime|reinitialise|desactive|dissocie|efface .. devant|ensemble|avant|sur_place, i will .. remove|sign|log|wipe|reset|unlink`,
+  unlocked: `
+    desimlock*, debloque tout|tous|operateur, tout|tous operateur, reinitialis*, remis|remise a zero, formate, reset, parametres|reglages de usine, imei clean|propre|ok, libre de tout compte,
+    unlocked, sim free, any|all network|carrier, signed|logged out, wiped, clean imei`,
+  blacklisted: `
+    blacklist*, black liste|list|listed, liste noire, imei .. bloque|bannie|banni|blocked|barred|opposition|grille|signale, declare|signale .. vole|perdu|perte, bloque par .. operateur|sfr|orange|free|bouygues|assurance, operateur le a bloque,
+    reported .. stolen|lost, barred, blocked by .. network|carrier|operator, network blocked`,
+  banned:
+    'banni, bannissement, est|ete|console|switch|compte|pris|un ban, ban online|nintendo|psn|sony|en_ligne, =2124, banned, console|hardware ban',
+  found: `
+    trouve|ramasse .. rue|tram|metro|bus|train|rer|parc|terre|soiree|plage|gare|taxi|bar|festival|banc|boite_de_nuit|parking|vestiaire|concert|uber, oublie|laisse par un|une client|cliente|passager|voyageur|inconnu,
+    personne .. reclame, jamais reclame, objets trouves, tombe du camion, found .. street|bus|train|park|taxi|tube|metro|bar|gym|ground|club|festival|beach|uber, lost and found, lost property, nobody|never claimed, fell off .. truck|lorry`,
+  unpaid: `
+    pas|plus|arrete|cesse .. paye|payer|rembourse|regle .. mensualite|echeance|forfait|abonnement|credit|operateur, paye|paie|rembourse|paierai plus|pas les|le|mon mensualite|echeance|forfait|abonnement|credit, pas fini de .. payer|rembourser, reste .. mensualite|echeance,
+    impaye, encore|toujours en|sous location|leasing|credit|loa|lld, credit|leasing|financement .. en cours, location|leasing|loue chez free|sfr|orange|bouygues|operateur, free flex,
+    stopped paying, still paying|owe, not paid off, unpaid, outstanding finance|balance|payments, still on|under contract|finance|lease`,
+  managed: `
+    mdm, gestion a distance, profil de? entreprise|gestion, gere|supervise|enrole|verrouille|administre par .. entreprise|societe|employeur|organisation|ecole|lycee|boite|region|college, jamf, intune,
+    jamais|pas rendu|restitue .. employeur|entreprise|boite, remote management, managed|supervised|enrolled by|in, company|corporate profile|lock*`,
+  emptyBox: `
+    boite|carton|emballage|coffret|boitier|ecrin|flacon|packaging vide, boite|carton|emballage|ecrin uniquement|seulement, uniquement|seulement|juste|que la|le|les boite|carton|emballage|ecrin,
+    vends|vente|annonce|agit|prix|achetez .. boite|carton|emballage seul|seule, empty box|case|packaging, box|packaging only, only|just the box|packaging`,
+  packaging: `boite, carton, emballage, ecrin, packaging, box`,
+  withoutItem: `
+    sans|pas console|telephone|iphone|montre|sac|appareil|chaussures|carte_graphique|tablette|ordinateur|ecouteurs|baskets|drone|paire, console|telephone|iphone|montre|appareil|tablette|ordinateur|drone|ecouteurs non|pas inclus|incluse|fourni|compris|vendu|dedans, rien dedans|a_le_interieur,
+    no console|phone|watch|shoes|device|card|laptop, console|phone|watch|shoes|device|card|laptop|drone not included, nothing inside`,
+  whatIsSold:
+    'il se agit, vous achetez, tu achetes, annonce|vente|prix .. concerne|porte|pour|correspond, je vends|vend, vous recevrez, bien lire, lisez bien, you are buying|paying|getting, listing|sale|price is for, this is, selling, you will receive|get, read carefully',
+  dummy: `
+    factice, maquette de? exposition|presentation|vitrine|demonstration, sans|aucune|pas electronique, modele|telephone de? vitrine|presentation|exposition|demonstration non fonctionnel, dummy, non working|functional display, mock up, mockup, no electronics, display prop`,
+  pictureOnly: `
+    achetez|achetes|vends|vend|agit|recevrez|concerne que|uniquement|seulement? la|une|un|le photo|image|poster|affiche|impression|dessin|pdf|fichier|guide|tuto|lien|liste|methode|miniature, photo imprime,
+    buying|for|receive|selling only? a printed? photo|picture|poster|print|pdf|guide of|only|on, photo|picture only`,
+  rental: `
+    a louer, je loue, je le|la|les loue, en location uniquement|seulement, propose|disponible|uniquement|seulement a|en la? location, est|agit une location, location a|par la? journee|jour|semaine|mois|week|heure|soiree|uniquement|seulement, location uniquement|seulement, tarif|prix de|pour location,
+    prix|tarif .. pour|par|a la|le|une? journee|jour|semaine|week_end|weekend|soiree|nuit, # €|=e|euro la|par|/ journee|jour|semaine|nuit|soiree, pas a vendre, reprise|transfert|cession de? leasing|loa|lld,
+    for rent|hire, rental|hire only|price, is a rental, price is per day|week|night|month|weekend, not for sale, daily|weekly rate, rent* it out, lease takeover|=transfer`,
+  wanted: `
+    je ne? vends rien, mon budget, cherche|souhaite|voudrais|aimerais a? acheter|acquerir un|une, annonce de recherche, est une recherche|demande, je suis acheteur|acheteuse, ce est moi qui cherche|achete|recherche,
+    wtb, want|looking|wanting to buy a|an|one, wanted ad, my budget, not selling anything`,
+  seeking: `recherche, cherche, rachete, =achat de, wanted, looking for`,
+  selling: `vends, vend, a vendre, separe, cede, selling, for sale`,
+};

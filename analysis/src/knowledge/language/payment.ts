@@ -1,0 +1,87 @@
+import { NOT } from './grammar.ts';
+
+const SITE =
+  'leboncoin|bon_coin|vinted|facebook|marketplace|messenger|site|appli|application|plateforme|platform|app|website|systeme|system';
+const CHECKOUT = `${SITE}|paiement_securise|transaction_securisee|porte_monnaie|bouton|checkout|wallet|buy_button|secure_payment`;
+const SEEING =
+  'visite|venir|venue|voir|rdv|rendez|rencontre|deplace*|essai|essayer|passage|passer|veniez|viennes|adresse|retrait|remise|recuperer|montrer|bouger|route';
+const HOLDING = 'reserve|reservation|bloque|garde|retenir|mettre_de_cote|mette_de_cote|retire_le_annonce|enleve_le_annonce';
+
+export const PAYMENT = {
+  transfer: `
+    virement, rib, iban, mes coordonnees bancaires, sur mon compte bancaire|perso|personnel|courant, transfert bancaire|argent|fonds, sepa, compte nickel,
+    =virez, me =virer|=vires|=vire, =virer .. somme|argent|montant|#, directement sur mon compte, compte a compte,
+    bank|wire|instant|direct|by|via|a|the|you =transfer, =transfer the|me|#|€|£|it|only|first, you|please|to wire, wire the|me|#|€, my bank details|account, sort code, bacs,
+    straight|directly to|into my account|bank`,
+  friendsAndFamily: `
+    entre proche|ami|amis, paypal .. ami|amis|proche|famille|friend|family|gift|cadeau|perso|ff|don, paypal sans frais|protection, ami|amis /|et|ou famille|proche, famille /|et|ou ami|amis,
+    option|mode|cochez|choisissez|selectionnez .. ami|amis|proche, argent|envoi un proche|ami, pas .. biens et|ou|/ services,
+    friend and|&|/|or? family, family and|&|/|or friend, f & f, fnf, send|sent|mark .. as a? gift|friend, not goods and|& services, personal payment`,
+  paypal: 'paypal, pay pal',
+  instantApp:
+    'wero, lydia, paylib, revolut, sumeria, pumpkin, lyf pay, payconiq, twint, bizum, satispay, zelle, venmo, cash app, cashapp, skrill, via|par|by|on|through wise',
+  prepaid: `
+    coupon|recharge|ticket|code|carte|par|en|via|ou =pcs, =pcs mastercard|ou, transcash, trans cash, neosurf, paysafe*, toneo, cashlib, flexepin, carte|bon|cheque cadeau,
+    carte|coupon|recharge|ticket prepaye, coupon|recharge|ticket .. tabac|buraliste, tabac|buraliste .. coupon|recharge|ticket, en|par coupon,
+    carte|code itunes|amazon|google_play|steam, gift|prepaid|itunes|amazon card|voucher, giftcard, steam|apple voucher|gift, top up voucher`,
+  crypto: 'crypto, cryptomonnaie, cryptocurrency, bitcoin, btc, usdt, usdc, ethereum, eth, binance, tether',
+  moneyOrder: `
+    western union, moneygram, money gram, mandat cash|postal|express|international|urgent|compte, par|votre|un mandat, par|via ria, orange|mobile money,
+    worldremit, remitly, money|postal order, cheque par courrier|poste, reception|encaissement cheque, envoyez cheque`,
+  cash: 'espece, en|du liquide, cash, cheque de banque',
+  goodsAndServices: `biens et|ou|/ services, avec protection|frais, goods and|& services, with buyer? protection`,
+  secureClaim: `paiement|transaction|compte|service|virement|rib|iban .. securise|sequestre, rib|iban|compte leboncoin|vinted, secure payment|account, escrow account`,
+  bankDetails: `rib, iban, coordonnees bancaires, compte sequestre|securise, bank details, account number`,
+  accepts: `accepte, je prends, uniquement, seulement, accept*, i take, only`,
+  protectedPayment: `
+    paiement|achat|transaction|reglement|vente|payer|passe|achete|envoi|livraison .. ${SITE}, paiement|transaction securise, via|par|through ${SITE},
+    bouton acheter, biens et|ou|/ services, protection acheteur, goods and|& services, buyer protection, buy now? button, pay|buy .. ${SITE}`,
+  /** The seller gives a reason to leave the site's payment. */
+  bypass: `
+    hors|dehors|outside|off ${SITE}, sans|pas passer par .. ${CHECKOUT}, passe|passez|achetez|payez|utilise|prends|accepte|veux|fais pas|plus .. ${CHECKOUT},
+    ${CHECKOUT} .. bug*|beug*|bloque|desactive|panne|suspendu|indisponible|maintenance|plante|deconne|down|broken|frozen|glitch*|playing_up,
+    ${CHECKOUT} .. marche|fonctionne|passe pas|plus, pas de paiement securise|leboncoin|vinted, pas par|via|sur ${SITE}, pas confiance .. ${SITE},
+    eviter|economiser|sans|evite|economise commission, eviter|economiser frais, trop de frais|com|commission, entre nous, en direct, annule .. achat|commande,
+    avoid|skip|save|dodge .. fees|commission, not use|using|trust|through .. ${SITE}, ${CHECKOUT} not work*, between us|ourselves, cancel .. order`,
+  payDirectly: `paye|regle|paiement|reglement .. directement|en_direct|entre_nous|hors|en_dehors, arrange .. entre nous, pay me direct*, pay|payment .. outside|off`,
+  pay: `
+    paye, =paie|=paies, paiement, payiez, paierez, payerez, regle, reglement, verse, versement, =avancer|=avancez|=avances, acquitter, argent, fonds, somme, les sous, montant,
+    envoye|envoie|envoi|fais|faites|faire|laisse|depose|mets|demande .. # €|=e|euro|balles, envoye|=envoie|=envoies #,
+    =pay|=pays, paying, paid, payment, money, funds, send|sends|sending .. #, settle`,
+  deposit: `
+    acompte, arrhes, accompte, une|petite avance, avance de #, caution, depot de garantie, frais|cheque|montant|somme|paiement|virement de reservation, # €|=e|euro de reservation,
+    premier versement, prepaiement, pre paiement, gage|preuve|signe de bonne_foi|serieux, reservation payante,
+    deposit, down payment, downpayment, holding|reservation|booking|viewing fee|payment, advance payment, prepay*, good faith payment`,
+  balance: `le reste|solde|restant|complement, deduit|deduis|deduire|deductible, the rest|balance|remainder, deducted, off the price`,
+  fee: `
+    frais de? dossier|douane|dedouanement|assurance|transport|transporteur|deblocage|deplacement|gardiennage|convoyage|acheminement|transit|activation|stockage|sortie|demenagement|rapatriement,
+    assurance .. colis|transport|remboursable|livraison, frais|taxe .. remboursable|rembourse, taxe|droits douane*, payer|regler|avancer transporteur|demenageur|essence|carburant|trajet|peage|transport|livreur,
+    customs|insurance|release|handling|admin|transport|=courier|clearance|refundable|moving|storage fee|charge|cost, cover|pay .. fuel|petrol|movers|transport|=courier`,
+  beforeSeeing: `
+    avant .. ${SEEING}, avant que .. ${SEEING}, sans le|la? avoir vu, puis|ensuite|apres|et .. donne|envoie|communique .. adresse, adresse .. apres|reception|une_fois,
+    before .. view*|come|coming|visit*|see|seeing|meet*|collect*|pickup|pick|drive|address, sight unseen, then .. the address, address .. once|after`,
+  beforehand: `
+    de|a_le|en|par avance, au prealable, prealable*, de abord, en amont, en premier, a la commande, avant .. envoi|envoye|expedi*|livraison|depart|poste|livre,
+    des|apres|a reception de|du|des, des|apres|une_fois .. recu|paiement|virement|reglement|paye|credite|encaisse|effectue, des que .. recois|argent|fonds|fait,
+    envoie|expedie|poste .. apres|ensuite|derriere|dans_la_foulee,
+    upfront, up front, in advance, beforehand, first, before .. ship*|post*|send*|dispatch*|deliver*, once|after|when|soon_as .. paid|payment|money|funds|lands|clears|received`,
+  toReserve: `
+    pour|afin .. ${HOLDING}, pour|afin que .. ${HOLDING}, si .. voulez|veux|souhaitez .. ${HOLDING}, ${HOLDING} .. contre|moyennant|des_reception|apres|si|que_si|que_avec|que_contre,
+    pour|afin .. confirmer|valider|garantir|prouver|montrer .. rdv|rendez|visite|serieux|venue|interet|engagement, et je .. ${HOLDING}|mets_de_cote,
+    to hold|reserve|secure, to keep it, to take .. down|off, hold|reserve .. if|once, and i .. hold|reserve, to show|prove .. serious`,
+  payAgain: `
+    repaye, refaire|refaites|refais|renouveler|recommencer|relancer|renvoyer|renvoie .. paiement|virement|reglement|somme|wero|coupon|montant, payer|regler .. nouveau|seconde_fois|deuxieme_fois,
+    second|deuxieme|nouveau paiement|virement, pay|send|=transfer .. again, resend|redo .. payment|money|=transfer, second payment`,
+  inPerson: `
+    sur place, main propre, face a face, en personne, de visu, devant moi|vous|toi, ensemble, le jour de|du|j|je|meme, au|lors|pendant|moment .. rdv|rendez|retrait|remise|rencontre|enlevement|visite|vente|essai|cession,
+    a la remise|recuperation|signature|vente, a le enlevement, apres .. essai|test|verification|vu|essaye|verifie|visite|essayage, une fois .. vu|essaye|teste|verifie|coffre|charge|ici|la_bas|main,
+    quand|lorsque .. venez|viendrez|viens|passez|passes|serez|voit|verra|recuperez|aurez_vu|aurez_teste, en venant, chez moi, a la maison, a votre|ton arrivee, contre remise, a la banque, au guichet,
+    in person, face to face, on|at|upon collection|pickup|pick_up|handover|the_day|the_spot|arrival|the_door|viewing, when you|we .. come|collect|pick|meet|here|arrive|see|seen|happy,
+    after|once .. seen|tried|tested|test|checked|happy|inspected, in front of, together, at my place|house|flat|home, in hand, when i hand`,
+  confirmReceipt: `
+    valide|confirme|accuse .. reception|livraison, clique|appuie|appuyez|mets|mettez|mettre|valide|faire|faites|coche .. tout_est_ok|tout_est_bon|colis_recu|article_recu|bien_recu,
+    liberer|debloquer fonds|argent|paiement, confirm .. receipt|delivery|received, mark .. received|delivered, press|click|tap|hit .. everything_is_ok, release funds|money|payment`,
+  beforeArrival:
+    'avant .. recevoir|recu|arrive*|ouvrir|reception|envoi|livraison, des maintenant, sans attendre, en|par avance, before .. arriv*|get|receiv*|open*|ship*, in advance, early',
+  onArrival: `a la? reception, quand|une_fois|des_que .. recu|recois|recevez, when|once .. arrives|received|get`,
+};
