@@ -19,6 +19,6 @@ function toIsoDate({ day = '', month = '', year = '' }: Record<string, string>):
 /** A date of the text, as an ISO date. The documents are French, so the day comes before the month. */
 export function findDate(text: string): string | null {
   const key = toKey(text);
-  const spelt = SPELLINGS.flatMap(spelling => spelling.exec(key)?.groups ?? []);
-  return spelt.map(toIsoDate).find(Boolean) ?? null;
+  const spelt = SPELLINGS.map(spelling => spelling.exec(key)?.groups);
+  return spelt.map(parts => parts && toIsoDate(parts)).find(Boolean) ?? null;
 }

@@ -1,7 +1,7 @@
 import { type Line, splitLines } from '../lines.ts';
 import { isSiteNotice, REMOVED_NOTICE } from '../siteNotices.ts';
-import { type Attribute, isCondition, readLabelled, readSummary, readVehicleSentence } from './attributes.ts';
-import { type Price, readPriceLine } from './prices.ts';
+import { type Attribute, isCondition, isSize, LISTING_DETAIL, readLabelled, readSummary, readVehicleSentence } from './attributes.ts';
+import { findMentions, type Price, readPriceLine } from './prices.ts';
 import * as wording from './siteWording.ts';
 
 /** `words` is all that is not recognised as the site's: the title and the description are among them. */
@@ -63,27 +63,63 @@ export function roleOf({ text, key }: Pick<Line, 'text' | 'key'>): Role {
 const canBeValue = (line: AdLine): boolean =>
   !/Heading|afterDescription|price/.test(line.role) && line.text.length <= LONGEST_VALUE && !readLabelled(line.text);
 
-function markAttributes(line: AdLine, next: AdLine | undefined): void {
+/** Sellers write "Marque : Zara"; the sites use no colon. */
+export const isSitesAttribute = (line: AdLine | undefined): boolean => line?.role === 'attribute' && !line.text.includes(':');
+
+function mark(line: AdLine, ...attributes: Attribute[]): void {
+  line.role = 'attribute';
+  line.attributes = attributes;
+}
+
+function markKnownAttribute(above: AdLine | undefined, line: AdLine, below: AdLine | undefined): void {
   const labelled = readLabelled(line.text);
-  if (labelled?.[1]) line.attributes = [labelled];
-  else if (labelled && next && canBeValue(next)) {
-    line.attributes = [[labelled[0], next.text]];
-    next.role = 'attribute';
-  } else if (isCondition(line.key) && next?.role === 'price') line.attributes = [['État', line.text]];
-  else if (line.text.length <= LONGEST_SITE_LINE) line.attributes = [...readSummary(line.text), ...readVehicleSentence(line.text)];
-  if (line.attributes.length) line.role = 'attribute';
+  const followsTitle = above?.role === 'words' || above?.role === 'price' || above?.role === 'badge';
+  const summary = followsTitle && line.text.length <= LONGEST_SITE_LINE ? readSummary(line.text) : [];
+  const stated = labelled?.[1] ? [labelled] : [...summary, ...readVehicleSentence(line.text)];
+  if (stated.length) mark(line, ...stated);
+  else if (labelled && below && canBeValue(below)) {
+    mark(line);
+    mark(below, [labelled[0], below.text]);
+  }
+}
+
+/** Some browsers copy Vinted's size, condition and brand as a line each. */
+function markSplitSummary(lines: AdLine[], index: number): void {
+  const [size, condition, brand, price] = [-1, 0, 1, 2].map(offset => lines[index + offset]);
+  const hasBrand =
+    brand?.role === 'words' &&
+    price?.role === 'price' &&
+    lines.slice(index, index + 6).some(({ key }) => wording.BUYER_PROTECTION.test(key));
+  if (condition?.role !== 'words' || !size || !(hasBrand || brand?.role === 'price')) return;
+  mark(condition, ['État', condition.text]);
+  if (hasBrand) mark(brand, ['Marque', brand.text]);
+  if (isSize(size.key)) mark(size, ['Taille', size.text]);
+}
+
+/** Two short lines between two of the site's attributes are one more, with a label that is not in our list. */
+function markUnknownAttribute([above, label, value, below]: AdLine[]): void {
+  if (label?.role !== 'words' || !value || !canBeValue(value) || value.role === 'attribute' || !/^\D{3,30}$/.test(label.text)) return;
+  if (!isSitesAttribute(above) || !isSitesAttribute(below) || above?.attributes[0]?.[0] === LISTING_DETAIL) return;
+  mark(label);
+  mark(value, [label.text, value.text]);
+}
+
+function toAdLine(line: Line, index: number, lines: Line[]): AdLine {
+  // Sellers misfile goods under rentals, where Facebook shows the price as a rent.
+  const rent = wording.RENTALS.test(lines[index + 1]?.key ?? '') ? findMentions(line.key) : [];
+  const role = wording.MESSAGE_PROMPT.test(lines[index - 1]?.key ?? '') && line.key.endsWith('?') ? 'control' : roleOf(line);
+  return { ...line, role: rent.length ? 'price' : role, prices: role === 'price' ? readPriceLine(line.key) : rent, attributes: [] };
 }
 
 export function readAdLines(source: string): AdLine[] {
-  const lines = splitLines(source).map((line): AdLine => ({
-    ...line,
-    role: roleOf(line),
-    prices: readPriceLine(line.key),
-    attributes: [],
-  }));
+  const lines = splitLines(source)
+    .filter(({ key }) => key !== '·')
+    .map(toAdLine);
   lines.forEach((line, index) => {
-    if (line.role === 'words' || line.role === 'place') markAttributes(line, lines[index + 1]);
+    if (line.role === 'words' || line.role === 'place') markKnownAttribute(lines[index - 1], line, lines[index + 1]);
+    if (isCondition(line.key)) markSplitSummary(lines, index);
   });
+  lines.forEach((_, index) => markUnknownAttribute(lines.slice(index, index + 4)));
   return lines;
 }
 

@@ -33,6 +33,8 @@ const LABELS: [string, RegExp][] = [
   ['Nombre de portes', /nombre de portes/],
   ['Nombre de place(s)', /nombre de place(?:s|\(s\))/],
   ['Permis', /permis/],
+  ['Caractéristiques', /caracteristiques(?! ?:)/],
+  ['Équipements', /equipements(?! ?:)/],
   ['Sellerie', /sellerie/],
   ['Type de véhicule', /type de vehicule/],
   ['Type de vêtement', /type de vetement/],
@@ -55,7 +57,7 @@ export function readLabelled(text: string): Attribute | null {
   const rest = text.slice(match[0].length);
   const touches = /\p{Ll}$/u.test(match[0]) && /^[\p{Lu}\d]/u.test(rest);
   const separated = label === LISTING_DETAIL ? /^\t/.test(rest) : /^(?:\s*:|\t)/.test(rest);
-  return !rest || touches || separated ? [label, rest.replace(/^[\s:]+/, '')] : null;
+  return !rest || touches || separated ? [label, rest.replace(/^[\s:]+| · (?:Interior|Couleur int).*/g, '')] : null;
 }
 
 const CONDITION = wholly(
@@ -74,6 +76,8 @@ const SUMMARY_PARTS: [string, RegExp][] = [
 ];
 
 export const isCondition = (key: string): boolean => CONDITION.test(key);
+
+export const isSize = (key: string): boolean => SIZE.test(key);
 
 /** The line under a title: "M · Très bon état · Levi's" or "Le Mans · 2021 · 62 300 km". OCR reads its dots as other signs. */
 export function readSummary(text: string): Attribute[] {

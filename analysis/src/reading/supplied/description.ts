@@ -1,8 +1,8 @@
 import { isSiteNotice } from '../siteNotices.ts';
-import { type AdLine, seek } from './adLines.ts';
-import { DELIVERY_HEADING, DELIVERY_TERMS } from './siteWording.ts';
+import { type AdLine, isSitesAttribute, seek } from './adLines.ts';
+import { DELIVERY_HEADING, DELIVERY_TERMS, LISTED } from './siteWording.ts';
 
-const CUT_MARK = /(?:\.{3}|…)?\s?(?:see (?:more|less)|voir (?:plus|moins))$/i;
+const CUT_MARK = /(?:\.{3}|…)?\s?(?<!pour (?:en )?|to )(?:see (?:more|less)|voir (?:plus|moins))$/i;
 
 function opensDelivery(lines: AdLine[], index: number): boolean {
   const below = lines[index + 1];
@@ -17,39 +17,45 @@ const endsAd = (lines: AdLine[], index: number): boolean =>
 /** A seller may write "Détails" or "Message" on a line, so such a word ends the description only when more of the site follows. */
 function endsDescription(lines: AdLine[], index: number): boolean {
   const [line, below] = [lines[index], lines[index + 1]];
-  if (line?.role === 'attributesHeading') return line.key !== 'details' || (below?.role === 'attribute' && !below.text.includes(':'));
+  if (line?.role === 'attributesHeading') return line.key !== 'details' || isSitesAttribute(below);
   return endsAd(lines, index) || (line?.role === 'control' && below?.role === 'control');
 }
 
-/** A link, a price or "Urgent" at the end of a description is the seller's; the site's own wording there is not. */
-const isSellers = ({ role, key, text }: AdLine): boolean =>
-  role === 'words' ||
-  (role !== 'control' && /^https?:|^urgent$/.test(key)) ||
-  (/:\s*\S/.test(text) && role !== 'badge' && role !== 'place');
+/** Above the title, a link or "Urgent" is the site's; in the description it is the seller's. */
+const isSellersWords = ({ role, key }: AdLine): boolean => role === 'words' || /^https?:|^urgent$/.test(key);
+
+const isSellersRow = ({ role, key }: AdLine): boolean => role !== 'badge' && role !== 'place' && /: ?\S/.test(key);
+
+/** Facebook has no heading for the description: it follows the details, which follow the date. */
+function afterListingHeader(lines: AdLine[], from: number): number {
+  const own = lines.slice(
+    0,
+    seek(lines, from, (_, index) => endsAd(lines, index))
+  );
+  const listed = seek(own, from, ({ key }) => LISTED.test(key));
+  const details = seek(own, listed, ({ role }) => role === 'attributesHeading');
+  return [details, listed].find(index => index < own.length) ?? from;
+}
+
+function descriptionStart(lines: AdLine[], from: number): number {
+  const firstWords = (after: number): number => seek(lines, after, (line, index) => isSellersWords(line) || endsAd(lines, index));
+  const heading = seek(lines, from, ({ role }) => role === 'descriptionHeading' || role === 'otherAdsHeading');
+  const line = lines[heading];
+  if (line?.role !== 'descriptionHeading') return firstWords(afterListingHeader(lines, from));
+  return isSitesAttribute(lines[heading + 1]) && !isSellersRow(line) ? firstWords(heading) : heading;
+}
 
 /** The description's lines on a page: under their heading or, where the site has none, the first words after the price and details. */
 export function describedOnPage(lines: AdLine[], from: number): AdLine[] {
-  const heading = seek(lines, from, ({ role }) => role === 'descriptionHeading' || role === 'otherAdsHeading');
-  const limit = seek(lines, from, (_, index) => endsAd(lines, index));
-  const start =
-    lines[heading]?.role === 'descriptionHeading'
-      ? heading
-      : Math.min(
-          seek(lines, from, ({ role }) => role === 'words'),
-          limit
-        );
-  const run = lines.slice(
-    start,
-    seek(lines, start, (_, index) => endsDescription(lines, index))
-  );
-  return run.slice(0, run.findLastIndex(isSellers) + 1);
+  const start = descriptionStart(lines, from);
+  const end = seek(lines, start, (_, index) => endsDescription(lines, index));
+  const run = lines.slice(start, end);
+  return run.slice(0, run.findLastIndex(line => isSellersWords(line) || isSellersRow(line) || line.role === 'price') + 1);
 }
 
 /** In typed text, all is the seller's but a price and attributes at the top and a notice at the bottom. */
 export function describedInText(lines: AdLine[], from: number): AdLine[] {
-  const run = lines.slice(
-    seek(lines, from, line => line.role === 'descriptionHeading' || (isSellers(line) && !/price|attribute/.test(line.role)))
-  );
+  const run = lines.slice(seek(lines, from, line => line.role === 'descriptionHeading' || isSellersWords(line)));
   const own = run.slice(
     0,
     seek(run, 0, ({ role }) => role === 'otherAdsHeading')

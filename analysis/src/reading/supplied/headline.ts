@@ -1,6 +1,6 @@
-import { countWords } from '../lines.ts';
 import { type AdLine, seek } from './adLines.ts';
 import { readLabelled } from './attributes.ts';
+import { findMentions } from './prices.ts';
 import { BUYER_PROTECTION, GREETING, LISTED } from './siteWording.ts';
 
 export const TITLE_LABEL = /^(?:titre|title|annonce|objet|article) ?: ?/;
@@ -24,18 +24,16 @@ function leadingPrices(lines: AdLine[]): number[] {
 
 /** Vinted lists other items, each with its fee, above the ad. The ad's price is the last one before its details. */
 function findVintedPrice(lines: AdLine[], prices: number[]): number | undefined {
-  const feeLineUnder = (index: number): AdLine | undefined =>
-    lines.slice(index + 1, index + 4).find(({ key }) => BUYER_PROTECTION.test(key));
+  const feeLineUnder = (index: number): AdLine | undefined => lines.slice(index, index + 4).find(({ key }) => BUYER_PROTECTION.test(key));
   const withFee = prices.filter(index => feeLineUnder(index)?.key.includes('protection'));
   const details = seek(lines, withFee[0] ?? 0, ({ role, text }) => role === 'descriptionHeading' || readLabelled(text) !== null);
   return details < lines.length ? withFee.findLast(index => index < details) : withFee[0];
 }
 
 /** The line of the ad's own price, among those of other ads, fees and instalments. */
-export function findPriceLine(lines: AdLine[]): number | undefined {
+export function findPriceLine(lines: AdLine[], fromPage: boolean): number | undefined {
   const prices = leadingPrices(lines);
-  const body = seek(lines, 0, ({ role }) => role === 'descriptionHeading');
-  const end = seek(lines, 0, ({ role }, index) => role === 'otherAdsHeading' || (role === 'afterDescription' && index > body));
+  const end = seek(lines, 0, ({ role }) => role === 'otherAdsHeading' || (fromPage && role === 'descriptionHeading'));
   const isListed = (index: number): boolean => LISTED.test(lines.slice(index, index + 3).find(({ role }) => role !== 'price')?.key ?? '');
   return findVintedPrice(lines, prices) ?? prices.find(isListed) ?? prices.find(index => index < end);
 }
@@ -44,19 +42,24 @@ const canBeTitle = ({ role, key }: AdLine): boolean => role === 'words' && /\p{L
 
 /** A page repeats its title in the breadcrumb; a town or a seller's name is short, and a sentence ends in a stop. */
 function titleLikeness(line: AdLine, lines: AdLine[]): number {
-  const isShort = countWords(line.text) < 2;
+  const isShort = !line.key.includes(' ');
   const isRepeated = !isShort && lines.some(other => other !== line && other.key.endsWith(line.key));
-  const isSentence = /[.:]$/.test(line.key) || line.key.length > 130;
+  const isSentence = /[.:]$/.test(line.key) || line.key.length > 130 || findMentions(line.key)[0]?.start === 0;
   return Number(isRepeated) - Number(isShort) - 2 * Number(isSentence);
 }
 
 /** The best of the few lines above `pivot`, up to the site's controls; the nearest wins a tie. */
 function titleAbove(lines: AdLine[], pivot: number): AdLine | undefined {
-  const nearest = lines.slice(0, pivot).findLastIndex(canBeTitle);
+  // Vinted and Facebook put nothing unknown between the title and the price, not even a town.
+  const adjoins =
+    lines[pivot]?.role === 'price' &&
+    lines.slice(pivot, pivot + 4).some(({ key }) => BUYER_PROTECTION.test(key) || /^(?:listed|publie il)/.test(key));
+  const nearest = lines
+    .slice(0, pivot)
+    .findLastIndex(line => canBeTitle(line) || (adjoins && line.role === 'place' && !/\d{5}/.test(line.key)));
+  if (adjoins) return lines[nearest];
   const start = lines.slice(0, nearest + 1).findLastIndex(line => !canBeTitle(line)) + 1;
-  // Vinted and Facebook put nothing unknown between the title and the price.
-  const adjoins = lines.slice(pivot, pivot + 4).some(({ key }) => BUYER_PROTECTION.test(key) || LISTED.test(key));
-  const candidates = lines.slice(start, nearest + 1).slice(adjoins ? -1 : -TITLE_REACH);
+  const candidates = lines.slice(start, nearest + 1).slice(-TITLE_REACH);
   return candidates.reverse().sort((a, b) => titleLikeness(b, lines) - titleLikeness(a, lines))[0];
 }
 

@@ -40,7 +40,7 @@ const CUES_AFTER: [RegExp, number][] = [
   ],
   [/^ (?:en (?:boutique|magasin|plus|sus|option|supplement)|a l'achat|when new|deposit|extra)\b/, NOT_ASKED],
   [opensWith(/fermes?|fixe|firm|a (?:debattre|negocier|deb)|(?:non )?nego\w*|o[bn]o|le (?:lot|tout)|l'ensemble|au lieu|instead/), ASKED],
-  [/^ (?:neu[fv]e?s?|new|piece|l'unite|each)\b/, DOUBTFUL],
+  [/^ (?:neu[fv]e?s?|new|piece|l'unite|each|chez|sur amazon)\b|^\)/, DOUBTFUL],
 ];
 
 const CUE_REACH = 60;

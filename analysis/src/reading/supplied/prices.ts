@@ -55,6 +55,10 @@ export function findMentions(key: string): Mention[] {
 const FREE = wholly(/(?:(?:prix|price) )?(?:gratuit|free|don|don gratuit|a donner|gratis)/);
 const WORDS_BESIDE_A_PRICE =
   /\b(?:prix(?: de vente| demande| en baisse)?|(?:asking )?price|tarif|ttc|fermes?|fixe|firm|(?:a|non) (?:debattre|negocier|negociable)|negociable|negotiable|nego|o[bn]o|baisse de|in stock|en stock|disponible|vendu|sold|pending|livraison (?:possible|disponible)|(?:tres )?bonne affaire|equitable)\b/g;
+const STRUCK = /.[\u0335\u0336]|~~[^~]+~~/g;
+/** What a site may put on the price's own line. */
+const SITE_TAIL =
+  /(?<=[\d€])[ ·•|(-]+(?:publiee?|listed|livraison ?:? (?:des|a partir)|(?:ou|soit|des) (?=.*mois)).*|(?<=€.+€[\d.]*) ?(?:inclu|protection).*/;
 const LONGEST_PRICE_LINE = 80;
 
 const wordsOf = (text: string): string => text.replace(/[^a-z\d]+/g, ' ').trim();
@@ -62,7 +66,10 @@ const wordsOf = (text: string): string => text.replace(/[^a-z\d]+/g, ' ').trim()
 /** The prices of a line that holds nothing else, as the sites show them under a title: the live one, perhaps a struck one. */
 export function readPriceLine(key: string): Price[] {
   if (key.length > LONGEST_PRICE_LINE || key.startsWith('+')) return [];
-  const unstruck = key.replace(/.[\u0335\u0336]/g, '');
+  const unstruck = key
+    .replace(STRUCK, '')
+    .replace(SITE_TAIL, '')
+    .replace(/^(gratuit|free)(?=\d)/, '$1 ');
   const mentions = findMentions(unstruck);
   const around = [0, ...mentions.map(({ end }) => end)].map((from, index) => unstruck.slice(from, mentions[index]?.start));
   const words = wordsOf(around.join(' ').replace(/[\d.,]{1,5} ?%/g, ''));

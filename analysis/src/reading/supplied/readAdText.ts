@@ -7,12 +7,18 @@ import { LISTING_DETAIL } from './attributes.ts';
 import { describedInText, describedOnPage, descriptionOf } from './description.ts';
 import { findPriceLine, findTitleLine, TITLE_LABEL } from './headline.ts';
 import { findPriceInProse } from './priceInProse.ts';
-import { findMentions } from './prices.ts';
+import { findMentions, type Price } from './prices.ts';
 import { BREADCRUMB, BUYER_PROTECTION, STATE_BADGE } from './siteWording.ts';
 import { titleOf } from './titleOf.ts';
 
 /** How far from the title or the price the sites put their badges, in lines. */
 const BADGE_REACH = 4;
+
+/** A struck price may come first, and is the higher one. An amount far below is a fee and not a reduction. */
+function livePrice(lines: AdLine[], price: number): Price | undefined {
+  const [first, second] = lines.slice(price, price + 2).flatMap(({ prices }) => prices);
+  return first && second && second.cents < first.cents && 2 * second.cents >= first.cents ? second : first;
+}
 
 /** Around the price, the amount next to the fee's name is the total, and any other higher one is the former price. */
 function otherPrices(lines: AdLine[], price: number, askedCents: number): Pick<AdFields, 'formerPriceCents' | 'totalWithFeesCents'> {
@@ -54,7 +60,7 @@ export function readAdText(source: string, knownTitle?: string): AdFields | null
   const lines = readAdLines(source);
   const shown = lines.findIndex(({ text }) => text === knownTitle);
   const fromPage = shown >= 0 || isFromPage(lines);
-  const priceAt = findPriceLine(lines);
+  const priceAt = findPriceLine(lines, fromPage);
   const titleAt = shown >= 0 ? shown : findTitleLine(lines, priceAt, fromPage);
   const titleLine = lines[titleAt];
   if (!titleLine) return null;
@@ -65,8 +71,9 @@ export function readAdText(source: string, knownTitle?: string): AdFields | null
   const end = seek(lines, titleAt, ({ role }) => role === 'otherAdsHeading');
   const sellers = new Set(described);
   const attributes = lines.slice(fromPage ? titleAt : 0, end).flatMap(line => (sellers.has(line) ? [] : line.attributes));
-  const prose = fromPage ? [titleLine, ...described] : lines.slice(titleAt, end);
-  const price = lines[priceAt ?? -1]?.prices[0] ?? findPriceInProse(prose.map(({ key }) => key));
+  const headline = lines.slice(titleAt, Math.min(titleAt + BADGE_REACH, end)).filter(({ role }) => role === 'words');
+  const prose = fromPage ? [...headline, ...described] : lines.slice(titleAt, end);
+  const price = priceAt === undefined ? findPriceInProse(prose.map(({ key }) => key)) : livePrice(lines, priceAt);
 
   return {
     ...BLANK_AD,

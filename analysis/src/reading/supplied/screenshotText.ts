@@ -22,9 +22,10 @@ const characterWidth = ({ width, text }: ImageLine): number => width / text.leng
 
 /** OCR turns a struck price or an icon beside the price into a few stray signs. */
 function tidyPrice(line: ImageLine): ImageLine {
-  const [price] = findMentions(toKey(line.text));
-  const isGarbled = price?.start === 0 && role(line) === 'words' && /[€£$]/.test(line.text) && !/\p{Ll}{4}/u.test(line.text);
-  return isGarbled ? { ...line, text: line.text.slice(0, price.end) } : line;
+  const [price, struck] = findMentions(toKey(line.text));
+  if (price?.start !== 0 || !/[€£$]/.test(line.text) || /\p{Ll}{4}/u.test(line.text)) return line;
+  const isIntact = role(line) === 'price' && (!struck || struck.cents > price.cents);
+  return isIntact ? line : { ...line, text: line.text.slice(0, price.end) };
 }
 
 const tallest = (lines: ImageLine[]): ImageLine | undefined => lines.toSorted((a, b) => b.height - a.height)[0];

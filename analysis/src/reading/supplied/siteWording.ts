@@ -22,8 +22,13 @@ export const BUTTON = wholly(
   /(?:voir la|see) (?:traduction|translation)|traduire|translate|see listings near me|this listing is far from your current location\./
 );
 
+/** Facebook suggests a first message under it, in the seller's language. */
+export const MESSAGE_PROMPT = /^(?:send seller a message|envoyer un message au)/;
+
+export const RENTALS = wholly(/rentals|locations/);
+
 export const STATE_BADGE = {
-  sold: /^(?:article )?(?:vendu|sold)(?: ?[·•] ?|$)/,
+  sold: /^(?:article )?(?:vendu|sold|rented)(?: ?[·•] ?|$)/,
   reserved: /^(?:reserve|reserved|pending|en attente|achat en cours)(?: ?[·•] ?|$)/,
 };
 
@@ -32,7 +37,7 @@ export const BREADCRUMB =
 
 /** Facebook's line under the price. */
 export const LISTED =
-  /^(?:listed|publiee?|mise? en (?:vente|ligne))(?:$| (?:il y a|dans|a|le|hier|aujourd'hui|in|on|an?|about|over|just|yesterday|\d+)\b)/;
+  /^(?:listed|publiee?|mise? en (?:vente|ligne))(?:$| (?:il y a|dans|le|hier|aujourd'hui|in|on|an?(?! cause| contre)|about|over|just|yesterday|\d+)\b.{0,70}$)/;
 
 export const BUYER_PROTECTION =
   /^[^a-z]{0,30}(?:inclut la protection acheteurs?|protection acheteurs? incluse|includes buyer protection|incl\.?(?![a-z]).{0,3}$)/;
@@ -42,7 +47,8 @@ export const BADGE = wholly(
   /baisse de prix|prix en baisse|(?:tres )?bonne affaire|prix equitable|exclusivite|(?:paiement|transaction) securisee?|en stock|in stock/,
   /(?:ancien prix ?: ?)[^a-z]+|(?:(?:livraison|envoi|postage|shipping) ?:? )?(?:a partir de|des|from) [^a-z]*[€£$][^a-z]*|prix|price/,
   /(?:ou |des |a partir de |payez en .{1,40})?[^a-z]*(?:\/ ?|par )(?:mois|m2)\*?|(?:payez |ou )en \d.{0,50}|un credit vous engage.*/,
-  /(?:aujourd'hui|hier|[a-z]+ dernier|\d\d\/\d\d\/\d{4}|\d{1,2} [a-z]+(?: \d{4})?),? (?:a )?\d\d?:\d\d|il y a \w+ \w+|(?:\w+ ){2,3}ago|(?:in|dans) [^,]{2,40}, \w{2,3}/,
+  /(?:aujourd'hui|hier|[a-z]+ dernier|\d\d\/\d\d\/\d{4}|\d{1,2} [a-z]+(?: \d{4})?),? (?:a )?\d\d?:\d\d|il y a \w+ \w+|(?:\d+|an?) \w+ ago|(?:in|dans) [^,]{2,40}, \w{2,3}/,
+  /[^·•]{2,40} [·•] (?:(?:aujourd'hui|hier|\d\d\/\d\d\/\d{4})[\da:, ]{0,9}|il y a \w+ \w+)|door (?:pickup|dropoff)|public meetup/,
   /\d+ (?:membres? interesses?|vues|views|favoris|annonces?)|(?:[\d.,]{1,3} ?)?\(\d+(?: avis)?\)|\d\d?:\d\d/
 );
 
@@ -64,7 +70,7 @@ export const OTHER_ADS_HEADING = wholly(
 /** No seller writes these, and nothing after them is the description. */
 export const AFTER_DESCRIPTION = wholly(
   /\W{0,4}(?:voir (?:plus|moins)|see (?:more|less)|(?:en )?(?:lire|afficher) (?:plus|la suite))|\W{1,4}(?:plus|more)/,
-  /signaler (?:l'|cette )annonce|report (?:this )?listing|vos droits et obligations|vendu par|a propos du (?:vendeur|boncoin)|localisation/,
+  /signaler (?:l'|cette )annonce|report (?:this )?listing|vos droits et obligations|sponsored|sponsorise|vendu par|a propos du (?:vendeur|boncoin)|localisation/,
   /informations? (?:sur le |du )?vendeur\S*|details du vendeur|seller (?:information|details)|(?:membre depuis|a rejoint facebook|joined facebook).{0,30}/,
   /.{0,60}(?:location is approximate|(?:localisation|emplacement|lieu) (?:est )?approximati(?:f|ve))\.?/,
   /(?:frais de )?protection (?:acheteurs?|leboncoin)|buyer protection(?: fee)?|achete et vends en toute securite|protegez votre achat.*/

@@ -6,7 +6,7 @@ import { DESCRIPTION_HEADING, GREETING, STATE_BADGE } from './siteWording.ts';
 
 const PREFIXES = [TITLE_LABEL, DESCRIPTION_HEADING, ...Object.values(STATE_BADGE), GREETING];
 const SELLING =
-  /^(?:(?:cause|suite a|urgent)\b[^.]{0,50}?)?(?:je (?:vends?|mets en vente)|nous vendons|vends?|a vendre|(?:i'm |i am )?selling)\b[ :]*(?:(?:mon|ma|mes|notre|my) )?/;
+  /^(?:(?:cause|suite a|urgent)\b.{0,50}?)?(?:je (?:vends?|mets en vente)|nous vendons|vends?|a vendre|(?:i'm |i am )?selling)\b[ :]*(?:(?:mon|ma|mes|notre|my) )?/;
 const LEADS_TO_PRICE =
   /(?:(?:^|[\s,:;(|-]+)(?:achete[es]{0,2}|paye[es]{0,2}|vendu[es]{0,2}|prix|price|pour|for|a|asking|paid))*[\s,:;(|/=-]*$/;
 const SENTENCE_END = /(?<=[\p{L}\d)%€]{2} ?)[.!?]+ /gu;

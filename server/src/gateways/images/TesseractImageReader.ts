@@ -14,22 +14,23 @@ interface Threads {
 }
 
 const IDLE_MS = 20_000;
-/** Under this line height, as in a desktop screenshot, digits are misread unless the image is enlarged. */
-const SMALL_PRINT_PX = 16;
+/** Under this width of a character, as in a desktop screenshot, words are lost unless the image is enlarged. */
+const SMALL_PRINT_PX = 7.5;
+const SMALLEST_SIDE_PX = 16;
 const FEW_LINES = 3;
 
-const medianHeight = (lines: ImageLine[]): number => lines.map(({ height }) => height).sort((a, b) => a - b)[lines.length >> 1] ?? 0;
-
 const countCharacters = (lines: ImageLine[]): number => lines.reduce((sum, { text }) => sum + text.length, 0);
+
+const characterWidth = (lines: ImageLine[]): number => lines.reduce((sum, { width }) => sum + width, 0) / countCharacters(lines);
 
 async function readLines(ocr: OcrThreads, jpeg: Buffer, { width, height }: Size): Promise<ImageLine[]> {
   const readAt = async (scale: number, layout: PSM): Promise<ImageLine[]> => {
     const ink = await inkOf(jpeg, { width: Math.ceil(width * scale), height: Math.ceil(height * scale) });
     return linesOf(await ocr.recognise(ink, layout), scale);
   };
-  if (Math.min(width, height) < SMALL_PRINT_PX) return [];
+  if (Math.min(width, height) < SMALLEST_SIDE_PX) return [];
   const first = await readAt(1, Tesseract.PSM.AUTO);
-  if (first.length > FEW_LINES && medianHeight(first) >= SMALL_PRINT_PX) return first;
+  if (first.length > FEW_LINES && characterWidth(first) >= SMALL_PRINT_PX) return first;
   // A close-up of a dial or a tag has a few large words and no page layout.
   const second = await (first.length > FEW_LINES ? readAt(2, Tesseract.PSM.AUTO) : readAt(0.5, Tesseract.PSM.SPARSE_TEXT));
   return countCharacters(second) > countCharacters(first) ? second : first;

@@ -1,4 +1,4 @@
-import sharp from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 
 export interface Size {
   width: number;
@@ -7,32 +7,56 @@ export interface Size {
 
 const BACKGROUND_SHRINK = 4;
 const BACKGROUND_WINDOW = 11;
+/** How far the median moves the corner of a chat bubble, in shrunk pixels. */
+const EDGE_SLACK = 2;
+const CONTRAST = 2;
+
+const greyPixels = (image: Sharp): Promise<Buffer> => image.greyscale().raw().toBuffer();
+
+const fromPixels = (pixels: Buffer, size: Size): Sharp => sharp(pixels, { raw: { ...size, channels: 1 } });
+
+/** The darkest and the lightest value around each pixel. sharp's own erode and dilate handle black and white only. */
+function localRange(pixels: Buffer, { width }: Size): Buffer[] {
+  const [darkest, lightest] = [Buffer.from(pixels), Buffer.from(pixels)];
+  const steps = [-EDGE_SLACK, 0, EDGE_SLACK];
+  for (const offset of steps.flatMap(down => steps.map(across => down * width + across))) {
+    for (let index = Math.max(-offset, 0); index < pixels.length - Math.max(offset, 0); index += 1) {
+      const neighbour = pixels[index + offset] ?? 0;
+      darkest[index] = Math.min(darkest[index] ?? 0, neighbour);
+      lightest[index] = Math.max(lightest[index] ?? 0, neighbour);
+    }
+  }
+  return [darkest, lightest];
+}
 
 /**
- * Dark text on white, at the given size, whatever the colours were: each pixel is its distance from the local background.
- * Tesseract sets one threshold for the whole image, and would lose coloured chat bubbles and shadowed paper.
+ * Dark text on white, at the given size, whatever the colours were. Tesseract sets one threshold for the whole image, and would lose
+ * coloured bubbles and shadowed paper. Ink is how far a pixel lies outside the range of the backgrounds around it, so that the edge
+ * between two backgrounds leaves no mark.
  */
-export async function inkOf(jpeg: Buffer, { width, height }: Size): Promise<Buffer> {
-  const shrunk = (side: number): number => Math.max(Math.round(side / BACKGROUND_SHRINK), BACKGROUND_WINDOW);
-  const full = { width, height, channels: 1 } as const;
-  const small = { width: shrunk(width), height: shrunk(height), channels: 1 } as const;
+export async function inkOf(jpeg: Buffer, size: Size): Promise<Buffer> {
+  const shrink = (side: number): number => Math.max(Math.round(side / BACKGROUND_SHRINK), BACKGROUND_WINDOW);
+  const small = { width: shrink(size.width), height: shrink(size.height) };
+  const enlarge = (pixels: Buffer): Promise<Buffer> =>
+    greyPixels(fromPixels(pixels, small).resize({ ...size, fit: 'fill', kernel: 'nearest' }));
 
-  const grey = await sharp(jpeg).resize(width, height, { fit: 'fill' }).greyscale().raw().toBuffer();
-  const blurred = await sharp(grey, { raw: full })
-    .resize(small.width, small.height, { fit: 'fill' })
-    .median(BACKGROUND_WINDOW)
-    .greyscale()
-    .raw()
+  const grey = await greyPixels(sharp(jpeg).resize({ ...size, fit: 'fill' }));
+  const background = await greyPixels(
+    fromPixels(grey, size)
+      .resize({ ...small, fit: 'fill' })
+      .median(BACKGROUND_WINDOW)
+  );
+  const [darkest, lightest] = await Promise.all(localRange(background, small).map(enlarge));
+
+  const raw = { ...size, channels: 1 } as const;
+  const ink = fromPixels(grey, size).composite([
+    { input: darkest, raw, blend: 'lighten' },
+    { input: lightest, raw, blend: 'darken' },
+    { input: grey, raw, blend: 'difference' },
+  ]);
+  return fromPixels(await ink.extractChannel(0).raw().toBuffer(), size)
+    .linear(-CONTRAST, 255)
+    .toColourspace('b-w')
+    .png({ compressionLevel: 1 })
     .toBuffer();
-  const background = await sharp(blurred, { raw: small })
-    .resize(width, height, { fit: 'fill', kernel: 'nearest' })
-    .greyscale()
-    .raw()
-    .toBuffer();
-  const distance = await sharp(grey, { raw: full })
-    .composite([{ input: background, raw: full, blend: 'difference' }])
-    .extractChannel(0)
-    .raw()
-    .toBuffer();
-  return sharp(distance, { raw: full }).linear(-2, 255).toColourspace('b-w').png({ compressionLevel: 1 }).toBuffer();
 }

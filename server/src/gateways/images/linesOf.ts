@@ -19,8 +19,9 @@ function splitAtColumns({ words, rowAttributes }: Line): Word[][] {
 
 const isLegible = ({ text, confidence }: Word): boolean => confidence >= CONFIDENT && /\p{L}{2}|[\dSML]/u.test(text);
 
-/** Tesseract finds stray letters in any texture, but hardly ever a whole word that it is certain of. */
-const provesText = ({ text, confidence }: Word): boolean => confidence >= CERTAIN && /[\p{L}\d]{4}/u.test(text);
+/** Tesseract finds stray letters in any texture, but is hardly ever certain of a whole word or of two short ones in a row. */
+const provesText = ({ words }: Line): boolean =>
+  /[\p{L}\d]{4}|[\p{L}\d]{3} [\p{L}\d]{2}/u.test(words.map(({ text, confidence }) => (confidence >= CERTAIN ? text : '')).join(' '));
 
 /** The height is that of the type, whether or not these letters rise or drop, so that lines can be compared by size. */
 function toImageLine(words: Word[], height: number, scale: number): ImageLine {
@@ -35,7 +36,7 @@ function toImageLine(words: Word[], height: number, scale: number): ImageLine {
 /** The legible lines of a page that was read at `scale` times the image's size, in the image's own pixels. */
 export function linesOf({ blocks }: Page, scale: number): ImageLine[] {
   const lines = (blocks ?? []).flatMap(({ paragraphs }) => paragraphs).flatMap(paragraph => paragraph.lines);
-  if (!lines.some(({ words }) => words.some(provesText))) return [];
+  if (!lines.some(provesText)) return [];
   return lines.flatMap(line =>
     splitAtColumns(line)
       .filter(words => words.some(isLegible))
