@@ -1,4 +1,6 @@
 import type { Category } from '@analyser/contract/schemas/enums';
+import type { Goods } from './goods.ts';
+import type { Vehicle } from './vehicle.ts';
 import type { Bilingual } from './wording.ts';
 
 /** What is for sale. */
@@ -12,6 +14,10 @@ export interface Identity {
   year: number | null;
   /** The brand or model is often counterfeited. */
   oftenFaked: boolean;
+  /** Set for a whole motor vehicle. */
+  vehicle?: Vehicle;
+  /** Set for anything else of a known kind. */
+  goods?: Goods;
 }
 
 /** A catalogue model named in a piece of text. Two different models of one kind cannot both be the item. */

@@ -1,0 +1,79 @@
+import { parseAlias } from '../../knowledge/catalogue/aliases.ts';
+import { extendKey, keyOf, wordsOf } from './words.ts';
+
+/** A run of words; `end` is exclusive. */
+export interface Span {
+  start: number;
+  end: number;
+}
+
+export interface Phrase extends Span {
+  key: string;
+}
+
+export interface Naming<Entry> {
+  entry: Entry;
+  words: string[];
+  qualifiers: string[][];
+  famous: boolean;
+  ambiguous: boolean;
+}
+
+export interface Mention<Entry> extends Span, Naming<Entry> {
+  /** How many characters of the text it accounts for. */
+  weight: number;
+}
+
+const LONGEST_PHRASE = 7;
+
+/** Every short run of words, but for those that cut a capacity from its unit: "16 Go" names no 16-inch model. */
+export function phrasesOf(words: string[]): Phrase[] {
+  const phrases: Phrase[] = [];
+  for (let start = 0; start < words.length; start += 1) {
+    let key = '';
+    words.slice(start, start + LONGEST_PHRASE).forEach((word, offset) => {
+      key = extendKey(key, word);
+      const end = start + offset + 1;
+      if (words[end] !== 'go' || !Number(word)) phrases.push({ key, start, end });
+    });
+  }
+  return phrases;
+}
+
+export const overlap = (a: Span, b: Span): boolean => a.start < b.end && b.start < a.end;
+
+/** Finds catalogue entries by their aliases, at a cost that does not grow with the catalogue. */
+export class AliasIndex<Entry> {
+  private readonly byKey = new Map<string, Naming<Entry>[]>();
+
+  constructor(entries: Iterable<Entry>, aliasesOf: (entry: Entry) => string[]) {
+    for (const entry of entries) for (const alias of aliasesOf(entry)) this.add(entry, alias);
+  }
+
+  get namings(): Naming<Entry>[] {
+    return [...this.byKey.values()].flat();
+  }
+
+  /** Earliest first and, from the same word, fullest first. Mentions may overlap. */
+  find(phrases: Phrase[]): Mention<Entry>[] {
+    const keys = new Set(phrases.map(({ key }) => key)).add('');
+    const mentions: Mention<Entry>[] = [];
+    for (const { key, start, end } of phrases) {
+      for (const naming of this.byKey.get(key) ?? []) {
+        const found = naming.qualifiers.map(spellings => spellings.findLast(spelling => keys.has(spelling)));
+        if (!found.includes(undefined)) mentions.push({ ...naming, start, end, weight: key.length + found.join('').length });
+      }
+    }
+    return mentions.sort((a, b) => a.start - b.start || b.weight - a.weight);
+  }
+
+  private add(entry: Entry, pattern: string): void {
+    const alias = parseAlias(pattern);
+    const qualifiers = alias.qualifiers.map(spellings => spellings.map(wordsOf).map(keyOf));
+    for (const words of alias.spellings.map(wordsOf)) {
+      const key = keyOf(words);
+      const naming = { entry, words, qualifiers, famous: alias.famous, ambiguous: alias.ambiguous };
+      this.byKey.set(key, [...(this.byKey.get(key) ?? []), naming]);
+    }
+  }
+}

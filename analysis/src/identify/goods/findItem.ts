@@ -1,0 +1,93 @@
+import { brandFactor } from '../../knowledge/catalogue/brands.ts';
+import type { Brand, Kind, KindTrait, Model } from '../../types/goods.ts';
+import { overlap, type Mention, type Span } from './AliasIndex.ts';
+import { readSize } from './readSize.ts';
+import type { Scan } from './scan.ts';
+import { subjectLength } from './splitTitle.ts';
+import { isNumber } from './words.ts';
+
+/** The thing that a text is about, and where it is named. */
+export interface Item extends Span {
+  kind: Kind;
+  model: Model | null;
+}
+
+/** After these, a part is being described and not sold: "iPhone 12 battery health". */
+const DESCRIBING = new Set('health life replaced cracked broken new included inclus incluse offert offerte'.split(' '));
+
+const is = (kind: Kind, trait: KindTrait): boolean => kind.traits.includes(trait);
+
+export const isAccessory = (kind: Kind): boolean => is(kind, 'accessory') || is(kind, 'part');
+
+/** Of the kinds that one word can mean ("casque"), the one that the rest of the text points to. */
+function chooseMeaning(meanings: Mention<Kind>[], { words, kinds, models }: Scan, brands: Brand[]): Mention<Kind> | undefined {
+  const usual = meanings.find(({ ambiguous }) => !ambiguous);
+  if (usual && meanings.length === 1) return usual;
+  const ranked = usual ? [usual, ...meanings] : meanings;
+  const others = kinds.filter(kind => !meanings.includes(kind) && !kind.ambiguous).map(({ entry }) => entry);
+  const neighbours = [...models.map(({ entry }) => entry.kind), ...others];
+  const byNeighbour = ranked.find(({ entry }) => neighbours.some(({ sector }) => sector === entry.sector));
+  if (byNeighbour || (usual && is(usual.entry, 'part') && neighbours.length > 0)) return byNeighbour ?? usual;
+  const byBrand = ranked.find(({ entry }) => brands.some(brand => brandFactor(brand, entry.sector)));
+  return byBrand ?? ranked.find(({ entry }) => readSize(entry, words.join(' '))) ?? usual;
+}
+
+function settleMeanings(text: Scan, brands: Brand[]): Mention<Kind>[] {
+  const starts = [...new Set(text.kinds.map(({ start }) => start))];
+  const meaningsAt = (position: number): Mention<Kind>[] => text.kinds.filter(({ start }) => start === position);
+  return starts.flatMap(start => chooseMeaning(meaningsAt(start), text, brands) ?? []);
+}
+
+/** The first kind named, unless a later one says more: "vélo" then "VTT", or anything then "Playmobil". */
+function leadingKind(kinds: Mention<Kind>[]): Mention<Kind> | undefined {
+  const first = kinds.find(({ entry }) => !is(entry, 'vague')) ?? kinds[0];
+  if (!first) return undefined;
+  const { sector } = first.entry;
+  const canBeToy = sector.category !== 'fashion' && sector.id !== 'gaming';
+  const toy = canBeToy ? kinds.find(({ entry }) => is(entry, 'dominant')) : undefined;
+  const narrower = kinds.find(
+    ({ entry }) => entry.sector === sector && !is(entry, 'general') && isAccessory(entry) === isAccessory(first.entry)
+  );
+  return toy ?? (is(first.entry, 'general') && narrower ? { ...narrower, start: first.start } : first);
+}
+
+/** Whether a seller could call this model by this kind's name. */
+function canBe({ entry: { kind }, famous }: Mention<Model>, named: Kind): boolean {
+  if (kind === named) return true;
+  if (isAccessory(named) || isAccessory(kind)) return false;
+  if (is(named, 'vague')) return named.sector.category !== 'fashion' || kind.sector.category !== 'fashion';
+  return kind.sector === named.sector && (famous || Boolean(named.sector.looselyNamed) || is(named, 'general'));
+}
+
+/** Among the readings of the first model named, the fullest; "Malm" is a bed or a chest by the kind beside it. */
+function leadingModel(models: Mention<Model>[], named: Kind | undefined): Mention<Model> | undefined {
+  const [first] = models;
+  const rank = ({ entry, weight }: Mention<Model>): number => (entry.broad ? weight / 2 : weight) + (entry.kind === named ? 0.5 : 0);
+  const readings = models.filter(mention => first && (mention.entry.kind === first.entry.kind || overlap(mention, first)));
+  return readings.toSorted((a, b) => rank(b) - rank(a))[0];
+}
+
+/** English puts the thing sold last: "iPhone 13 case", "bike helmet". */
+function englishHead(item: Item, { words, englishKinds }: Scan, kinds: Mention<Kind>[]): Item | undefined {
+  const head = kinds.find(kind => englishKinds.includes(kind) && kind.start >= item.end && kind.start <= item.end + 1);
+  if (!head || is(head.entry, 'vague') || is(head.entry, 'general')) return undefined;
+  const isDescribed =
+    words[item.end] === ',' || isNumber(words[head.end]) || [head.start - 1, head.end].some(at => DESCRIBING.has(words[at] ?? ''));
+  const isAnotherThing = isAccessory(head.entry) ? head.entry !== item.kind : !item.model && head.start === item.end;
+  return isAnotherThing && !isDescribed ? { kind: head.entry, model: null, start: item.start, end: head.end } : undefined;
+}
+
+/** Tells the item from its accessory, part, game or toy by the order of the words. */
+export function findItem(text: Scan, brands: Brand[]): Item | null {
+  const length = subjectLength(text.words);
+  const kinds = settleMeanings(text, brands).filter(({ start }) => start < length);
+  const kind = leadingKind(kinds);
+  const leads = ({ start, end }: Span): boolean =>
+    !kind || (!is(kind.entry, 'dominant') && (start < kind.start || (start === kind.start && end >= kind.end)));
+  const candidates = text.models.filter(mention => mention.start < length && (leads(mention) || (kind && canBe(mention, kind.entry))));
+  const model = leadingModel(candidates, kind?.entry);
+  const item = model
+    ? { kind: model.entry.kind, model: model.entry, start: Math.min(model.start, kind?.start ?? length), end: model.end }
+    : kind && { kind: kind.entry, model: null, start: kind.start, end: kind.end };
+  return item ? (englishHead(item, text, kinds) ?? item) : null;
+}

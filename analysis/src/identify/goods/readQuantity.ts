@@ -1,0 +1,26 @@
+import type { Item } from './findItem.ts';
+
+const NUMBER_WORDS = new Map(
+  Object.entries({ deux: 2, trois: 3, quatre: 4, cinq: 5, six: 6, huit: 8, dix: 10, douze: 12, two: 2, three: 3, four: 4 })
+);
+const LOT_OF = /\b(?:lot|lote|lotto|ensemble|set|pack|bundle|serie de) (?:de |of |di )?(\d{1,3})\b(?! (?:ans|mois|pieces|cm))/;
+const TIMES = /(?<!\d )\bx (\d\d?)$/;
+const VOLUMES = /\b(?:tomes?|t|vol|volumes?) 1 (?:a |au |to )(\d{1,3})\b/;
+const UNCOUNTED_LOT = /\b(?:lot|lote|lotto|integrale|collection complete)\b/;
+const ITEMS_IN_UNCOUNTED_LOT = 3;
+const LARGEST_BARE_COUNT = 30;
+
+/** A count just before a noun, as in "4 chaises". */
+export function countBefore(words: string[], position: number): number | null {
+  const word = words[position - 1] ?? '';
+  const count = NUMBER_WORDS.get(word) ?? Number(word);
+  return Number.isInteger(count) && count >= 1 && count <= LARGEST_BARE_COUNT ? count : null;
+}
+
+/** How many items the title sells, when it says. */
+export function readQuantity({ kind, model, start }: Item, words: string[]): number | null {
+  const title = words.join(' ');
+  const stated = LOT_OF.exec(title) ?? VOLUMES.exec(title) ?? (model || kind.sector.category !== 'other' ? null : TIMES.exec(title));
+  const count = Number(stated?.[1]) || (start <= 2 && !model ? (countBefore(words, 1) ?? countBefore(words, start)) : null);
+  return count ?? (UNCOUNTED_LOT.test(title) && !model ? Math.max(ITEMS_IN_UNCOUNTED_LOT, kind.usualQuantity) : null);
+}

@@ -1,0 +1,60 @@
+import { BRANDS } from '../../knowledge/catalogue/brands.ts';
+import { KINDS } from '../../knowledge/catalogue/kinds.ts';
+import { MODELS } from '../../knowledge/catalogue/models.ts';
+import type { Brand, Kind, Model } from '../../types/goods.ts';
+import { AliasIndex, overlap, phrasesOf, type Mention } from './AliasIndex.ts';
+import { endsOnCount, GenerationIndex, hasUnknownSuffix } from './GenerationIndex.ts';
+
+/** The catalogue entries that a piece of text names, in reading order. */
+export interface Scan {
+  words: string[];
+  kinds: Mention<Kind>[];
+  /** The kinds named by a word that only English has. */
+  englishKinds: Mention<Kind>[];
+  brands: Mention<Brand>[];
+  models: Mention<Model>[];
+  /** The latest known model of a series whose later generation the text names. */
+  outdated: Model | null;
+}
+
+const kindIndex = new AliasIndex(KINDS, ({ aliases }) => [...aliases.fr, ...aliases.other]);
+const englishKindIndex = new AliasIndex(KINDS, ({ aliases }) => aliases.en);
+const brandIndex = new AliasIndex(BRANDS.values(), ({ aliases }) => aliases);
+const modelIndex = new AliasIndex(MODELS, ({ aliases }) => aliases);
+const generations = new GenerationIndex(modelIndex.namings);
+
+/** Drops what is only a piece of a fuller name: the "table" of "table de mixage". */
+function fullest<Entry>(mentions: Mention<Entry>[]): Mention<Entry>[] {
+  const kept: Mention<Entry>[] = [];
+  for (const mention of mentions.toSorted((a, b) => a.start - b.start || b.weight - a.weight)) {
+    const last = kept.at(-1);
+    if (!last || !overlap(last, mention) || (last.start === mention.start && last.weight === mention.weight)) kept.push(mention);
+  }
+  return kept;
+}
+
+/** Fashion sellers borrow famous names for look-alikes, so there another brand rules the model out. */
+function isCredible({ entry, famous }: Mention<Model>, brands: Brand[]): boolean {
+  if (brands.includes(entry.brand)) return true;
+  return famous && !(entry.kind.sector.category === 'fashion' && brands.length > 0);
+}
+
+/** `statedBrands` are known from elsewhere in the ad. */
+export function scan(words: string[], statedBrands: Brand[] = []): Scan {
+  const phrases = phrasesOf(words);
+  const brands = brandIndex.find(phrases);
+  const allBrands = [...statedBrands, ...brands.map(({ entry }) => entry)];
+  const native = kindIndex.find(phrases);
+  const kinds = fullest([...native, ...englishKindIndex.find(phrases)]);
+  const named = modelIndex.find(phrases).filter(mention => isCredible(mention, allBrands));
+  const models = named.filter(mention => !endsOnCount(mention, words, named));
+  const unknownVariants = fullest(models).filter(mention => hasUnknownSuffix(mention, words));
+  return {
+    words,
+    kinds,
+    englishKinds: kinds.filter(kind => !native.some(({ start, end }) => start === kind.start && end === kind.end)),
+    brands: fullest(brands),
+    models: models.filter(mention => !unknownVariants.some(variant => overlap(variant, mention))),
+    outdated: generations.findOutdated(words, phrases, allBrands, fullest(models)[0]),
+  };
+}

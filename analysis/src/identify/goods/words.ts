@@ -1,0 +1,86 @@
+import { fold } from '../../text/fold.ts';
+
+const REWRITES: [RegExp, string][] = [
+  // Amounts go first, so that an asked price repeated in the text is never read as a model or a size.
+  [/(?:\ba )?(?:\b1[ .](?=\d{3}))?\d{1,6}(?:[.,]\d\d)? ?(?:€|euros?\b|eur\b)|\b(?:prix|price) ?:? ?€? ?\d+|€ ?\d+/g, ' , '],
+  [/\ba (?:vendre|saisir|debattre|reparer)\b/g, ' , '],
+  [/'s\b/g, ''],
+  [/œ/g, 'oe'],
+  [/''|[”″]/g, '"'],
+  [/(\d|pro)\+(?![\da-z])/g, '$1 plus'],
+  [/\b(\d\d?) ?[/+] ?(64|128|256|512)(?: ?g[ob]|\b)/g, '$1 go $2 go'],
+  [/(\d) ?(?:e|eme|ieme|ere|st|nd|rd|th|a|da)? ?gen(?:eration|eracion)?\b/g, '$1 gen'],
+  [/\bmk(?=[ \d]|i)/g, 'mark '],
+  [/ - |[;|!\n]|\. /g, ' , '],
+];
+
+const WORD = /[a-zß]+|\d+(?:[.,]\d(?!\d))?|[+,"%]/g;
+
+const SPELLINGS = new Map(
+  Object.entries({
+    ii: '2',
+    iii: '3',
+    iv: '4',
+    vi: '6',
+    vii: '7',
+    gb: 'go',
+    giga: 'go',
+    gigas: 'go',
+    tb: 'to',
+    '"': 'pouces',
+    pouce: 'pouces',
+    inch: 'pouces',
+    inches: 'pouces',
+    pulgadas: 'pouces',
+    iphon: 'iphone',
+    ifone: 'iphone',
+    ipone: 'iphone',
+    iphne: 'iphone',
+    ipohne: 'iphone',
+    swich: 'switch',
+    swith: 'switch',
+    termomix: 'thermomix',
+    playsation: 'playstation',
+    elec: 'electrique',
+  })
+);
+
+/** Their singular is another word. */
+const INVARIABLE = new Set([
+  'vans',
+  'places',
+  'entrees',
+  'pieces',
+  'sous',
+  'babies',
+  'flats',
+  'pumps',
+  'jumelles',
+  'baskets',
+  'recettes',
+  'cartouches',
+]);
+
+/** Folded words and numbers, split where letters meet digits, with `,` for any break and `+` kept. */
+export function wordsOf(text: string): string[] {
+  const plain = REWRITES.reduce((rewritten, [pattern, replacement]) => rewritten.replace(pattern, replacement), fold(text));
+  return (plain.match(WORD) ?? []).map(word => SPELLINGS.get(word) ?? (isNumber(word) ? word.replace(',', '.') : word));
+}
+
+export function isNumber(word = ''): boolean {
+  return word >= '0' && word < ':';
+}
+
+export function isPlural(word = ''): boolean {
+  return word.length > 3 && (word.endsWith('s') || word.endsWith('ux'));
+}
+
+/** Extends a phrase's key, which ignores spacing and plurals: "air pod" and "AirPods" share one. */
+export function extendKey(key: string, word: string): string {
+  if (isNumber(word)) return isNumber(key.at(-1)) ? `${key} ${word}` : key + word;
+  return key + (isPlural(word) && !INVARIABLE.has(word) ? word.slice(0, -1) : word);
+}
+
+export function keyOf(words: string[]): string {
+  return words.reduce(extendKey, '');
+}

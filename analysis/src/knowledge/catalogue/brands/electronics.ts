@@ -1,0 +1,340 @@
+/**
+ * Model-labelled, January 2027.
+ * `# sectors | price against an unbranded item | traits`, then `name, aliases`.
+ */
+export const ELECTRONICS_BRANDS = `
+# phone tablet | 1.5
+Samsung, galaxy, samsumg, sansung
+OnePlus
+Honor
+
+# phone tablet computer wearable audio peripheral | 2.6
+Apple, iphone, ipad, macbook, imac, airpods
+
+# phone tablet | 2.4
+Google, pixel
+~Nothing
+Fairphone
+
+# phone | 1.1
+Xiaomi, xaomi, xiami, redmi, ~poco
+Oppo
+Realme
+~Vivo
+Motorola
+Huawei
+Crosscall
+Sony, xperia, playstation
+Asus
+
+# phone | 0.65
+Wiko
+Alcatel
+Nokia
+ZTE
+Doro
+Blackview
+Doogee
+Oukitel
+Ulefone
+Cubot
+HTC
+BlackBerry
+Logicom
+LG
+TCL
+
+# tablet | 1.2
+Kobo
+Amazon, kindle
+Vivlio
+PocketBook
+reMarkable
+Xiaomi
+Huawei
+
+# computer | 1
+HP
+Dell
+Lenovo
+Asus
+Acer
+Huawei
+Samsung
+
+# computer | 0.55
+Toshiba
+Packard Bell
+Compaq
+Thomson
+Medion
+Fujitsu
+Chuwi
+
+# computer | 1.35
+MSI
+Microsoft, xbox
+Gigabyte
+Lenovo ThinkPad, thinkpad
+Dell Latitude
+HP EliteBook, elitebook
+HP ProBook, probook
+Asus VivoBook, vivobook
+
+# computer | 2.5
+Asus ZenBook, zenbook
+Dell XPS
+Dell Precision
+HP Spectre
+HP Envy
+Lenovo Yoga
+Acer Swift
+LG Gram
+Acer Nitro
+HP Victus
+Asus TUF
+
+# computer | 3.6
+Alienware
+Asus ROG
+Lenovo Legion
+HP Omen
+Acer Predator
+Razer Blade
+
+# component | 1.1
+Nvidia, geforce, rtx, gtx
+AMD, radeon, ryzen
+Intel
+Corsair
+Kingston
+~Crucial
+Western Digital
+Seagate
+SanDisk
+Noctua
+be quiet!
+NZXT
+G.Skill
+Zotac
+Sapphire
+ASRock
+Cooler Master
+
+# peripheral | 1.1
+Epson
+Brother
+AOC
+Iiyama
+ViewSonic
+TP-Link
+Netgear
+HP
+Dell
+Acer
+
+# peripheral | 1.6
+Logitech
+Razer
+SteelSeries
+Keychron
+BenQ
+Eizo
+Wacom
+Synology
+QNAP
+Ubiquiti
+Elgato
+Asus
+MSI
+
+# maker | 1
+Creality
+Anycubic
+Elegoo
+Artillery
+Sovol
+Flashforge
+Wanhao
+
+# maker | 0.7
+Alfawise
+Geeetech
+Anet
+Dagoma
+Tronxy
+
+# maker | 2.4
+Prusa
+Bambu Lab, bambu
+FLSun
+Qidi
+AnkerMake
+
+# maker | 7
+Ultimaker
+Raise3D
+Formlabs
+Zortrax
+Snapmaker
+
+# tv | 1.25
+Samsung
+LG
+Sony
+Panasonic
+
+# tv | 0.9
+Philips
+TCL
+Hisense
+Xiaomi
+Toshiba
+~Sharp
+Thomson
+Grundig
+Continental Edison
+
+# tv | 2.2
+Optoma
+XGIMI
+Epson
+BenQ
+
+# gaming | 1.1
+Nintendo
+Sega
+Valve
+~Meta, oculus
+Thrustmaster
+Atari
+Anbernic
+Nacon
+8BitDo
+~Pico
+SNK
+Sony
+Microsoft
+
+# gaming | 3
+Fanatec
+Scuf
+Moza
+
+# photo | 1.25
+Canon, eos
+Nikon, nikkor
+Olympus, om system
+Pentax
+Minolta
+Panasonic, lumix
+Samyang
+Ricoh
+Godox
+Celestron
+Sky-Watcher
+Parrot
+Zhiyun
+Viltrox
+
+# photo | 0.6
+Kodak
+Agfa
+Praktica
+Zenit
+
+# photo | 2
+Fujifilm, fuji, fujinon
+Sigma
+Tamron
+Manfrotto
+Sony
+
+# photo | 3.5
+DJI
+GoPro
+Insta360
+Zeiss
+Mamiya
+Contax
+
+# photo | 12
+Leica
+Hasselblad
+
+# audio | 1.5
+JBL
+Sony
+Pioneer
+Yamaha
+Onkyo
+Kenwood
+Audio-Technica
+Jabra
+Ultimate Ears, ue
+Anker, soundcore
+HyperX
+AKG
+Numark
+Focusrite
+Samsung
+
+# audio | 2.5
+Bose
+Marshall
+Sennheiser
+Beats
+Denon
+Marantz
+Technics
+Harman Kardon
+Shure
+Rode
+Beyerdynamic
+Klipsch
+Pro-Ject
+Shokz
+Elipson
+NAD
+Cambridge Audio
+
+# audio | 4.5
+Sonos
+Bang & Olufsen, bang et olufsen
+~Focal
+Bowers & Wilkins
+Cabasse
+KEF
+Rega
+Thorens
+Rotel
+
+# audio | 16
+Devialet
+McIntosh
+Naim
+
+# wearable | 1.1
+Fitbit
+Amazfit
+Xiaomi
+Huawei
+
+# wearable | 2.8
+Garmin
+Suunto
+~Polar
+Coros
+Withings
+
+# gadget | 1.5
+TomTom
+Texas Instruments
+NumWorks
+Belkin
+Arlo
+Netatmo
+Somfy
+Eufy
+Apple
+`;

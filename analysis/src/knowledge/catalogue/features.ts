@@ -1,0 +1,70 @@
+/** A material or style that moves the price of an item whose model is unknown. */
+interface Feature {
+  id: string;
+  sectorIds: string[];
+  /** Runs on the title's words, folded. */
+  pattern: RegExp;
+  factor: number;
+}
+
+const WORN = ['clothing', 'shoes', 'bag', 'accessory'];
+const INTERIOR = ['furniture', 'home'];
+
+/** Model-labelled, January 2027. */
+export const FEATURES: Feature[] = [
+  {
+    id: 'leather',
+    sectorIds: [...WORN, 'furniture'],
+    pattern: /(?<!faux |simili |imitation |eco )\b(?:cuir|leather|pelle|piel|leder|leren|daim|suede)\b/,
+    factor: 1.45,
+  },
+  { id: 'imitation-leather', sectorIds: WORN, pattern: /\b(?:simili|(?:faux|imitation) (?:cuir|leather))/, factor: 0.6 },
+  {
+    id: 'fine-cloth',
+    sectorIds: WORN,
+    pattern: /\b(?:laine|wool|lana|wolle|soie|silk|seda|seta|lin|lino|linen|mohair|alpaga)\b/,
+    factor: 1.45,
+  },
+  {
+    id: 'cashmere',
+    sectorIds: WORN,
+    pattern: /\b(?:cachemire|cashmere|kaschmir|vison|shearling|peau lainee|mouton retourne)\b/,
+    factor: 2.3,
+  },
+  { id: 'long', sectorIds: ['clothing'], pattern: /\b(?:long|longue|largo|lungo|midi|maxi)\b/, factor: 1.2 },
+  { id: 'vintage', sectorIds: [...WORN, ...INTERIOR], pattern: /\b(?:vintage|ancien(?:ne)?s?|antique|art deco|annees \d0)\b/, factor: 1.3 },
+  {
+    id: 'limited',
+    sectorIds: [...WORN, 'toy', 'media'],
+    pattern: /\b(?:limitee|limited|limitada|collector|rare|collab|runway|archive)\b/,
+    factor: 1.5,
+  },
+  {
+    id: 'gold',
+    sectorIds: ['jewellery', 'watch'],
+    pattern: /(?<!plaque (?:or )?|plated )\b(?:(?:18|14) (?:k|carats?|ct)|or (?:massif|750|blanc|jaune))\b/,
+    factor: 20,
+  },
+  { id: 'silver', sectorIds: ['jewellery'], pattern: /\b(?:925|argent massif|sterling)\b/, factor: 2 },
+  {
+    id: 'solid-material',
+    sectorIds: ['furniture'],
+    pattern: /\b(?:massif|massive|chene|noyer|teck|merisier|marbre|travertin|oak|walnut|teak|marble)\b/,
+    factor: 1.5,
+  },
+  { id: 'carbon', sectorIds: ['cycle'], pattern: /\b(?:carbone?|ultegra|dura ace|di 2)\b/, factor: 2.2 },
+  { id: 'professional', sectorIds: ['white', 'kitchen', 'garden'], pattern: /\b(?:professionnel(?:le)?|industriel(?:le)?)\b/, factor: 2 },
+  { id: 'heat-pump', sectorIds: ['white'], pattern: /\b(?:pompe a chaleur|heat pump)\b/, factor: 1.5 },
+  {
+    id: 'sharp-screen',
+    sectorIds: ['tv', 'peripheral'],
+    pattern: /\b(?:4 k|uhd|qled|w?qhd|1440 p|(?:144|165|180|240) hz)\b/,
+    factor: 1.25,
+  },
+  {
+    id: 'large-set',
+    sectorIds: ['toy'],
+    pattern: /\b(?:technic|icons|ideas|creator expert|architecture|star wars|harry potter|chateau)\b/,
+    factor: 1.9,
+  },
+];

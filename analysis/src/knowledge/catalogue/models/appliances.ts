@@ -1,0 +1,215 @@
+/**
+ * Model-labelled, January 2027.
+ * `# brand | kind | traits`, then `name, aliases | release | new price | used price | size`.
+ */
+export const APPLIANCE_MODELS = `
+# Vorwerk | cooking-robot | famous
+~Thermomix | 2017 | 1200 | 450
+[Thermomix] TM21 | 1996 | 800 | 130
+[Thermomix] TM31 | 2004 | 990 | 230
+[Thermomix] TM5 | 2014 | 1139 | 400
+[Thermomix] TM6 | 2019 | 1399 | 690
+[Thermomix] TM7 | 2025-04 | 1599 | 1280
+
+# Moulinex | cooking-robot
+*[i-]Companion [XL] | 2018 | 699 | 220
+Companion Touch | 2021 | 999 | 400
+
+# Moulinex | multicooker | famous
+Cookeo [Plus] | 2018 | 229 | 80
+Cookeo Touch [Pro/Mini] | 2020 | 379 | 165
+
+# Silvercrest | cooking-robot | famous
+{Monsieur/mr} Cuisine [Plus] | 2016 | 229 | 85
+{Monsieur/mr} Cuisine Connect | 2019 | 359 | 160
+{Monsieur/mr} Cuisine Smart | 2022 | 499 | 280
+
+# Magimix | cooking-robot
+*Cook Expert | 2016 | 1299 | 560
+
+# Magimix | food-processor
+3200 [XL] | 2012 | 299 | 115
+4200 [XL] | 2012 | 379 | 150
+5200 [XL] | 2012 | 449 | 190
+
+# Kenwood | stand-mixer
+*Cooking Chef | 2017 | 1199 | 420
+kMix | 2017 | 349 | 130
+Chef [Titanium/XL] | 2017 | 499 | 190
+
+# KitchenAid | stand-mixer
+Artisan | 2010 | 649 | 280
+Classic | 2010 | 449 | 200
+Heavy Duty | 2010 | 749 | 350
+
+# De'Longhi | bean-to-cup-machine | famous
+Magnifica [S] | 2015 | 349 | 160
+Magnifica {Evo/Start} | 2021 | 449 | 225
+Dinamica [Plus] | 2017 | 599 | 280
+Eletta | 2019 | 849 | 400
+PrimaDonna | 2018 | 1199 | 480
+Rivelia | 2023 | 799 | 480
+La Specialista | 2020 | 549 | 290
+
+# De'Longhi | coffee-machine
+*Dedica | 2014 | 199 | 85
+
+# Philips | bean-to-cup-machine
+[Série] 2200 | 2019 | 349 | 165
+[Série] 3200 | 2019 | 499 | 220
+[Série] 4300 | 2020 | 599 | 270
+[Série] 5400 | 2020 | 699 | 320
+[Série] 5500 | 2024 | 699 | 390
+
+# Krups | bean-to-cup-machine
+Essential | 2016 | 349 | 140
+Evidence | 2018 | 599 | 230
+
+# Jura | bean-to-cup-machine
+E6 | 2018 | 899 | 420
+E8 | 2018 | 1199 | 580
+ENA 8 | 2019 | 999 | 450
+
+# Sage | coffee-machine | famous
+Barista Express | 2013 | 699 | 370
+Barista Pro | 2019 | 849 | 470
+Barista Touch | 2018 | 1099 | 620
+Sage Bambino [Plus] | 2019 | 449 | 240
+
+# Nespresso | pod-coffee-machine | famous
+Essenza [Mini] | 2017 | 99 | 38
+Inissia | 2014 | 99 | 30
+Nespresso + Pixie | 2011 | 149 | 40
+CitiZ | 2009 | 179 | 52
+Vertuo [Next/Pop/Plus] | 2020 | 129 | 42
+Lattissima | 2017 | 299 | 95
+Creatista [Plus/Pro] | 2017 | 499 | 230
+
+# Ninja | air-fryer
+Foodi [Max], dual zone, af 300, af 400 | 2021 | 229 | 115
+[Foodi] FlexDrawer, foodi flex, af 500 | 2023 | 269 | 150
+Double Stack | 2024 | 269 | 155
+
+# Ninja | ice-cream-maker
+Creami | 2022 | 229 | 140
+Slushi | 2024 | 349 | 220
+
+# Philips | air-fryer
+Airfryer + XXL | 2019 | 299 | 95
+
+# Moulinex | air-fryer
+*Easy Fry | 2021 | 129 | 50
+
+# Seb | air-fryer
+*Actifry | 2015 | 199 | 52
+
+# Tefal | electric-grill
+*OptiGrill [Plus] | 2016 | 169 | 58
+*Cake Factory | 2018 | 169 | 55
+
+# Philips | beer-dispenser
+*PerfectDraft [Pro] | 2012 | 269 | 140
+
+# Dyson | cordless-vacuum
+V6 | 2015 | 349 | 80
+V7 | 2017 | 349 | 105
+V8 | 2016 | 399 | 145
+V10 | 2018 | 549 | 190
+V11 | 2019 | 599 | 240
+V12 | 2021 | 649 | 310
+V15 | 2021 | 749 | 370
+Gen5 [Detect] | 2023 | 949 | 490
+Outsize | 2020 | 799 | 330
+
+# Dyson | vacuum-cleaner
+[Cinetic] Big Ball | 2016 | 449 | 130
+
+# Dyson | hair-straightener | famous faked
+Airwrap | 2019 | 549 | 290
+Airwrap + {i.d./id} | 2024 | 549 | 380
+Corrale | 2020 | 499 | 180
+Airstrait | 2023 | 499 | 290
+
+# Dyson | hair-dryer | faked
+*Supersonic, sèche cheveux dyson, dyson hair dryer | 2016 | 429 | 190
+
+# Dyson | electric-fan
+[Pure/Purifier] Hot + Cool | 2018 | 649 | 280
+{Pure/Purifier} Cool | 2018 | 549 | 220
+AM07, ventilateur dyson | 2014 | 349 | 150
+
+# Shark | hair-straightener
+*FlexStyle | 2022 | 299 | 155
+
+# ghd | hair-straightener | faked
+Gold | 2018 | 219 | 80
+Platinum [Plus] | 2018 | 279 | 110
+Chronos | 2023 | 329 | 180
+Duet | 2023 | 399 | 200
+
+# Rowenta | cordless-vacuum
+X-Force [Flex] | 2021 | 349 | 130
+Air Force | 2017 | 249 | 65
+
+# iRobot | robot-vacuum
+~Roomba | 2018 | 349 | 90
+Roomba i3 [Plus] | 2021 | 449 | 130
+Roomba i7 [Plus] | 2019 | 699 | 180
+Roomba [Combo] j7 [Plus] | 2021 | 799 | 250
+
+# Roborock | robot-vacuum
+S5 [Max] | 2019 | 449 | 120
+S6 [MaxV/Pure] | 2020 | 549 | 140
+S7 | 2021 | 549 | 200
+S7 + Ultra | 2022 | 1399 | 400
+S8 | 2023 | 699 | 280
+S8 + Ultra, s8 pro ultra | 2023 | 1499 | 540
+Qrevo [Pro] | 2023 | 849 | 380
+Q7 [Max] | 2022 | 449 | 150
+
+# Dreame | robot-vacuum
+L10s [Pro] Ultra | 2022 | 999 | 300
+L20 Ultra | 2023 | 1199 | 420
+X40 [Ultra] | 2024 | 1499 | 580
+
+# Tineco | floor-washer
+*Floor One | 2022 | 449 | 170
+
+# Bissell | floor-washer | famous
+CrossWave | 2019 | 299 | 95
+SpotClean [Pro] | 2019 | 179 | 90
+
+# Miele | vacuum-cleaner
+[Complete] C3 | 2015 | 329 | 115
+
+# Vorwerk | vacuum-cleaner
+[Kobold] VK200 | 2015 | 1300 | 380
+[Kobold] VK7 | 2022 | 1499 | 750
+*Kobold | 2012 | 1000 | 230
+
+# Miele | washing-machine
+W1 | 2018 | 1199 | 450 | 8
+
+# Miele | tumble-dryer
+T1 | 2018 | 1099 | 420 | 8
+
+# Bosch | washing-machine
+Série 4 | 2019 | 529 | 200 | 8
+Série 6 | 2019 | 679 | 260 | 9
+Série 8 | 2019 | 899 | 340 | 9
+
+# Bosch | dishwasher
+Série 2 | 2019 | 429 | 155
+Série 4 | 2019 | 579 | 200
+Série 6 | 2019 | 779 | 270
+
+# Samsung | washing-machine | famous
+EcoBubble | 2019 | 529 | 200 | 8
+AddWash | 2018 | 599 | 210 | 8
+
+# Philips | shaver
+*Lumea | 2019 | 449 | 180
+
+# Singer | sewing-machine
+Heavy Duty | 2015 | 299 | 155
+`;

@@ -1,0 +1,47 @@
+import { brandFactor } from '../../knowledge/catalogue/brands.ts';
+import { FEATURES } from '../../knowledge/catalogue/features.ts';
+import type { Goods, SizeUnit } from '../../types/goods.ts';
+import { computerPrice } from './computerPrice.ts';
+
+/** Price grows as size raised to this power. */
+const SIZE_POWER: Record<SizeUnit, number> = { gb: 0.4, in: 1.7, kg: 0.7, l: 0.5, cm: 0.9, seat: 0.6 };
+/** Within one model, more storage does not also mean a newer device. */
+const MODEL_STORAGE_POWER = 0.14;
+const LOT_POWER = 0.8;
+const CHILD_FACTOR = 0.55;
+const BRAND_POWER_WITH_PARTS = 0.15;
+/** Extras fetch less than they would alone, and never more than a share of the item. */
+const EXTRA_SHARE = 0.6;
+const MOST_FROM_EXTRAS = 0.6;
+
+export function brandPremium({ brand, kind, model }: Goods): number {
+  return (brand && !model ? brandFactor(brand, kind.sector) : null) ?? 1;
+}
+
+export function sizeFactor({ kind: { usualSize }, model, size }: Goods): number {
+  const reference = model ? model.size : usualSize?.value;
+  if (!size || !usualSize || !reference) return 1;
+  if (model && usualSize.unit === 'gb') return Math.max(0.5, size / reference) ** MODEL_STORAGE_POWER;
+  return (size / reference) ** SIZE_POWER[usualSize.unit];
+}
+
+/** A dear brand's price already assumes fine materials, so they count for less as the brand rises. */
+export function featureWeight(goods: Goods): number {
+  return Math.max(1, brandPremium(goods)) ** -0.6;
+}
+
+export function bundleFactor({ extras }: Goods, price: number): number {
+  const worth = extras.reduce((sum, { usedPrice, quantity }) => sum + usedPrice * quantity, 0);
+  return 1 + Math.min(MOST_FROM_EXTRAS, (EXTRA_SHARE * worth) / price);
+}
+
+/** The item's price in euros on the reference date, at the usual age and in the usual condition. */
+export function cataloguePrice(goods: Goods): number {
+  const { kind, model, parts, quantity, forChild, features } = goods;
+  const base = parts
+    ? computerPrice(kind, parts) * brandPremium(goods) ** BRAND_POWER_WITH_PARTS
+    : (model ?? kind).usedPrice * brandPremium(goods);
+  const materials = FEATURES.filter(({ id }) => features.includes(id)).reduce((product, { factor }) => product * factor, 1);
+  const lot = ((quantity ?? kind.usualQuantity) / kind.usualQuantity) ** LOT_POWER;
+  return base * sizeFactor(goods) * materials ** featureWeight(goods) * lot * (forChild ? CHILD_FACTOR : 1);
+}

@@ -1,0 +1,66 @@
+import { toCents } from '@analyser/contract/rules/money';
+import type { Confidence } from '@analyser/contract/schemas/enums';
+import fitted from '../../knowledge/catalogue/calibration.json' with { type: 'json' };
+import type { Estimate, EstimateBasis, PricingInput } from '../../types/estimate.ts';
+import type { Goods } from '../../types/goods.ts';
+import { itemTerms, marketTerms, type Terms } from './terms.ts';
+import { valueGoods } from './valueGoods.ts';
+
+export interface Calibration {
+  coefficients: Terms;
+  /** By `spreadGroup`: half the width of a range, in natural logarithms. */
+  spreads: Record<string, number>;
+}
+
+/** Model-labelled, for the groups that no listings cover. */
+export const USUAL_SPREADS: Record<EstimateBasis['level'], number> = { model: 0.22, brand: 0.45, kind: 0.62, language_model: 0.62 };
+const DEFECT_SPREAD = 0.1;
+const SPREAD_FOR_HIGH_CONFIDENCE = 0.3;
+const SPREAD_FOR_MEDIUM_CONFIDENCE = 0.56;
+
+/** The share of the estimate below which a price is bait rather than a bargain, and the estimate from which it is worth saying. */
+const FLOORS: Record<Confidence, { share: number; fromEuros: number } | null> = {
+  high: { share: 0.48, fromEuros: 110 },
+  medium: { share: 0.24, fromEuros: 300 },
+  low: null,
+};
+
+export function spreadGroup({ kind }: Goods, { level }: EstimateBasis): string {
+  return `${kind.sector.curve.id}:${level}`;
+}
+
+function confidenceOf(spread: number, { level }: EstimateBasis): Confidence {
+  if (level === 'kind' || spread > SPREAD_FOR_MEDIUM_CONFIDENCE) return 'low';
+  return level === 'model' && spread <= SPREAD_FOR_HIGH_CONFIDENCE ? 'high' : 'medium';
+}
+
+function floorCentsOf(euros: number, confidence: Confidence, { doubtful }: Goods, { defects }: EstimateBasis): number | null {
+  const floor = FLOORS[confidence];
+  return floor && euros >= floor.fromEuros && !doubtful && !(defects && confidence !== 'high')
+    ? toCents(Math.round(euros * floor.share))
+    : null;
+}
+
+/** Rounds as people quote prices. */
+function quotedCents(euros: number): number {
+  const step = euros < 50 ? 1 : euros < 300 ? 5 : euros < 2000 ? 10 : 50;
+  return toCents(Math.max(1, Math.round(euros / step) * step));
+}
+
+export function estimateGoods(input: PricingInput, { coefficients, spreads }: Calibration = fitted): Estimate | null {
+  const { goods } = input.identity;
+  if (!goods || goods.newerThanKnown) return null;
+  const { euros, basis } = valueGoods(input, goods);
+  const terms = Object.entries({ ...marketTerms(input, goods, euros), ...itemTerms(input, goods) });
+  const middle = euros * Math.exp(terms.reduce((sum, [term, value]) => sum + value * (coefficients[term] ?? 0), 0));
+  const spread = spreads[spreadGroup(goods, basis)] ?? USUAL_SPREADS[basis.level];
+  const width = Math.exp(spread + (basis.defects ? DEFECT_SPREAD : 0));
+  const confidence = confidenceOf(spread, basis);
+  return {
+    lowCents: quotedCents(middle / width),
+    highCents: quotedCents(middle * width),
+    confidence,
+    floorCents: floorCentsOf(middle, confidence, goods, basis),
+    basis,
+  };
+}

@@ -1,0 +1,35 @@
+import type { PricingInput } from '../../types/estimate.ts';
+import type { Condition } from '../../types/evidence.ts';
+import type { Goods } from '../../types/goods.ts';
+
+type Evidence = PricingInput['evidence'];
+
+/** For a phone, against the usual ad; a curve's `conditionWeight` stretches them. Parts-only items are priced as dead. */
+const CONDITION_FACTORS: Record<Condition, number> = {
+  sealed: 1.2,
+  like_new: 1.09,
+  refurbished: 1.03,
+  very_good: 1.02,
+  good: 0.94,
+  fair: 0.84,
+  for_parts: 0.84,
+};
+const DEAD_FACTOR = 0.33;
+const DEFECT_FACTORS: Record<string, number> = { cosmetic: 0.9, minor: 0.82, major: 0.6, dead: DEAD_FACTOR };
+
+const USUAL_BATTERY_PERCENT = 90;
+const LOSS_PER_BATTERY_POINT = 0.005;
+
+export function conditionFactor({ kind }: Goods, { condition }: Evidence): number {
+  return condition ? CONDITION_FACTORS[condition.grade] ** kind.sector.curve.conditionWeight : 1;
+}
+
+/** The worst defect sets the price: sellers often describe one fault in several sentences. */
+export function defectFactor({ signals, condition }: Evidence): number {
+  const factors = signals.filter(({ code }) => code === 'defect').map(({ variant }) => DEFECT_FACTORS[variant] ?? 1);
+  return Math.min(condition?.grade === 'for_parts' ? DEAD_FACTOR : 1, ...factors);
+}
+
+export function batteryFactor(percent: number | undefined): number {
+  return 1 + LOSS_PER_BATTERY_POINT * ((percent ?? USUAL_BATTERY_PERCENT) - USUAL_BATTERY_PERCENT);
+}
