@@ -1,6 +1,7 @@
 import { type Concept, FAULTS } from '../knowledge/language/lexicon.ts';
 import type { SignalVariant } from '../types/evidence.ts';
-import { isAssertion, type Statement } from './parsing/statement.ts';
+import type { Deal } from './deal.ts';
+import { isAssertion, type Statement, wordingOf } from './parsing/statement.ts';
 
 export type Fault = SignalVariant<'defect'> | 'light_wear' | 'repaired';
 
@@ -13,13 +14,23 @@ const NOT_THE_GOODS: Concept[] = [
   'protectedPayment',
   'transfer',
   'ultimatum',
+  'mailOrText',
+  'cannotMeet',
+  'flatRefusal',
   'sellersLife',
   'ownCamera',
 ];
 const PAPERWORK: Concept[] = ['invoice', 'registration', 'inspection', 'servicing', 'timingBelt', 'warranty'];
 
-export function failsToWork({ clause }: Statement): boolean {
-  return clause.says('dead', 'malfunction') || (clause.denies('works') && !clause.says('works', 'untested', 'unsure'));
+/** "À rayures" is a pattern and "a des rayures" is damage: only the article differs, and phrases pass over articles. */
+const STRIPED = /\ba (?:fines |grosses )?rayures/;
+
+export function failsToWork({ clause }: Statement, deal: Deal): boolean {
+  if (clause.says('staysCool')) return deal.identity.category === 'appliances' || deal.identity.category === 'other';
+  return (
+    clause.says('dead', 'malfunction') ||
+    (clause.denies('works') && !clause.says('works', 'untested', 'unsure') && !clause.names('trial', 'picture'))
+  );
 }
 
 export function hasWeakBattery({ clause, before, asked, turn }: Statement): boolean {
@@ -28,21 +39,28 @@ export function hasWeakBattery({ clause, before, asked, turn }: Statement): bool
   return (clause.names('battery') || isImplied) && clause.says('weak');
 }
 
-function wearOf({ clause, sentence, before }: Statement): Fault | null {
+function wearOf(statement: Statement): Fault | null {
+  const { clause, sentence, before } = statement;
   if (clause.says('blemish')) return sentence.says('faint') && !clause.says('severe') ? 'light_wear' : 'cosmetic';
-  if (!clause.says('scratch', 'wear')) return null;
+  if (!clause.says('scratch', 'wear') || STRIPED.test(wordingOf(statement))) return null;
   const isLight = sentence.names('faint', 'slight') || before.says('faint');
   return !clause.names('faint') && (clause.says('severe') || (clause.says('scratch') && !isLight)) ? 'cosmetic' : 'light_wear';
 }
 
-function gravityOf(statement: Statement): Fault | null {
+function gravityOf(statement: Statement, deal: Deal): Fault | null {
   const { clause } = statement;
   const namesPart = clause.names('vitalPart', 'smallPart', 'accessory', 'battery');
   const isSmall = clause.names('smallPart', 'accessory', 'battery') && !clause.names('vitalPart');
   if (clause.says('forParts') || (clause.says('dead') && !namesPart)) return 'dead';
-  if (failsToWork(statement)) return isSmall ? 'minor' : 'major';
+  if (failsToWork(statement, deal)) return isSmall ? 'minor' : 'major';
   if (clause.says('breakage')) return clause.names('vitalPart') ? 'major' : 'minor';
   if (hasWeakBattery(statement)) return 'minor';
+  if (
+    clause.says('exception') &&
+    (statement.before.says('works') || (statement.before.says('yes') && statement.asked.says('works'))) &&
+    !clause.names('scratch', 'wear', 'blemish')
+  )
+    return 'minor';
   if (clause.says('missingPart', 'needsRepair') && (namesPart || !clause.names(...PAPERWORK, 'routineCare'))) {
     return clause.says('needsRepair') && clause.names('vitalPart') ? 'major' : 'minor';
   }
@@ -65,20 +83,20 @@ function namesOtherPart(mentions: { concept: Concept }[]): boolean {
 }
 
 /** What a statement admits about the item's state. */
-export function readFault(statement: Statement): Fault | null {
+export function readFault(statement: Statement, deal: Deal): Fault | null {
   const { clause, sentence, after, isEcho } = statement;
-  const gravity = isAssertion(statement) ? gravityOf(statement) : null;
+  const gravity = isAssertion(statement) ? gravityOf(statement, deal) : null;
   if (!gravity || clause.names(...NOT_THE_GOODS, 'hypothetical')) return null;
   const isWrapping = clause.says('wrapping') || (isEcho && after.says('wrapping')) || sentence.says('onlyWrapping');
-  if (isWrapping && !failsToWork(statement)) return null;
+  if (isWrapping && !failsToWork(statement, deal)) return null;
   return gravity !== 'light_wear' && isRepaired(statement) ? 'repaired' : gravity;
 }
 
-export function readDefect(statement: Statement): SignalVariant<'defect'> | null {
-  const fault = readFault(statement);
+export function readDefect(statement: Statement, deal: Deal): SignalVariant<'defect'> | null {
+  const fault = readFault(statement, deal);
   return fault === 'light_wear' || fault === 'repaired' ? null : fault;
 }
 
-export function claimsNoDamage(statement: Statement): boolean {
-  return isAssertion(statement) && (statement.clause.denies(...FAULTS) || statement.clause.says('noDamage')) && !readFault(statement);
+export function claimsNoDamage(statement: Statement, deal: Deal): boolean {
+  return isAssertion(statement) && (statement.clause.denies(...FAULTS) || statement.clause.says('noDamage')) && !readFault(statement, deal);
 }

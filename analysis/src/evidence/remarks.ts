@@ -4,7 +4,7 @@ import { claimsNoDamage, readFault } from './faults.ts';
 import { quoteClause, type Statement } from './parsing/statement.ts';
 
 interface RemarkRule {
-  holds: (statement: Statement) => boolean;
+  holds: (statement: Statement, deal: Deal) => boolean;
   /** A signal that makes the remark worthless. */
   voidedBy?: SignalCode;
 }
@@ -15,8 +15,8 @@ const RULES: Record<RemarkCode, RemarkRule> = {
     voidedBy: 'refuses_verification',
   },
   no_damage: { holds: claimsNoDamage, voidedBy: 'defect' },
-  light_wear: { holds: statement => readFault(statement) === 'light_wear' },
-  past_repair: { holds: statement => readFault(statement) === 'repaired' },
+  light_wear: { holds: (statement, deal) => readFault(statement, deal) === 'light_wear' },
+  past_repair: { holds: (statement, deal) => readFault(statement, deal) === 'repaired' },
   first_owner: { holds: ({ clause }) => clause.says('firstOwner'), voidedBy: 'contradiction' },
   firm_price: { holds: ({ clause }) => clause.says('firmPrice') || clause.denies('negotiable') },
   negotiable: { holds: ({ clause }) => clause.says('negotiable') && !clause.says('firmPrice') },
@@ -24,9 +24,9 @@ const RULES: Record<RemarkCode, RemarkRule> = {
   delivery_only: { holds: ({ clause, turn }) => clause.says('deliveryOnly') && !turn.says('inPerson') },
 };
 
-export function gatherRemarks({ statements }: Deal, signals: Signal[]): Evidence['remarks'] {
+export function gatherRemarks(deal: Deal, signals: Signal[]): Evidence['remarks'] {
   const remarks = Object.entries(RULES).flatMap(([remark, { holds, voidedBy }]) => {
-    const statement = signals.some(({ code }) => code === voidedBy) ? undefined : statements.find(holds);
+    const statement = signals.some(({ code }) => code === voidedBy) ? undefined : deal.statements.find(said => holds(said, deal));
     return statement ? [[remark, quoteClause(statement)]] : [];
   });
   return Object.fromEntries(remarks);

@@ -41,9 +41,9 @@ function promisesOf(statement: Statement): string[] {
   ];
 }
 
-function retractionsOf(statement: Statement): string[] {
+function retractionsOf(statement: Statement, deal: Deal): string[] {
   const { clause } = statement;
-  const isDefect = readDefect(statement) !== null;
+  const isDefect = readDefect(statement, deal) !== null;
   return [
     ...(isDefect ? [...stemsOf(statement, DAMAGE, false), 'flawless'] : []),
     ...(clause.says('missingPart') ? stemsOf(statement, ['accessory'], false) : []),
@@ -54,14 +54,14 @@ function retractionsOf(statement: Statement): string[] {
 }
 
 /** "Aucune rayure", "complet" or "jamais servi" in the ad, and the opposite in a message. */
-export function conditionConflicts({ statements }: Deal): Signal[] {
-  const assertions = statements.filter(isAssertion);
+export function conditionConflicts(deal: Deal): Signal[] {
+  const assertions = deal.statements.filter(isAssertion);
   const inAd = assertions.filter(statement => !isMessage(statement));
   const promises = new Map(inAd.flatMap(statement => promisesOf(statement).map(key => [key, statement] as const)));
-  for (const disclosed of inAd.flatMap(retractionsOf)) promises.delete(disclosed);
+  for (const disclosed of inAd.flatMap(statement => retractionsOf(statement, deal))) promises.delete(disclosed);
 
   return assertions.filter(isMessage).flatMap(statement => {
-    const promise = retractionsOf(statement)
+    const promise = retractionsOf(statement, deal)
       .map(key => promises.get(key))
       .find(Boolean);
     return promise ? contradiction('condition', quoteClause(promise), quoteClause(statement)) : [];

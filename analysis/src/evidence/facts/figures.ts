@@ -14,6 +14,6 @@ export function batteryPercentIn(statement: Statement): number | undefined {
   const { clause, before, asked, tokens } = statement;
   const isImplied = (asked.names('battery') || (before.names('battery') && tokens.length <= 4)) && !clause.names('works', 'genuine');
   if (!clause.names('number') || !(clause.names('battery') || isImplied) || clause.names('chargeLevel')) return undefined;
-  const percent = Number(PERCENT.exec(wordingOf(statement))?.[1]);
+  const percent = Number(PERCENT.exec(wordingOf(statement))?.[1] ?? wordingOf(statement));
   return percent >= LOWEST_HEALTH_PERCENT && percent <= 100 ? percent : undefined;
 }

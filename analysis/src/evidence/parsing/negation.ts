@@ -10,9 +10,11 @@ const subjects = wordSet(SUBJECTS);
 const conjunctions = wordSet('et and ou or ni nor /');
 const spokenNegations = wordSet('pas plus rien');
 
+const LIST_TOKENS = 5;
 const GRAMMATICAL: Concept[] = ['negator', 'lateNegator', 'spokenVerb', 'transparent', 'yes', 'no', 'courtesy', 'past'];
 const LISTED: Concept[] = [...FAULTS, ...UNPROTECTED_MEANS, 'deposit', 'intermediary', 'messagingApp', 'accident', 'transparent'];
-const PASSED_THROUGH: Concept[] = ['transparent', 'vitalPart', 'smallPart'];
+const VERBS: Concept[] = ['spokenVerb', 'willBeDone', 'sellersOwn', 'invitation', 'disclose', 'included', 'optional', 'comesBack'];
+const PASSED_THROUGH: Concept[] = ['transparent', 'vitalPart', 'smallPart', 'account'];
 
 interface Words {
   tokens: Token[];
@@ -59,14 +61,21 @@ function isRestriction(words: Words, { from }: Match): boolean {
   return wordAt(words, from) === 'ne' && closing?.word === 'que';
 }
 
+/** "Elle marche pas", but not "elle marche pas de rayure". */
+function isSpokenNegation(words: Words, { concept, to }: Match): boolean {
+  return VERBS.includes(concept) && spokenNegations.has(wordAt(words, to)) && !['de', 'que'].includes(wordAt(words, to + 1));
+}
+
 function negationStart(words: Words, match: Match): number[] {
   if (match.concept === 'negator') return isRestriction(words, match) ? [] : [match.to];
-  const isSpoken = match.concept === 'spokenVerb' && spokenNegations.has(wordAt(words, match.to));
-  return isSpoken && !['de', 'que'].includes(wordAt(words, match.to + 1)) ? [match.from] : [];
+  return isSpokenNegation(words, match) ? [match.from] : [];
 }
 
 /** "…, choc ou fissure": the rest of a list that began under a negation. */
-function isBareList(words: Words): boolean {
+function continuesList(words: Words): boolean {
+  const isAlternative = words.tokens.some(({ word }) => ['ou', 'or', 'ni'].includes(word)) && isWithin(words, 0, [...FAULTS]);
+  if (words.tokens.length <= LIST_TOKENS && (isAlternative || (wordAt(words, 0) === 'de' && !isWithin(words, 1, ['slight', 'severe']))))
+    return true;
   return words.tokens.every(({ word }, at) => links.has(word) || conjunctions.has(word) || isWithin(words, at, LISTED));
 }
 
@@ -78,9 +87,9 @@ export interface Negation {
 
 export function findNegation(tokens: Token[], matches: Match[], wasOpen: boolean): Negation {
   const words = { tokens, matches };
-  const isAlternative = tokens.length <= 4 && tokens.some(({ word }) => ['ou', 'or', 'ni'].includes(word));
+
   const scopes = matches.flatMap(match => negationStart(words, match)).map(from => ({ from, to: reachForward(words, from) }));
-  if (wasOpen && (isBareList(words) || (isAlternative && isWithin(words, 0, [...FAULTS])))) scopes.push({ from: 0, to: tokens.length });
+  if (wasOpen && continuesList(words)) scopes.push({ from: 0, to: tokens.length });
 
   const isInScope = ({ from }: Match): boolean => scopes.some(scope => scope.from <= from && from < scope.to);
   const lateNegators = matches.filter(
@@ -89,6 +98,9 @@ export function findNegation(tokens: Token[], matches: Match[], wasOpen: boolean
   );
   // A phrase that holds its own negation ("charge plus") already means what it says.
   const isDeniable = ({ from, to }: Match): boolean => !tokens.slice(from, to).some(({ word }) => negativeWords.has(word));
-  const denied = [...matches.filter(isInScope), ...lateNegators.flatMap(({ from }) => reachBack(words, from))].filter(isDeniable);
+  const denied = [
+    ...matches.filter(match => isInScope(match) || isSpokenNegation(words, match)),
+    ...lateNegators.flatMap(({ from }) => reachBack(words, from)),
+  ].filter(isDeniable);
   return { denied: new Set(denied), staysOpen: scopes.some(({ from, to }) => from < to && to >= tokens.length) };
 }

@@ -4,12 +4,13 @@ import type { Deal } from '../deal.ts';
 import { isMessage, type Statement } from '../parsing/statement.ts';
 import { demandRule } from './rule.ts';
 
-function asksDeposit({ clause, sentence }: Statement, { seller }: Deal): boolean {
+function asksDeposit({ clause, sentence, turn }: Statement): boolean {
   const isOnSite =
     sentence.says('inPerson', 'trial') &&
     !sentence.says('beforeSeeing', 'beforehand', 'balance', 'toReserve', 'intermediary', ...UNPROTECTED_MEANS);
   const isAfterSeeing = clause.says('inPerson') && !clause.says('balance', 'beforeSeeing');
-  return clause.says('deposit') && !isOnSite && !isAfterSeeing && !seller.says('rental');
+  const isPrecondition = clause.says('withoutDeposit') && sentence.denies('holding');
+  return (clause.says('deposit') || isPrecondition) && !isOnSite && !isAfterSeeing && !turn.says('rental');
 }
 
 function asksFee(statement: Statement): boolean {
@@ -24,7 +25,7 @@ function asksMoneyFirst(statement: Statement, { buyingMethod }: Deal): boolean {
   const { clause, sentence } = statement;
   const movesMoney = clause.says('pay', ...UNPROTECTED_MEANS);
   if (!(movesMoney || clause.says('amount')) || (sentence.denies('pay', 'deposit') && !movesMoney)) return false;
-  if (clause.says('protectedPayment', 'bought') || (clause.says('inPerson', 'cash') && !clause.says('balance'))) return false;
+  if (clause.says('protectedPayment', 'newPrice') || (clause.says('inPerson', 'cash') && !clause.says('balance'))) return false;
   if (sentence.says('balance') && clause.says('amount') && sentence.says('atOnce', 'beforehand', ...UNPROTECTED_MEANS)) return true;
   if (!movesMoney) return clause.says('toReserve', 'beforeSeeing') && !clause.says('priceAgreement');
   if (clause.says('beforeSeeing', 'toReserve')) return true;
@@ -38,7 +39,7 @@ function asksMoneyFirst(statement: Statement, { buyingMethod }: Deal): boolean {
 function variantOf(statement: Statement, deal: Deal): SignalVariant<'advance_payment'> | null {
   if (statement.clause.says('payAgain') && isMessage(statement)) return 'pay_again';
   if (asksFee(statement)) return 'fee';
-  return asksDeposit(statement, deal) || asksMoneyFirst(statement, deal) ? 'deposit' : null;
+  return asksDeposit(statement) || asksMoneyFirst(statement, deal) ? 'deposit' : null;
 }
 
 export const advancePayment = demandRule('advance_payment', (statement, deal) => {

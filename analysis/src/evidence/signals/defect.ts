@@ -18,9 +18,10 @@ function repairCostIn(statements: Statement[]): number | undefined {
     .find(Boolean);
 }
 
-export const defect: SignalRule = ({ statements }) => {
+export const defect: SignalRule = deal => {
+  const { statements } = deal;
   const defects = statements.flatMap((statement, index): Signal[] => {
-    const variant = readDefect(statement);
+    const variant = readDefect(statement, deal);
     if (!variant) return [];
     const quoted = statement.tokens.length < CLEAR_CLAUSE_WORDS && isMessage(statement) ? quoteSentence(statement) : quoteClause(statement);
     return [{ code: 'defect', variant, firm: true, repairCostCents: repairCostIn(statements.slice(index, index + 4)), ...quoted }];

@@ -14,6 +14,7 @@ const VARIANTS = {
 
 function isTiedToAccount({ clause, sentence, asked }: Statement): boolean {
   if (sentence.names('bypass', 'pay', 'siteAccount')) return false;
+  if (clause.names('account') && clause.denies('released') && !clause.denies('locked')) return true;
   if (clause.denies('credentials') && clause.says('notOwned')) return true;
   return (
     clause.says('locked') &&

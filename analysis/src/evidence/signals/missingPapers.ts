@@ -1,3 +1,4 @@
+import { shownTopics } from '../topics/shownTopics.ts';
 import { inspectionStance, registrationStance } from '../topics/vehicleTopics.ts';
 import { admissionRule, type SignalRule } from './rule.ts';
 
@@ -9,4 +10,10 @@ const admissions = admissionRule('missing_papers', (statement, deal) => {
   return lacksInspection ? { variant: 'inspection', firm: true, topic: 'inspection' } : null;
 });
 
-export const missingPapers: SignalRule = deal => (deal.identity.category === 'vehicles' ? admissions(deal) : []);
+const flawedReports: SignalRule = deal =>
+  shownTopics(deal).flatMap(({ state, ...report }) =>
+    state === 'denied' ? { code: 'missing_papers', variant: 'inspection', firm: true, ...report } : []
+  );
+
+export const missingPapers: SignalRule = deal =>
+  deal.identity.category === 'vehicles' ? [...admissions(deal), ...flawedReports(deal)] : [];

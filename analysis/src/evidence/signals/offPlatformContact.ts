@@ -3,7 +3,8 @@ import { demandRule } from './rule.ts';
 
 function movesToApp(statement: Statement): boolean {
   const { clause, sentence } = statement;
-  return clause.says('messagingApp') && !clause.says('feature') && sentence.says('contact', 'phoneNumber', 'only', 'leavesSite');
+  const isInvited = isMessage(statement) || clause.says('contact', 'only') || sentence.says('phoneNumber', 'leavesSite');
+  return clause.says('messagingApp') && isInvited && (clause.says('contact') || !sentence.says('feature'));
 }
 
 function movesToMailOrText(statement: Statement): boolean {

@@ -42,12 +42,13 @@ function isRemote(statement: Statement, { buyingMethod, seller }: Deal): boolean
 
 function readMeans(statement: Statement, deal: Deal): Reading<'off_platform_payment'> | null {
   const { clause, sentence, turn } = statement;
+  if (clause.says('bankDetails') && turn.says('secureClaim') && !turn.says('bypass', 'inPerson'))
+    return { variant: 'fake_secure_payment', firm: true };
   const variant = clause.choose(VARIANTS);
   if (!variant || !isAboutPaying(statement) || isFaceToFace(statement) || !isRemote(statement, deal)) return null;
 
   const isPlainPaypal = !clause.says(...UNPROTECTED_MEANS.filter(means => means !== 'paypal'));
   if (isPlainPaypal && (turn.says('goodsAndServices') || !turn.says('bypass', 'deposit', 'toReserve', 'beforeSeeing'))) return null;
-  if (clause.says('bankDetails') && turn.says('secureClaim') && !turn.says('bypass')) return { variant: 'fake_secure_payment', firm: true };
 
   const hasSafeChoice =
     !turn.says('bypass') && !clause.says('only') && turn.says('protectedPayment', 'goodsAndServices', 'inPerson', 'cash');

@@ -21,11 +21,13 @@ const CHECKS: Concept[] = ['trial', 'visit', 'picture', ...DOCUMENTS];
 function isExcused({ sentence, turn, asked }: Statement): boolean {
   const isRegistrationCopy = [sentence, asked].some(span => span.names('registrationCopy')) && !turn.denies('record');
   const isPutOff = turn.says('postponed') && turn.says('invitation', 'sellersOwn');
-  return isRegistrationCopy || isPutOff || sentence.says('safeguard', 'untested') || turn.says('offersInstead');
+  return isRegistrationCopy || isPutOff || sentence.names('safeguard') || sentence.says('untested') || turn.says('offersInstead');
 }
 
 function deniesCheck(statement: Statement, { buyingMethod }: Deal): boolean {
   const { clause, sentence, isEcho, asked } = statement;
+  if (clause.names('retest', 'secretCode') || clause.denies('refusal', 'trouble')) return false;
+  if (clause.says('flatRefusal')) return true;
   if (clause.denies('trial') || (clause.denies('visit') && buyingMethod === 'pickup')) return !isEcho || asked.names('asking');
   if (isEcho) return clause.denies('picture', 'serial', 'record') && clause.names('asking', 'disclose');
   if (clause.denies('morePictures', 'picture') && isMessage(statement)) return clause.names('morePictures') || statement.tokens.length <= 4;
@@ -82,7 +84,7 @@ function unansweredRequests({ exchanges }: Deal): Signal[] {
     const evasion = reply.find(({ clause }) => clause.says('evasion'));
     if (evasion && !turn.says('notOwned', ...checks.filter(check => check !== 'picture'))) return signal('dodged', evasion);
 
-    if (answer || turn.names(...checks, 'unsure', 'notOwned', 'invitation')) return [];
+    if (answer || turn.names(...checks, 'unsure', 'notOwned', 'postponed', 'inPerson')) return [];
     const isRepeated = checks.some(check => passedOver.has(check));
     checks.forEach(check => passedOver.add(check));
     return isRepeated ? signal('dodged', opening) : [];

@@ -24,10 +24,11 @@ export function warrantyStance(statement: Statement, { asOf }: Deal): Stance {
   return end ? 'claimed' : clause.names('warranty') ? possession(statement, 'warranty') : null;
 }
 
-export function workingStance(statement: Statement, { identity }: Deal): Stance {
+export function workingStance(statement: Statement, deal: Deal): Stance {
+  const { identity } = deal;
   const { clause, sentence } = statement;
-  if (failsToWork(statement)) {
-    const defect = readDefect(statement);
+  if (failsToWork(statement, deal)) {
+    const defect = readDefect(statement, deal);
     const isPartial =
       defect === 'minor' || identity.category === 'vehicles' || (identity.typeId !== 'watch' && identity.category === 'fashion');
     return defect === 'dead' || (defect && !(isPartial && statement.turn.says('works'))) ? 'denied' : null;
@@ -38,17 +39,22 @@ export function workingStance(statement: Statement, { identity }: Deal): Stance 
 
 export function accessoriesStance(statement: Statement): Stance {
   const { clause, sentence, turn, passage } = statement;
+  if (clause.says('bare') && !turn.says('accessory')) return 'denied';
   if (!clause.names('accessory'))
     return clause.says('complete') && passage.field !== 'title' && !clause.names('servicing') ? 'claimed' : null;
   if (clause.names('emptyBox', 'gearbox')) return null;
   if (possession(statement, 'accessory') === 'denied')
     return clause.names('packaging') && turn.says('accessory') && !clause.says('accessory') ? null : 'denied';
-  return sentence.says('included') || sentence.says('invoice') ? 'claimed' : null;
+  return sentence.says('included', 'invoice') ||
+    statement.isEcho ||
+    (statement.tokens.length <= 3 && passage.field === 'description' && !clause.names('vitalPart'))
+    ? 'claimed'
+    : null;
 }
 
-export function batteryStance(statement: Statement): Stance {
+export function batteryStance(statement: Statement, deal: Deal): Stance {
   const { clause, sentence } = statement;
-  if (hasWeakBattery(statement)) return readFault(statement) === 'repaired' ? 'claimed' : 'denied';
+  if (hasWeakBattery(statement)) return readFault(statement, deal) === 'repaired' ? 'claimed' : 'denied';
   const percent = batteryPercentIn(statement);
   if (sentence.says('weak') && !sentence.says('repaired') && !clause.names('battery')) return null;
   if (percent) return percent < WORN_BATTERY_PERCENT && sentence.says('weak', 'needsRepair') ? 'denied' : 'claimed';
@@ -82,7 +88,7 @@ export function authenticityStance(statement: Statement, { identity }: Deal): St
   if (identity.category === 'vehicles') return null;
   if (admitsFake(statement) || (hintsAtFake(statement) && identity.oftenFaked)) return 'denied';
   const { clause, turn } = statement;
-  const isClaimed = (clause.says('genuine') && !clause.names('sparePart', 'repaired')) || clause.denies('fake');
+  const isClaimed = (clause.says('genuine') && !clause.names('battery', 'repaired')) || clause.denies('fake');
   return isClaimed && !clause.says('unsure') && !turn.says('fakeHint') ? 'claimed' : null;
 }
 

@@ -10,6 +10,7 @@ export function registrationStance(statement: Statement): Stance {
   const { clause, sentence } = statement;
   if (clause.says('unregistered') && !clause.names('sparePart')) return 'denied';
   if (clause.says('notMyName') && !clause.names('invoice')) return 'denied';
+  if (clause.names('inMyName') && !clause.names('invoice', 'cash')) return clause.says('inMyName') ? 'claimed' : 'denied';
   if (!isAbout(statement, 'registration') || (clause.names('registrationCopy') && !clause.says('ownName'))) return null;
   if (clause.says('otherName')) return 'denied';
   if (clause.says('ownName')) return 'claimed';
@@ -45,11 +46,16 @@ export function inspectionStance(statement: Statement, { asOf }: Deal): Stance {
 export function serviceStance(statement: Statement, { identity }: Deal): Stance {
   const { clause } = statement;
   if (clause.says('needsRepair', 'due') && !clause.denies('servicing')) return null;
-  const hasInvoices = identity.category === 'vehicles' && clause.names('invoices');
+  const hasInvoices =
+    identity.category === 'vehicles' &&
+    clause.names('invoices') &&
+    !clause.names('servicing', 'purchaseInvoice') &&
+    !isAbout(statement, 'timingBelt');
   return possession(statement, hasInvoices ? 'invoices' : 'servicing');
 }
 
 export function accidentStance({ clause }: Statement): Stance {
+  if (clause.says('accidentFree')) return 'claimed';
   if (clause.says('accident')) return clause.says('sellersLife', 'hypothetical', 'unsure') ? null : 'denied';
   return clause.denies('accident') ? 'claimed' : null;
 }

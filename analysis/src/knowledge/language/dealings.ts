@@ -32,7 +32,8 @@ export const DEALINGS = {
   rendezvous: `
     se|nous|me|vous retrouve|trouve, quand|lorsque|des_que|une_fois|si .. arrive*|devant|en_bas|etes_la|es_la|route|partez|pars|gare|perdu|sur_place|parking, en arrivant|partant, votre|ton arrivee,
     retard, empechement, imprevu, au cas ou, pour le rdv|rendez|retrait|jour, jour je, interphone, digicode, portail, sonnez, je descends, vous|te ouvrir|ouvre,
-    when|once|if .. arrive|outside|here|close|near|nearby|lost|way|downstairs|leave|set_off|parked|there, find|spot me|us|each|the_house|the_place, running late, on the day, in case, buzzer, come down`,
+    when|once|if .. arrive|outside|here|close|near|nearby|lost|way|downstairs|leave|set_off|parked|there, find|spot me|us|each|the_house|the_place, running late, on the day, in case, buzzer, come down,
+    not find|spot|see me|us|it|the`,
   link: 'lien, url, formulaire, page de? paiement|securise, link, payment page|portal, this|the form',
   finalise: `finalis*, finaliz*, valide|confirme .. commande|achat|vente|transaction|livraison|reservation, confirm|complete .. order|purchase|delivery`,
   /** A link given for information. */
@@ -49,7 +50,7 @@ export const DEALINGS = {
     am|live|living|work*|moved|relocated|based|currently|posted|back|stuck|now .. ${FAR_PLACES}, abroad, overseas, offshore, deployed, deployment, stationed, out of the? country|town, oil rig, at sea, in hospital,
     am|working away, have moved|relocated, business trip, in the army|military|navy`,
   cannotMeet: `
-    peux|pourrai|pourrez|pouvez|peut|pourra|pouvons|pourrons|pouvant|serai|pourrais pas|plus .. ${MEET}, ne peux|pourrai|pourrez|puis|pouvant .. ${MEET}, impossib*|pas_possible|pas_en_mesure|empeche .. ${MEET},
+    peux|pourrai|pourrez|pouvez|peut|pourra|pouvons|pourrons|pouvant|serai|pourrais pas|plus .. ${MEET}, ne peux|pourrai|pourrez|puis|pouvant .. ${MEET}, impossib*|pas_possible|pas_en_mesure|empeche|permet_pas|permet_plus|incapacite|difficile .. ${MEET},
     pas|aucun|aucune|ni de? remise|visite|rdv|rencontre|retrait|main_propre, ${MEET} .. impossible|pas_possible|pas_envisageable|complique|exclu, tout .. a distance, personne .. pour .. ${MEET},
     can|could|will not .. ${MEET_EN}, unable|not_able|impossible|no_way .. ${MEET_EN}, no ${MEET_EN}, ${MEET_EN} .. not_possible|impossible|not_an_option`,
   intermediary: `
@@ -91,12 +92,13 @@ export const DEALINGS = {
   relayPoint: `relais, locker, consigne, casier, retirer .. colis, pickup point`,
   bring: `apporte, amene, ramene, munissez, muni, prevoyez, pensez a, venez avec, presente, presentation, bring`,
   sendMe: `envoye|envoie|transmet* moi, me envoye|envoie|transmet*, send me`,
-  handOver: `donne|envoye|envoie|renvoye|renvoie|communique|transmet*|transfere|dites|dis|dicte|lisez|lis|file|passe|indique|recopie|repete|ecris|ecrivez|balance le|la|les? moi, me le|la|les? donne|donniez|envoye|envoie|envoyiez|renvoye|renvoie|communiqu*|transmet*|transfere|dire|dis|dites|dicte|lire|lis|lisez|file|indique|recopie|repete|fourni*|confirme, besoin, il me faut|faudra|faudrait, je attends le code, ce est quoi le, quel est, recopie|tape|colle|note|ecris|ecrivez .. ici, send|give|tell|text|forward|read|type|pass .. me|back|here|over, i need, what is the|your, reply with, share, let me know`,
+  handOver: `donne|envoye|envoie|renvoye|renvoie|communique|transmet*|transfere|dites|dis|dicte|lisez|lis|file|passe|indique|recopie|repete|ecris|ecrivez|balance le|la|les? moi, me le|la|les? redonne|retransmet*|passe|partage|retourne|ecrire|copie|faire_suivre|donne|donniez|envoye|envoie|envoyiez|renvoye|renvoie|communiqu*|transmet*|transfere|dire|dis|dites|dicte|lire|lis|lisez|file|indique|recopie|repete|fourni*|confirme, besoin, il me faut|faudra|faudrait, je attends le code, ce est quoi le, quel est, recopie|tape|colle|note|ecris|ecrivez .. ici, send|give|tell|text|forward|read|type|pass .. me|back|here|over, i need, what is the|your, reply with, share, let me know`,
   cardData: `
     numero|chiffres|code|infos|informations|coordonnees|photo|details|donnees|recto|empreinte .. carte_bancaire|carte_bleue|cb|carte_de_credit|carte_de_paiement, numero|chiffres|infos|coordonnees de? votre|ta carte, votre|ton|vos|tes numero de carte,
     cryptogramme, cvv, cvc, ccv, =16|seize chiffres|digit, =3|trois chiffres .. dos|derriere|verso, date de expi*, vos|tes coordonnees|informations|infos|identifiants bancaires,
     card number|details|info*, long number, expiry date, security code .. back, digits on the back, ${DOCUMENT_COPY} of your bank|debit|credit? card`,
   secretCode: `
+    me donne|redonne|communique|envoye|renvoye|transmettre|dire|dicte .. code, donne|communique|envoye|envoie|renvoye|renvoie|dis|dites|file moi .. code,
     code .. sms|recu|recevoir|recevrez|recois|recevez|verification|confirmation|validation|securite|banque|secret|confidentiel|authentification|unique|secure, code a? #|six|quatre|huit chiffres,
     recevoir|recevrez|recu|recevras|recois|recevez|envoye|sms .. un|le code, chiffres .. recu|recevoir|sms|recevez|recevrez,
     verification|confirmation|security|sms|digit|time|google_voice|authentication code, otp, =2 fa, code .. sent|receive*|get|got|texted|phone|bank, get|receive|sent|texted .. a code, your pin`,

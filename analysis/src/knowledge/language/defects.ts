@@ -1,11 +1,11 @@
 const FUNCTIONS = [
-  'marche|fonctionne|charge|recharge|chauffe|refroidit|essore|vidange|tourne|lit|repond|reagit|affiche|capte|connecte|ferme|ouvre|aspire|imprime|seche|lave',
-  'freine|detecte|reconnait|monte|descend|remonte|coule|mousse|moud|souffle|sonne|vibre|enclenche|verrouille|plie|deplie|bouge_du_tout|eclaire|evacue|congele|givre',
+  'marche|fonctionne|charge|recharge|refroidit|essore|vidange|tourne|lit|repond|reagit|affiche|capte|connecte|ferme|ouvre|aspire|imprime|seche|lave',
+  'freine|detecte|reconnait|monte|descend|remonte|coule|moud|souffle|sonne|vibre|enclenche|verrouille|plie|deplie|bouge_du_tout|eclaire|evacue|congele|givre',
   'allume|allument|ferment|demarre|roule|boote|synchronise|regle|ejecte|stabilise|fait_de_froid|fait_le_point|fait_la_mise_au_point|prend_la_charge|sort',
 ].join('|');
 const FUNCTIONS_EN = [
-  'work|working|=charge|charging|heat*|cool*|spin*|drain*|read|reading|respond*|connect*|close|closing|open|opening|focus*|print|printing|start|starting',
-  'boot*|function*|turn|turning|power*|switch_on|come_on|light_up|run|running|engage|register*|fold|pair*|hold|holding|recogni*|detect*|stay|get_cold|get_hot',
+  'work|working|=charge|charging|cool*|spin*|drain*|read|reading|respond*|connect*|close|closing|open|opening|focus*|print|printing|start|starting',
+  'boot*|function*|turn|turning|power*|switch_on|come_on|light_up|run|running|engage|registering|fold|pair*|hold|holding|recogni*|detect*|stay|get_cold',
 ].join('|');
 const NOISE = 'bruit|claquement|sifflement|grincement|cliquetis|vibration|gresillement|souffle|bourdonnement|craquement|noise|sound';
 
@@ -13,33 +13,41 @@ export const DEFECTS = {
   dead: ` non roulant|fonctionnel|fonctionnelle|demarrant, hors service|de_usage, allume|allument|demarre|boote pas|plus, aucun|plus signe de vie, pour bricoleur|reparation|reparateur, non runner, not turn*|power*|switch* on|up, not start|starting|boot*, no power, bricked, no enciende|funciona, non funziona|funzionante, fur bastler, defekt`,
   forParts: `pour =pieces|=piece, epave, moteur casse|serre|hs|mort, for parts|spares|repair, spares or|and|/ repair, para piezas|repuestos|reparar, per ricambi`,
   malfunction: `
+    chauffe plus|mal,
+    aucun|aucune son|image|signal|reaction,
     ${FUNCTIONS} pas|plus|mal|difficilement|par_intermittence|a_moitie|quand_il_veut|quand_elle_veut|presque_plus|que_si|que_sur_secteur, hs, panne, defectueux, defectueuse, defaillant, dysfonctionn*, inutilisable, inoperant, capricieux, capricieuse, deconne, fait des siennes, rendu le ame, a|ont lache, grille|crame|claque depuis, a|est|sont grille|crame|mort|foutu|nase|naze,
-    eteint|coupe|arrete|redemarre|deconnecte|bloque|fige|decharge|vide|ouvre|bouge .. seul|seule|parfois|souvent|regulierement|aleatoirement|au_bout|sans_raison|temps_en_temps|en_plein|en_cours|vite, une fois sur deux|trois|#, du mal a, peine a demarrer|charger|chauffer, refuse de demarrer|charger|se_allumer|lire, faut insister|forcer|bouger|taper,
-    permet|arrive|tient|tiennent plus|pas, faux|mauvais contact, code|message de? erreur|defaut, en|une|affiche erreur, erreur e|f|# #?, mode degrade, voyant|temoin .. allume|moteur|orange|rouge|airbag|abs|fap|injection|clignote, disjoncte*, sauter les plombs|le_disjoncteur|le_compteur, court circuit,
+    eteint|coupe|arrete|stoppe|redemarre|deconnecte|bloque|fige|decharge|vide|ouvre|bouge .. seul|seule|parfois|souvent|regulierement|aleatoirement|au_bout|sans_raison|temps_en_temps|en_plein|en_cours|vite, une fois sur deux|trois|#, du mal a, peine a demarrer|charger|chauffer, refuse de demarrer|charger|se_allumer|lire, faut insister|forcer|bouger|taper,
+    permet|arrive|tient|tiennent plus|pas, faux|mauvais contact, code|message de? erreur|defaut, en|affiche|indique erreur, erreur e|f|# #?, mode degrade, voyant|temoin .. allume|moteur|orange|rouge|airbag|abs|fap|injection|clignote, disjoncte*, sauter les plombs|le_disjoncteur|le_compteur, court circuit,
     fuit, fui, fuient, suint*, goutte dessous|un_peu, perd|perte .. huile|eau|liquide|puissance|pression|air, consomme|mange|boit|bouffe|consommation .. huile|liquide, eau dessous|par_terre, degonfle, creve, infiltration, prend|pris le eau|humidite, tombe dans le|la|les eau|piscine|toilettes, oxyd*, degat des eaux,
-    patine, broute, cale a|au|souvent|parfois, a coups, fume blanc|bleu|noir|un_peu|beaucoup|blanche|bleue|noire, craque, accroche en|un_peu, surchauffe, chauffe beaucoup|enormement|trop|anormalement, gresill*, scintill*, clignote, grince, couine, siffle, claque a|au, cogne, saute, coince, grippe, voile, du jeu dans|au, a|pris du jeu, joint de culasse,
-    ${NOISE} .. anormal|bizarre|suspect|metallique|roulement|essorage|etrange|enorme|infernal|inquietant|avion|froid, gros|drole|fait|font|leger|petit|beaucoup ${NOISE}, claquement, drift*, derive, bug, bugs, bugue, beug*, plante souvent|parfois|regulierement|en|des|au, freeze, rame, artefact, ecran noir|bleu au|des|apres,
+    patine, broute, cale a|au|souvent|parfois, a coups, fume blanc|bleu|noir|un_peu|beaucoup|blanche|bleue|noire, craque, accroche en|un_peu, surchauffe, chauffe beaucoup|enormement|trop|anormalement, gresill*, =scintille|=scintillement, clignote, grince, couine, siffle, claque a|au, cogne, saute, coince, grippe, roue|jante|disque .. voile, du jeu dans|au, a|pris du jeu, joint de culasse,
+    ${NOISE} .. anormal|bizarre|suspect|metallique|roulement|essorage|etrange|enorme|infernal|inquietant|avion|froid, gros|drole|fait|font|leger|petit|beaucoup ${NOISE}, claquement, drift*, derive, bug, bugs, bugue, beug*, plante souvent|parfois|regulierement|en|des|au, =freeze|=freezes, rame, artefact, ecran noir|bleu au|des|apres,
     pixel mort|bloque|defectueux, ligne|bande|trait|barre .. verte|verticale|horizontale|rose .. ecran|dalle|image, ligne|bande|trait .. ecran|dalle, ecran|dalle .. ligne|bande|trait, image fantome, marquage .. dalle|ecran, plus|pas de son|image|etincelle|froid|reseau|affichage|compression, gonfle .. batterie, batterie .. gonfle, champignon, reste enfonce|bloque|noir|froid|tiede|muet, muet,
     not|no_longer|stopped|never|barely|hardly|not_always ${FUNCTIONS_EN}, faulty, fault, defective, malfunction*, temperamental, intermittent*, unresponsive, playing|acting|plays|acts up, packed up|in, died, is|are dead, has failed|gone, failing, blown, seized, on its way out,
     cuts|cutting|shuts|shutting|turns|switches|drops out|off|down .. random*|itself|after|sometimes|own|when, cuts|cutting out, randomly, keeps restarting|crashing|freezing|cutting|disconnecting|stopping|tripping, crashes, error code|message, an error, warning|engine|airbag|abs|management light, limp mode,
-    leak*, drips, burns|uses|burning|loses|losing .. oil|coolant|pressure|air|time, water|liquid damage*, overheat*, slips, slipping, judder*, misfir*, stalls, smokes, crunch*, grinding, rattl*, knocking, squeak*, buzzes, buzzing, crackl*, flicker*, =sticks when|sometimes|a_bit|occasionally, sticking, sticky, stuck, jammed, jams, wobbl*,
-    loud|weird|strange|odd|funny|makes .. noise, noisy, dead|stuck pixel|zone|spot, burn in, screen burn, line .. screen|display, no sound|picture|signal, swollen, fungus, only works|charges, struggles to`,
+    leak*, drips, burns|uses|burning|loses|losing .. oil|coolant|pressure|air|time, water|liquid damage*, overheat*, slips, slipping, judder*, misfir*, stalls, =smokes, crunch*, grinding, rattl*, knocking, squeak*, buzzes, buzzing, crackl*, flicker*, =sticks when|sometimes|a_bit|occasionally, sticking, sticky, stuck, jammed, jams, wobbl*,
+    loud|weird|strange|odd|funny|makes .. noise, noisy, dead|stuck pixel|zone|spot, burn in, screen burn, line .. screen|display, no sound|picture|signal, swollen, fungus, only works|charges, struggles to,
+    no_longer|stopped heat*`,
+  /** A fault in an oven, a virtue in a laptop or an engine. */
+  staysCool: `chauffe pas, not heat*, not get hot`,
   breakage: `
     casse, cassure, fissur*, fele, felure, fendu, brise, pete, explose, est|ecran|vitre|dos|arriere eclate, fracture, arrache, tordu, sectionne, denude, endommage, defonce, affaisse, bancal, branlant, dessoude, deboite, rafistole, tient avec .. scotch|colle|ruban,
     broken, broke, crack, cracks, cracked, smashed, shattered, snapped, split, bent, damage, damaged, buckled, sagging, sags, is|are|bit|come|came loose, held .. tape|glue, taped, came|fallen|fell|coming off,
     roto, rota, agrietad*, grieta, rajad*, rotto, rotta, crepa, kaputt, gebrochen, riss`,
   /** Work that is due. */
   needsRepair: `
-    a reparer|restaurer,
-    a changer|remplacer|refaire|revoir|recoudre|recoller|ressemeler|recharger_en_gaz, prevoir, faudra|faut|faudrait|doit|devra|necessite|besoin .. changer|remplacer|refaire|reparer|remplacement|reparation|changement, fin de vie, fatigue, faiblit, mort, use a la corde, lisses,
+    est|sont|batterie|pile|presque|quasi mort, a prevoir, prevoir .. changement|remplacement|reparation|changer|remplacer|frais|embrayage|pneu|batterie|plaquette|amortisseur|travaux,
+    a =reparer|=restaurer, est|sont|sera|seront a change|remplace|repare,
+    a =changer|=remplacer|refaire|revoir|recoudre|=recoller|=ressemeler|recharger_en_gaz, faudra|faut|faudrait|doit|devra|necessite|besoin .. changer|remplacer|refaire|reparer|remplacement|reparation|changement, fin de vie, fatigue, faiblit, use a la corde, pneu .. lisse,
     needs|need|needing|require* .. replac*|repair*|fixing|attention|new|doing|changing|welding|work, worn out, tired, dead, shot`,
   repairCost: `devis, reparation, comptez, compter, piece .. coute|vaut|trouve, pour .. changer|reparer|remplacer, quote, quoted, repair .. cost*, to fix|repair|replace, part .. costs|is`,
   routineCare: `vidange, nettoyage, lavage, pile, camion, camionnette, utilitaire, remorque, vehicule, transport, bras, personne, appoint, espece, monnaie, demontage, outil, frais de? port|envoi|livraison, sac, permis, oil change, clean, van`,
   blemish: `
+    choc|chocs sur|au|a|ou|ni, impact|eclat sur|au|dans|de|ou|ni,
     tache, trou, troue, dechir*, accroc, decousu, effiloch*, brulure, brule, aureole, decolor*, deteint, jauni*, moisi*, bosse, cabosse, enfonce, enfoncement, poc, pocs, un|petit|des|quelques|gros|deux eclat|impact|choc|coup|pet, ebrech*, ecaill*, rouille, corrosion, grele, decolle, pele, craquel*, cloque, gondole, deforme, retreci, feutre au|par, est|sont|coin|semelle|poche perce,
     odeur de? tabac|cigarette|humidite|urine|renferme|brule, sent le|la tabac|cigarette|renferme|brule, vrillette, vermoulu, punaises de lit,
-    stain, stained, staining, hole, rip, rips, ripped, torn, a|small|big|one|no|or tear, snag*, frayed, fraying, burn mark, cigarette burn, discolo*, yellow* patch, yellowed, yellowing, mould*, mold, a|small|big|large|some|no|or|any|one|few|two dent|ding|chip, dented, chipped, rust, rusty, rusted, peeling, flaking, warped, shrunk, unstitched, come|coming apart|undone|unglued|away, smells of,
-    mancha, agujero, golpe, abolladura, macchia, macchie, buco, strappo, fleck, flecken, loch`,
+    stain, stained, staining, hole, rip, rips, ripped, torn, a|small|big|one|no|or tear, snag*, frayed, fraying, burn mark, cigarette burn, discolo*, yellow* patch, yellowed, yellowing, mould*, mold, small|big|large|some|no|or|any|one|few|two|is|has|and dent|ding|chip, dented, chipped, rust, rusty, rusted, peeling, flaking, warped, shrunk, unstitched, come|coming apart|undone|unglued|away, smells of,
+    mancha, agujero, golpe, abolladura, macchia, macchie, buco, strappo, fleck, flecken, loch,
+    =dents or|and|on`,
   scratch:
     'rayure, est|sont|ecran|verre|vitre|dos|peu|tres|bien|jante|plateau|lentille|pas|non|legerement|choc raye, griffure, erafl*, scratch*, scuff*, scrape*, gouge*, aranazo, rayon de? uso, rasguno, graffi*, kratzer',
   wear: 'usure, est|sont|tres|bien|peu|assez|semelle|talon|pneu|cuir use, abime, trace, des|quelques|petites|legeres|aucune|grosse marque, bouloch*, frottement, delave, patine du|de, plis, defaut, wear, marks, pilling, bobbl*, faded, fading, creas*, flaw, defect, very|heavily|badly|quite worn',
@@ -59,6 +67,7 @@ export const DEFECTS = {
   /** A repair did not end the fault. */
   persists:
     'toujours pareil|la|present, revenu, revient, recommence, persiste, rien change, de|a nouveau, quand meme, came|is back, again, still does|there|happens',
+  exception: `sauf, a part, hormis, excepte, mis a part, a le exception, except, apart from, other than`,
   vitalPart: `
     moteur, boite de? vitesse|auto, la boite, embrayage, turbo, injecteur, injection, culasse, distribution, fap, egr, adblue, cardan, cremaillere, direction, alternateur, demarreur, radiateur, chassis, berceau, cadre, fourche, frein, clim, climatisation, vitesse, volant moteur, huile,
     ecran, dalle, tactile, carte mere|graphique, processeur, face id, capteur, obturateur, autofocus, af, stabilisateur, nacelle, lecteur, hdmi, connecteur, port de charge, clavier, disque, camera, wifi, tambour, roulement, pompe, compresseur, resistance, thermostat, broyeur, mecanisme, mouvement, foyer, structure,
@@ -71,7 +80,9 @@ export const DEFECTS = {
   wrapping: `
     verre trempe, film, protection de? ecran, protege ecran, vitre|verre de protection, coque de protection, la|sa coque .. offerte|fournie, emballage, carton, blister, boite .. abime|dechire|enfonce, housse, screen protector, protector, tempered glass, packaging, box`,
   ownCamera: `mon appareil photo .. casse|panne|hs|marche, camera|appareil_photo de mon, my phone? camera`,
-  sellersLife: `manque de? place|temps|espace|utilisation|usage|argent|pratique|motivation, je|me suis casse|fatigue|blesse, jambe|genou|poignet|cheville|epaule casse, mon|ma mari|pere|mere|femme|chien|chat .. mort, accident de? travail|ski|la_vie, raison de sante, me|nous manque, my leg|arm|knee|back|wrist, husband|wife|father|mother|dad|mum died`,
+  sellersLife: `
+    je reponds|lis|connecte|sors|roule|descends|monte|ferme|ouvre|regle|lave pas|plus, me en sers,
+    manque de? place|temps|espace|utilisation|usage|argent|pratique|motivation, je|me suis casse|fatigue|blesse, jambe|genou|poignet|cheville|epaule casse, mon|ma mari|pere|mere|femme|chien|chat .. mort, accident de? travail|ski|la_vie, raison de sante, me|nous manque, my leg|arm|knee|back|wrist, husband|wife|father|mother|dad|mum died`,
   onlyWrapping: `juste|seulement|que|uniquement|est le|la verre_trempe|film|protection|vitre_de_protection|reflet|poussiere, un reflet, only|just the|a screen? protector|reflection`,
   noDamage: `
     aucun|sans|zero|pas defaut, rien a signaler|prevoir, aucun|pas frais, ras, impeccable, irreprochable, intact, pas un pet,

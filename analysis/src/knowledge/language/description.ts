@@ -32,7 +32,7 @@ export const DESCRIPTION = {
     toutes tailles disponible, plusieurs .. en stock, prix de gros, i am a dealer|trader|reseller, i buy and sell, i flip, part exchange welcome, more in stock, other cars available`,
   business: `siret, siren, professionnel, societe, notre garage|magasin|boutique|concession|entreprise, sarl, sas, horaires, ltd, our shop|store|dealership`,
   bought: `
-    recu|offert|commande en|le|a_noel|pour|il_y_a,
+    recu|offert|commande en|a_noel|il_y_a,
     achete, =achat, acquis, =facture, ticket, bought, purchased, got it, receipt, invoice, dated, comprado, acquistat*, gekauft`,
   dated: `date de|du, remonte, dernier, ce est, ce etait, dated, dates from, is|was from`,
   newPrice: `prix|valeur .. neuf|neuve|achat|origine|boutique|magasin|initial|public|catalogue, neuf|neuve :? # €|=e|euro, # €|=e|euro neuf|neuve|new|en_magasin|en_boutique, achete|=paye|=payee|=payes|=payees|valeur|coutait|valait|=facture .. # €|=e|euro, bought|paid|rrp|retail*|originally|new_price .. #, cost me|new`,

@@ -50,6 +50,7 @@ export const GRAMMAR = {
     surchauffe, clignote, saute, grince, bouloche, boit, consomme, donne, envoie, montre, prends, accepte, paye, paie, presse, passe`,
   /** Words that a negation passes through on its way to what it denies. */
   transparent: `
+    remettre|remis|remets|mettre la main, arrive, reussi,
     avoir, eu, avait, avais, aura, etait, sera, suis, vais, va, fait, faire, fais, ferai, fera, faites, prends, prend, prendre, accepte,
     veux, veut, souhaite, peux, peut, pouvez, pourrai, pourrez, pourra, pouvoir, pu, possible, possibilite, moyen, besoin, question,
     necessaire, peine, demande, demanderai, exige, donne, donnerai, =envoie, envoye, enverrai, communique, fournis, transmets, utilise,
@@ -61,9 +62,11 @@ export const GRAMMAR = {
     ever, once, involved, reported, for, longer, show*`,
   /** Holds a word that would otherwise raise a signal or a negation. */
   harmless: `
-    hesite pas, ne hesite pas, pas cher|chere|mal|grave|genant, non fumeur, sans fil|sac|permis|contact|plomb|manche|doute|engagement,
+    plus rapide|rapidement|vite|facilement|fort|longtemps|loin|souvent,
+    larges|motif =rayures, rayure blanc|blanche|bleu|noir|noire|rouge|gris|grise|verticale|horizontale|tennis|marine, couleur|coloris|teinte .. rouille, cuir .. patine, je ne vends rien separement,
+    hesite pas, ne hesite pas, pas cher|chere|mal|grave|genant, non fumeur, sans fil|sac|contact|plomb|manche|doute|engagement,
     no frost, pourquoi pas, non seulement, not only, no it|the|i|sorry|they|there|this|that|you|we|just|only|mate, do not hesitate|worry,
-    non le|la|les|un|une|je|il|elle|ce|ca|tout|juste|desole|non|plus|uniquement|que|seulement,
+    non je|il|elle|ce|ca|tout|juste|desole|non|plus|uniquement|que|seulement,
     blanc|prix|beige|col|ton|blanche casse, casse tete|noix|noisette|croute|cou, faux|fausse|fake|imitation|simili|effet|facon cuir|fourrure|daim|bois|marbre|leather|fur|suede|croco|python|mouton|plafond|cils|ongle|poche|col|plante|parquet|pierre|rotin|peau|chene|beton|perle|uni|jean|laine|lin|serpent|leopard|plant|wood,
     effet|aspect|style|look|finition|coupe|facon use|dechire|vieilli|troue|rouille|delave|craquele|tache|froisse et? dechire|use|troue|delave?,
     anti|pare|contre|resiste|resistant|protege|evite|resistance|protection rayure|choc|tache|rouille|fuite|casse|vol|bruit|trace|crevaison|chute,
@@ -87,7 +90,7 @@ export const GRAMMAR = {
     je vous|te envoie|fais ca, voici, voila, bien entendu, quand vous voulez, il|elle est dans|fourni,
     sure, of course, absolutely, certainly, definitely, correct, indeed, i do, it does, i have it, here you go, here it is, happy to, will do, afraid so`,
   no: `
-    non, no, pas du tout, du tout, jamais, aucun, aucune, rien, negatif, absolument pas, pas encore|vraiment|possible, meme pas, pas ma connaissance, impossible,
+    non, no, pas du tout, du tout, jamais, aucun, aucune, rien, negatif, absolument pas, pas encore|vraiment|possible, meme pas, pas ma connaissance, impossible, ce etait|est un cadeau,
     je le|la|les|en ai|retrouve|trouve pas|plus|perdu|jete|egare|jamais, perdu, je crois|pense|prefere|peux pas, bien sur que non,
     never, none, not at all, not really|yet|possible, afraid not, of course not, absolutely not, i do|did not, it does|is not, i lost|threw|binned it|them`,
   trouble: `probleme, souci, frais, problem, issue, wrong`,

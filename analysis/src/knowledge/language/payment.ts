@@ -9,6 +9,7 @@ const HOLDING = 'reserve|reservation|bloque|garde|retenir|mettre_de_cote|mette_d
 
 export const PAYMENT = {
   transfer: `
+    fr =76 #,
     virement, rib, iban, mes coordonnees bancaires, sur mon compte bancaire|perso|personnel|courant, transfert bancaire|argent|fonds, sepa, compte nickel,
     =virez, me =virer|=vires|=vire, =virer .. somme|argent|montant|#, directement sur mon compte, compte a compte,
     bank|wire|instant|direct|by|via|a|the|you =transfer, =transfer the|me|#|€|£|it|only|first, you|please|to wire, wire the|me|#|€, my bank details|account, sort code, bacs,
@@ -31,7 +32,9 @@ export const PAYMENT = {
   cash: 'espece, en|du liquide, cash, cheque de banque',
   goodsAndServices: `biens et|ou|/ services, avec protection|frais, goods and|& services, with buyer? protection`,
   secureClaim: `paiement|transaction|compte|service|virement|rib|iban .. securise|sequestre, rib|iban|compte leboncoin|vinted, secure payment|account, escrow account`,
-  bankDetails: `rib, iban, coordonnees bancaires, compte sequestre|securise, bank details, account number`,
+  bankDetails: `
+    fr =76 #,
+    rib, iban, coordonnees bancaires, compte sequestre|securise, bank details, account number`,
   accepts: `accepte, je prends, uniquement, seulement, accept*, i take, only`,
   protectedPayment: `
     paiement|achat|transaction|reglement|vente|payer|passe|achete|envoi|livraison .. ${SITE}, paiement|transaction securise, via|par|through ${SITE},
@@ -52,8 +55,11 @@ export const PAYMENT = {
     acompte, arrhes, accompte, une|petite avance, avance de #, caution, depot de garantie, frais|cheque|montant|somme|paiement|virement de reservation, # €|=e|euro de reservation,
     premier versement, prepaiement, pre paiement, gage|preuve|signe de bonne_foi|serieux, reservation payante,
     deposit, down payment, downpayment, holding|reservation|booking|viewing fee|payment, advance payment, prepay*, good faith payment`,
+  holding: `${HOLDING}, visite, rdv, rendez vous, deplace, adresse, hold, viewing, address`,
+  withoutDeposit: `sans .. acompte|arrhes|versement|avance|paiement|virement|caution|argent, without .. deposit|payment|money`,
   balance: `le reste|solde|restant|complement, deduit|deduis|deduire|deductible, the rest|balance|remainder, deducted, off the price`,
   fee: `
+    frais .. regler|payer|avancer|verser, # €|=e|euro de frais,
     frais de? dossier|douane|dedouanement|assurance|transport|transporteur|deblocage|deplacement|gardiennage|convoyage|acheminement|transit|activation|stockage|sortie|demenagement|rapatriement,
     assurance .. colis|transport|remboursable|livraison, frais|taxe .. remboursable|rembourse, taxe|droits douane*, payer|regler|avancer transporteur|demenageur|essence|carburant|trajet|peage|transport|livreur,
     customs|insurance|release|handling|admin|transport|=courier|clearance|refundable|moving|storage fee|charge|cost, cover|pay .. fuel|petrol|movers|transport|=courier`,

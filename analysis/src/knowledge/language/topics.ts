@@ -9,7 +9,7 @@ export const TOPIC_WORDS = {
     =facture|=factures|=factur, ticket, preuve|justificatif|bon|attestation de? achat|commande, recu de? achat|caisse|paiement, le|un|avec recu, confirmation|mail de commande|achat,
     receipt, invoice, proof of purchase, order confirmation|mail, factura, scontrino, fattura, rechnung`,
   purchaseInvoice: `facture de? achat, purchase invoice|receipt`,
-  invoices: `=factures, aucune facture, =invoices|=receipts|=bills`,
+  invoices: `=factures|=facture|=invoices|=receipts|=bills`,
   warranty:
     '=garantie|=garanties, =garanti, sous garanti, apple care, applecare, warranty, under|year|month|manufacturer guarantee, guaranteed until|for, garantia, garanzia',
   /** "Garanti" as a promise, with no warranty behind it. */
@@ -21,24 +21,26 @@ export const TOPIC_WORDS = {
   accessory: `
     accessoire, chargeur, cable, cordon, alimentation, alim, adaptateur, boite, emballage|carton de origine, notice, manuel, mode de emploi, telecommande, manette, joy con, dock, station, socle, housse, etui, sacoche, coque, pochette, dustbag, dust bag, coffret, mallette, valise, sac de transport,
     embout, brosse, tuyau, flexible, lance, buse, bol, fouet, panier, varoma, spatule, cuve, grille, lechefrite, bouchon, pare soleil, bandouliere, dragonne, maillon, stylet, pedale, pupitre, habillage, ombrelle, radiocommande, helice, #|deux|trois batteries, double des cles, #|deux cles|clefs, full set, bac de ramassage, support,
-    accessor*, =charger, lead, power supply|brick|cord, adapter, box, manual, remote, controller, case, stand, attachment, tools, bowl, whisk, tamper, jug, basket, caps, hood, carry bag, pegs, rain cover, spare key, #|two|both keys, cargador, caja, scatola`,
+    accessor*, =charger, lead, power supply|brick|cord, adapter, box, manual, remote, =controller|=controllers, case, stand, attachment, tools, bowl, whisk, tamper, jug, basket, caps, hood, carry bag, pegs, rain cover, spare key, #|two|both keys, cargador, caja, scatola`,
   gearbox: `boite de? vitesse|auto|automatique|manuelle|meca*|#|dsg|edc|eat`,
   included: `
     avec, fourni, inclus, incluse, compris, livre, vendu, dans sa|son|leur, de origine, present, offert, +, tous|toutes, sont la, y est|sont, je ai, donne, joins, mets, accompagne, ainsi que, complet, disponible,
     with, includ*, comes|come, supplied, all, original, plus, are there, have, thrown in, con, incluye`,
   complete: 'complet, =complete, tout y est, tout est la|fourni|inclus, full set, everything included, all there, boxed',
+  bare: `vendu|vendue|livre nu|seul|seule, console|telephone|appareil|machine|tablette seul|seule, console|phone|unit|tool|tablet only, bare unit|tool`,
   battery: 'batterie, battery, =batteries, autonomie, accu, capacite max*, soh, bateria, batteria, akku, tient|tiennent|holds .. charge',
   chargeLevel: `charge|recharge|eteint|coupe a #, charged to #`,
   healthy: `
     bon, bonne, neuf, neuve, excellent, parfait, parfaitement, impeccable, impec, nickel, top, super, ok, tient, tiennent, dure, change, remplace, recent, saine, # h|heure|km|jour|min|minute|cycle|semaine|hours|hrs|days|miles, journee,
     good, great, new, fine, healthy, strong, holds, lasts, runs, replaced, perfect, all day, nueva, nuova`,
   weak: `
-    fatigue, faible, faiblit, mort, hs, use, usee, gonfle, degrade, foutu, naze, a changer|remplacer|prevoir|revoir, fin de vie, tient|tiennent|dure|charge pas|plus|mal|peu|que|a_peine, plus que, decharge|vide|descend|fond .. vite|rapidement|en, maintenance, reparation recommande, mauvais, mauvaise, pas terrible|top|ouf, limite, reduit,
+    fatigue, faible, faiblit, mort, hs, use, usee, gonfle, degrade, foutu, naze, a =changer|=remplacer|prevoir|revoir, fin de vie, tient|tiennent|dure|charge pas|plus|mal|peu|que|a_peine, plus que, decharge|vide|descend|fond .. vite|rapidement|en, maintenance, reparation recommande, mauvais, mauvaise, pas terrible|top|ouf, limite, reduit,
     tired, weak, dead, poor, worn, shot, bad, swollen, degraded, drains, dies, not hold|last, only lasts|holds|gets, barely, needs .. replac*|new, service recommended`,
   serial:
     'imei, numero de? serie|chassis|cadre|identification|grave, vin, serial, se / ne, sn, date code, code date, bicycode, frame|chassis number',
   erased: `efface, illisible, gratte, arrache, lime, meule, decolle, scratched|rubbed|filed|worn off, unreadable, removed`,
   servicing: `
+    historique,
     carnet, historique .. entretien|complet|limpide|disponible, factures|dossier|justificatif|suivi .. entretien|garage|revision|reparation|concession|travaux, entretien|entretiens, entretenu .. chez|concession|garage|regulierement|reseau|par|facture, revision, revise, suivi .. chez|concession|garage|complet|reseau, toutes les factures,
     service history|book|record|stamps|invoices|receipts, fsh, serviced, full history, maintenance record|history|log, dealer maintained`,
   inspection: `ct, controle technique|tech, dernier|le|au controle, contre visite, mot until|till|expired|ran|passed|failed|valid|due, no|the|new|fresh|months|valid|its|full|without =mot, technical inspection, roadworth*, itv`,
@@ -53,6 +55,7 @@ export const TOPIC_WORDS = {
   registration: 'carte grise, cg, certificat de? immatriculation, papiers, v =5, logbook, log book, registration, papers, paperwork, title',
   ownName:
     'mon|notre nom, mon propre nom, en regle, a jour, ok, je suis .. titulaire|proprietaire, francaise, disponible, fourni, in my own? name, in order, registered to me',
+  inMyName: `a mon|notre nom, est a votre|ton nom, in my|your name, registered to me`,
   otherName: `
     nom de|du .. ${OTHER_PERSON}, a son nom, deja barre, barre par, ${NOT} fait|faite|refait|change|mise|mis|mute|transferred, pas eu le temps, etranger|etrangere|belge|allemand|allemande|espagnole|italienne|anglaise|suisse|polonaise, a refaire, duplicata, enverrai|donnerai .. plus_tard|apres, suivra,
     previous|last|old|friend|brother|cousin|mate|uncle|ex|else|dad|father|late .. name, in his|her|their name`,
@@ -65,10 +68,11 @@ export const TOPIC_WORDS = {
   accident: `
     accident, accidente, sinistre, carton a|en, collision, accrochage, a|ai tape, percute, embouti, choc avant|arriere|frontal|lateral, vge, vei, passe au marbre, procedure .. expert*, airbags .. declenche, chute, glissade, tonneau, sortie de route,
     crash, crashed, written|write off, cat ne|se, rear ended, salvage, prang, been dropped`,
+  accidentFree: `accident|crash free`,
   timingBelt: 'distribution, courroie, cambelt, cam|timing|wet belt|chain, the belt, moteur a chaine',
   timingChain: `moteur|distribution a|par chaine, est une chaine, chaine de distribution, timing chain, chain driven`,
   done: 'fait, refait, change, remplace, neuf, neuve, ok, recent, effectue, a jour, chaine, a|en #, done, changed, replaced, new, chain, at|in #',
-  due: 'a faire|refaire|changer|prevoir|remplacer, prevoir, de origine, faudra, jamais, pas|non .. fait|change|remplace|touche, depasse, due, overdue, original, needs, never, not .. done|changed|replaced',
+  due: `a faire|refaire|=changer|prevoir|=remplacer, prevoir, de origine, faudra, jamais, pas|non .. fait|change|remplace|touche, depasse, due, overdue, original, needs, never, not .. done|changed|replaced`,
   dimension: `
     # cm|mm|centimetre|inches, # x|×|* #, # me # x|de|sur, dimension|mesure|mensuration|longueur|largeur|hauteur|profondeur|diametre|epaule|aisselle|entrejambe|semelle_interieure|tour_de|a_plat .. #,
     length|width|height|depth|waist|inseam|chest|pit|insole|measures|measurements|diameter|sleeve .. #`,

@@ -3,8 +3,9 @@ export const VERIFICATION = {
   trial: `
     essai, =essayer|=essayez|=essaye|=essaie|=essayes, essayage, =test|=tests|=tester|=testez|=testes, demonstration, demo, =brancher|=rebrancher|=rebranche|=branche|=allumer|=rallumer|=rallume, faire tourner|demarrer|marcher|fonctionner|chauffer,
     voir tourner|fonctionner|marcher|en_marche, =deballer|=verifier, verification, authentification, expertise, expert, garagiste, mecanicien, mecano, passage .. garage|valise|pont, horloger, diagnostic,
-    try, trying, testing, test drive|ride, plug|plugging|switch*|turn*|power* it in|on|up, inspect, inspection, mechanic, authenticat*, legit check, check it`,
-  visit: 'visite, venir|passer .. voir, le|la|les voir avant, viewing, come and|to? see|look|view, see it first|before|in_person',
+    try, trying, testing, test drive|ride, plug|plugging|switch*|turn*|power* it in|on|up, inspect, inspection, mechanic, authenticat*, legit check, check it,
+    see it work*|run*|on`,
+  visit: `=visite|=visites|=visiter, venir|passer .. voir, le|la|les voir avant, viewing, come and|to? see|look|view, see it first|before|in_person`,
   picture: 'photo, video, visio, facetime, capture, cliche, gros plan, picture, pic, pics, screenshot, close up',
   inThePicture: `sur la|les|votre|vos|une #? e|eme? photo|video, photo #, derniere|premiere|deuxieme|troisieme photo, in|on the|your? photo|picture|pic`,
   morePictures: `
@@ -23,6 +24,8 @@ export const VERIFICATION = {
     appareil photo .. casse|panne|hs,
     i refuse, no way|chance, not going to, not happening, i will not, rather not, not comfortable, no time, not have time, not be bothered, none of your business, no need|point, not necessary, not a shop,
     already packed|wrapped|boxed|sealed|packaged, not give|giving|share|sharing|send|sending|doing, is private|confidential, not possible`,
+  /** Refuses a check with no need of a question before it. */
+  flatRefusal: `en fais|ferai|envoie|enverrai|prends|prendrai pas de? autre|plus|davantage, le|la|les allume|allumerai|branche|brancherai|rebranche|demarre|demarrerai|ouvre|ouvrirai|deballe|deballerai|teste|essaie|sors pas, personne .. essaie|teste|conduit|touche, payez|paye|payer .. avant .. tester|essayer|ouvrir|verifier|allumer, sans ouvrir|regarder, nobody|no_one .. tests|drives|rides|opens, box stays closed|sealed`,
   cancelsSale: `annule .. vente|commande, je annule, vends pas|plus, pas de vente, i .. cancel, no sale|deal, deal is off`,
   notOwned: `ai|avons pas|plus|jamais|aucun|aucune, perdu, jete, egare, retrouve|trouve|connais|connait pas|plus, pas garde|conserve|retrouve, not|no_longer have|keep|find|know, lost, threw, binned, not got, never had`,
   evasion: `
@@ -33,7 +36,10 @@ export const VERIFICATION = {
   postponed: `
     ce soir|midi|week|weekend|matin|aprem, demain, plus tard, tout a le heure, en rentrant, des que, pour le moment|instant, tout de suite, aujourd, dans la journee|soiree, a|vers|apres|avant # h, lundi, mardi, mercredi, jeudi, vendredi, samedi, dimanche, en semaine,
     tonight, tomorrow, later, right now, at the moment, this evening|afternoon|weekend, today, when i .. home|back, monday, tuesday, wednesday, thursday, friday, saturday, sunday`,
-  offersInstead: `montre|montrerai|verrez|verifier|verifierez|voir|consultable|relever .. sur_place|rdv|rendez|jour|visite|main_propre|devant_vous, show|see|check .. in_person|when_you_come|when_we_meet|on_the_day`,
+  offersInstead: `
+    au contraire, refuse|derange|gene pas, aucun inconvenient, pas contre,
+    montre|montrerai|verrez|verifier|verifierez|voir|consultable|relever .. sur_place|rdv|rendez|jour|visite|main_propre|devant_vous, show|see|check .. in_person|when_you_come|when_we_meet|on_the_day,
+    not mind`,
   /** A fair condition on a test ride. */
   safeguard:
     'sans .. permis|assurance|casque|moi|presence|rdv|rendez|identite|caution, seul, without .. licence|license|insurance|me, alone, unaccompanied',
