@@ -1,5 +1,5 @@
-import type { Check, KeyFact, Question } from '../../types/productType.ts';
-import { allOf, anyOf } from './patterns.ts';
+import type { Check, KeyFact, Question, WeakPoint } from '../../types/productType.ts';
+import { allOf, anyOf, named } from './patterns.ts';
 
 export const INSPECTION: KeyFact = {
   topic: 'inspection',
@@ -138,4 +138,27 @@ export const WALK_ROUND_ON_RECEIPT: Check = {
   topic: 'working_order',
   fr: 'Faites le tour du véhicule en plein jour, démarrez-le et notez sur le bon tout choc, voyant ou écart de kilométrage.',
   en: 'Walk round the vehicle in daylight, start it and write any dent, warning light or mileage gap on the delivery note.',
+};
+
+export const TAKATA_AIRBAG: WeakPoint = {
+  id: 'takata-airbag',
+  unless: named(/\b(?:renault|dacia|clio|twingo|megane|scenic|captur|kangoo|sandero|duster)\b/),
+  years: [1998, 2019],
+  text: {
+    fr: 'Des véhicules de ces années ont un airbag Takata rappelé ; seul le numéro VIN dit si celui-ci est concerné.',
+    en: 'Some vehicles of these years have a recalled Takata airbag; only the VIN tells whether this one does.',
+  },
+  why: {
+    fr: 'Sous rappel "stop drive", il est interdit de rouler jusqu\'au remplacement, qui est gratuit.',
+    en: 'Under a "stop drive" recall, it may not be driven until the airbag is replaced, which is free.',
+  },
+  check: {
+    fr: 'Saisissez le VIN (champ E de la carte grise) sur la page des rappels du constructeur avant de prendre le volant.',
+    en: "Enter the VIN (field E of the carte grise) on the maker's recall page before driving it.",
+  },
+  ask: {
+    fr: 'Le véhicule est-il concerné par le rappel des airbags Takata, et si oui, ont-ils été remplacés ?',
+    en: 'Is the vehicle covered by the Takata airbag recall, and if so, have the airbags been replaced?',
+  },
+  answeredBy: /\b(?:takata|airbags? (?:change|remplace|replaced)|rappels? (?:d'|des )?airbag|airbag recall)/,
 };
