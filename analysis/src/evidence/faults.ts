@@ -16,6 +16,7 @@ const NOT_THE_GOODS: Concept[] = [
   'ultimatum',
   'mailOrText',
   'cannotMeet',
+  'fakeHint',
   'flatRefusal',
   'sellersLife',
   'ownCamera',
@@ -41,7 +42,7 @@ export function hasWeakBattery({ clause, before, asked, turn }: Statement): bool
 
 function wearOf(statement: Statement): Fault | null {
   const { clause, sentence, before } = statement;
-  if (clause.says('blemish')) return sentence.says('faint') && !clause.says('severe') ? 'light_wear' : 'cosmetic';
+  if (clause.says('blemish')) return clause.says('faint') && !clause.says('severe') ? 'light_wear' : 'cosmetic';
   if (!clause.says('scratch', 'wear') || STRIPED.test(wordingOf(statement))) return null;
   const isLight = sentence.names('faint', 'slight') || before.says('faint');
   return !clause.names('faint') && (clause.says('severe') || (clause.says('scratch') && !isLight)) ? 'cosmetic' : 'light_wear';
@@ -53,8 +54,9 @@ function gravityOf(statement: Statement, deal: Deal): Fault | null {
   const isSmall = clause.names('smallPart', 'accessory', 'battery') && !clause.names('vitalPart');
   if (clause.says('forParts') || (clause.says('dead') && !namesPart)) return 'dead';
   if (failsToWork(statement, deal)) return isSmall ? 'minor' : 'major';
-  if (clause.says('breakage')) return clause.names('vitalPart') ? 'major' : 'minor';
+  if (clause.says('breakage') && (deal.identity.typeId !== 'book' || namesPart)) return clause.names('vitalPart') ? 'major' : 'minor';
   if (hasWeakBattery(statement)) return 'minor';
+  if (clause.says('hasTrouble') && clause.says('trouble') && namesPart) return isSmall ? 'minor' : 'major';
   if (
     clause.says('exception') &&
     (statement.before.says('works') || (statement.before.says('yes') && statement.asked.says('works'))) &&
@@ -87,6 +89,7 @@ export function readFault(statement: Statement, deal: Deal): Fault | null {
   const { clause, sentence, after, isEcho } = statement;
   const gravity = isAssertion(statement) ? gravityOf(statement, deal) : null;
   if (!gravity || clause.names(...NOT_THE_GOODS, 'hypothetical')) return null;
+  if (gravity === 'cosmetic' && sentence.says('byDesign')) return null;
   const isWrapping = clause.says('wrapping') || (isEcho && after.says('wrapping')) || sentence.says('onlyWrapping');
   if (isWrapping && !failsToWork(statement, deal)) return null;
   return gravity !== 'light_wear' && isRepaired(statement) ? 'repaired' : gravity;

@@ -2,6 +2,7 @@ import { type Statement, wordingOf } from '../parsing/statement.ts';
 
 const EUROS = /(\d[\d.]*) (?:€|e|eur|euros?|balles)(?: |$)|€ (\d[\d.]*)/;
 const PERCENT = /\b(\d{2,3})(?:\.\d+)? (?:%|pour ?cent|percent)/;
+const BARE_PERCENT = /(?:^|(?:batterie|est|is) (?:a|at) |batterie )(\d{2,3})(?:$| en | actually)/;
 const LOWEST_HEALTH_PERCENT = 40;
 
 /** The first sum of euros in a clause, in cents. */
@@ -14,6 +15,6 @@ export function batteryPercentIn(statement: Statement): number | undefined {
   const { clause, before, asked, tokens } = statement;
   const isImplied = (asked.names('battery') || (before.names('battery') && tokens.length <= 4)) && !clause.names('works', 'genuine');
   if (!clause.names('number') || !(clause.names('battery') || isImplied) || clause.names('chargeLevel')) return undefined;
-  const percent = Number(PERCENT.exec(wordingOf(statement))?.[1] ?? wordingOf(statement));
+  const percent = Number((PERCENT.exec(wordingOf(statement)) ?? BARE_PERCENT.exec(wordingOf(statement)))?.[1]);
   return percent >= LOWEST_HEALTH_PERCENT && percent <= 100 ? percent : undefined;
 }

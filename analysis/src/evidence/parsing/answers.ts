@@ -33,11 +33,12 @@ export function findAnswer(reply: Statement[]): Answer | null {
 }
 
 /** "No" to "is the screen cracked?" denies the crack and leaves the screen; "no" to "do you have the receipt?" denies the receipt. */
-function answered({ clause }: Statement, answer: Concept): TextSpan {
+function answered({ clause, tokens }: Statement, answer: Concept): TextSpan {
+  const isPrivative = tokens.some(({ word }) => word === 'sans' || word === 'without');
   const isWorry = ({ concept }: Mention): boolean => WORRIES.includes(concept);
   const isWorried = clause.mentions.some(isWorry);
   if (answer === 'yes' || (answer === 'reassurance' && !isWorried)) return clause;
-  const mentions = isWorried ? clause.mentions.filter(isWorry) : clause.mentions;
+  const mentions = clause.mentions.filter(mention => (isWorried ? isWorry(mention) : !mention.negated || !isPrivative));
   return new TextSpan(mentions.map(mention => ({ ...mention, negated: true })));
 }
 

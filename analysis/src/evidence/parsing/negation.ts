@@ -97,7 +97,7 @@ export function findNegation(tokens: Token[], matches: Match[], wasOpen: boolean
       match.concept === 'lateNegator' && !matches.some(other => other.concept === 'negator' && other.to > match.to && covers(other, match))
   );
   // A phrase that holds its own negation ("charge plus") already means what it says.
-  const isDeniable = ({ from, to }: Match): boolean => !tokens.slice(from, to).some(({ word }) => negativeWords.has(word));
+  const isDeniable = ({ from, to }: Match): boolean => !tokens.slice(from, to).some(({ word }) => negativeWords.has(word) && word !== 'ni');
   const denied = [
     ...matches.filter(match => isInScope(match) || isSpokenNegation(words, match)),
     ...lateNegators.flatMap(({ from }) => reachBack(words, from)),

@@ -32,7 +32,7 @@ const INDEX_LETTERS = 4;
 const noChoices = (): Choices => ({ next: new Map(), prefixes: [], ends: false });
 const choicesBySpelling = new Map<string, Choices>();
 
-/** The stem of every word in the lexicon. */
+/** Every whole word of the lexicon. */
 export const vocabulary = new Set<string>();
 
 function compileChoices(spelling: string): Choices {
@@ -46,7 +46,7 @@ function compileChoices(spelling: string): Choices {
       const key = isPrefix || isExact ? word : stemOf(word);
       const child = node.next.get(key) ?? noChoices();
       if (isPrefix) node.prefixes.push(word.slice(0, -1));
-      vocabulary.add(isExact ? stemOf(word.slice(1)) : key);
+      else vocabulary.add(isExact ? word.slice(1) : word);
       node.next.set(key, child);
       node = child;
     }
@@ -102,7 +102,8 @@ function endOfSlots(slots: Slot[], position: number, tokens: Token[], from: numb
   let spareWords = slot.afterGap ? GAP_WORDS : 0;
   for (let at = from; at <= from + reach; at++) {
     const token = tokens[at];
-    if (!token) break;
+    // In "marche bien pas de fuite", the "pas" starts a new thought.
+    if (!token || (at > from && negativeWords.has(token.word) && tokens[at - 1]?.word === 'bien')) break;
     const choiceEnd = endOfChoice(slot.choices, tokens, at);
     const end = choiceEnd < 0 ? -1 : endOfSlots(slots, position + 1, tokens, choiceEnd);
     if (end >= 0) return end;

@@ -6,6 +6,7 @@ const ENGLISH_ENDINGS: Record<string, string> = { t: 'not', m: 'am', ll: 'will',
 const ENGLISH_STUMPS: Record<string, string> = { ca: 'can', wo: 'will', ai: 'is' };
 /** "lecran", "dorigine", "jvais", "menvoyer". Short remainders would split real words. */
 const LOST_APOSTROPHE = /^(?:([ld]|qu)([aeiouh].{3,})|(j)(.{4,})|([smnt])([aeiou].{5,}))$/;
+const SHORTEST_BY_EAR = 5;
 const TYPO_LENGTHS = { min: 6, max: 16 };
 
 const standardWords = new Map(
@@ -13,7 +14,19 @@ const standardWords = new Map(
     spellings.split(' ').map(spelling => [spelling, standard.split(' ')] as const)
   )
 );
-const realWords = new Set([...vocabulary, ...[...wordSet(NOT_TYPOS)].map(stemOf)]);
+const realWords = new Set([...vocabulary, ...wordSet(NOT_TYPOS)].map(stemOf));
+
+/** Roughly how a French word sounds: "transpor", "fonctione" and "nikel" are typed by ear. */
+function soundOf(word: string): string {
+  return word
+    .replace(/qu|ck/g, 'k')
+    .replace(/e?au/g, 'o')
+    .replace(/ph/g, 'f')
+    .replace(/([^aeiou])\1/g, '$1')
+    .replace(/[tdx]?s?$/, '');
+}
+
+const wordsBySound = new Map([...vocabulary].map(word => [soundOf(word), word]));
 
 /** Two words are one slip apart (a letter added, dropped, changed or swapped) when they share one of these forms. */
 function shortenings(word: string): string[] {
@@ -30,10 +43,12 @@ function expandContraction(word: string): string[] {
 
 function restoreApostrophe(word: string): string[] | undefined {
   const [elided, rest] = LOST_APOSTROPHE.exec(word)?.slice(1).filter(Boolean) ?? [];
-  return elided && rest && vocabulary.has(stemOf(rest)) ? [`${elided}e`, rest] : undefined;
+  return elided && rest && realWords.has(stemOf(rest)) ? [`${elided}e`, rest] : undefined;
 }
 
 function correctSlip(word: string): string {
+  const heard = word.length >= SHORTEST_BY_EAR ? wordsBySound.get(soundOf(word)) : undefined;
+  if (heard && heard.length > word.length) return heard;
   if (word.length < TYPO_LENGTHS.min || word.length > TYPO_LENGTHS.max) return word;
   return intendedWords.get(shortenings(word).find(form => intendedWords.has(form)) ?? '') ?? word;
 }

@@ -24,7 +24,7 @@ function readShape(shape: Shape, typed: string): { word: string; stem: string }[
   const stemmed = (word: string): { word: string; stem: string } => ({ word, stem: stemOf(word) });
   switch (shape) {
     case 'word':
-      return respell(typed).map(stemmed);
+      return respell(typed.replace('œ', 'oe')).map(stemmed);
     case 'spelledOut':
       return respell(typed.replace(/[^a-z]/g, '')).map(stemmed);
     case 'thousands':

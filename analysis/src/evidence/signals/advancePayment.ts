@@ -25,9 +25,13 @@ function asksMoneyFirst(statement: Statement, { buyingMethod }: Deal): boolean {
   const { clause, sentence } = statement;
   const movesMoney = clause.says('pay', ...UNPROTECTED_MEANS);
   if (!(movesMoney || clause.says('amount')) || (sentence.denies('pay', 'deposit') && !movesMoney)) return false;
-  if (clause.says('protectedPayment', 'newPrice') || (clause.says('inPerson', 'cash') && !clause.says('balance'))) return false;
+  if (
+    (clause.says('protectedPayment', 'newPrice') && !clause.says(...UNPROTECTED_MEANS)) ||
+    (clause.says('inPerson', 'cash') && !clause.says('balance'))
+  )
+    return false;
   if (sentence.says('balance') && clause.says('amount') && sentence.says('atOnce', 'beforehand', ...UNPROTECTED_MEANS)) return true;
-  if (!movesMoney) return clause.says('toReserve', 'beforeSeeing') && !clause.says('priceAgreement');
+  if (!movesMoney) return sentence.says('toReserve', 'beforeSeeing') && !sentence.says('priceAgreement');
   if (clause.says('beforeSeeing', 'toReserve')) return true;
   if (sentence.says('inPerson', 'protectedPayment')) return false;
   return (

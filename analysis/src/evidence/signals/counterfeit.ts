@@ -18,7 +18,7 @@ export function hintsAtFake({ clause, turn }: Statement): boolean {
 }
 
 export const counterfeit = admissionRule('counterfeit', (statement, { identity }) => {
-  if (identity.category === 'vehicles') return null;
+  if (identity.category === 'vehicles' || identity.typeId === 'book') return null;
   const isBranded = identity.oftenFaked || identity.category === 'fashion' || identity.category === 'electronics';
   if (admitsFake(statement)) return { variant: 'other', firm: isBranded || statement.passage.field === 'message', topic: 'authenticity' };
   return hintsAtFake(statement) && (isBranded || statement.asked.names('genuine', 'fake'))

@@ -3,14 +3,9 @@ import type { Deal } from '../deal.ts';
 import type { Statement } from '../parsing/statement.ts';
 import { admissionRule } from './rule.ts';
 
-const VARIANTS = {
-  blacklisted: 'blacklist',
-  banned: 'ban',
-  managed: 'managed',
-  lockedOut: 'account',
-  found: 'found',
-  unpaid: 'unpaid',
-} as const;
+const LOCKS = { blacklisted: 'blacklist', banned: 'ban', managed: 'managed', lockedOut: 'account' } as const;
+/** The device works today, and its real owner can have it blocked. */
+const BAD_TITLES = { found: 'found', unpaid: 'unpaid' } as const;
 
 function isTiedToAccount({ clause, sentence, asked }: Statement): boolean {
   if (sentence.names('bypass', 'pay', 'siteAccount')) return false;
@@ -24,7 +19,7 @@ function isTiedToAccount({ clause, sentence, asked }: Statement): boolean {
 
 export function readLock(statement: Statement, { identity }: Deal): SignalVariant<'locked_device'> | null {
   const { clause, sentence, turn } = statement;
-  const variant = clause.choose(VARIANTS) ?? (isTiedToAccount(statement) ? 'account' : null);
+  const variant = clause.choose(LOCKS) ?? (isTiedToAccount(statement) ? 'account' : clause.choose(BAD_TITLES));
   if (!variant || identity.category === 'vehicles' || identity.category === 'fashion') return null;
   if (identity.category !== 'electronics' && !(variant === 'account' && sentence.names('account'))) return null;
   const isLifted = (clause.says('released') && !clause.says('cannotRelease')) || (turn.says('willRelease') && !turn.says('cannotRelease'));

@@ -40,6 +40,10 @@ export function workingStance(statement: Statement, deal: Deal): Stance {
 export function accessoriesStance(statement: Statement): Stance {
   const { clause, sentence, turn, passage } = statement;
   if (clause.says('bare') && !turn.says('accessory')) return 'denied';
+  const listsExtras =
+    clause.says('comesWith') || (['avec', 'with'].includes(statement.tokens[0]?.word ?? '') && passage.field === 'description');
+  if (listsExtras && !clause.names('accessory', 'invoice', 'record', 'inspection', 'warranty', 'shipping', 'servicing', 'sealed'))
+    return 'claimed';
   if (!clause.names('accessory'))
     return clause.says('complete') && passage.field !== 'title' && !clause.names('servicing') ? 'claimed' : null;
   if (clause.names('emptyBox', 'gearbox')) return null;

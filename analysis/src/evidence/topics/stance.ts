@@ -1,12 +1,13 @@
 import type { Concept } from '../../knowledge/language/lexicon.ts';
 import type { Deal } from '../deal.ts';
 import type { Statement } from '../parsing/statement.ts';
+import { TextSpan } from '../parsing/TextSpan.ts';
 
 export type Stance = 'claimed' | 'denied' | null;
 
 export type StanceReader = (statement: Statement, deal: Deal) => Stance;
 
-const SUBJECTS: Concept[] = [
+const DOCUMENTED: Concept[] = [
   'invoice',
   'warranty',
   'accessory',
@@ -17,10 +18,28 @@ const SUBJECTS: Concept[] = [
   'registration',
   'timingBelt',
   'account',
-  'vitalPart',
-  'smallPart',
-  'routineCare',
 ];
+const SUBJECTS: Concept[] = [...DOCUMENTED, 'vitalPart', 'smallPart', 'routineCare'];
+
+const RUN_ON_TOKENS = 12;
+const FOCUS = { before: 4, after: 10 };
+
+/** Unpunctuated text runs several topics into one clause. This keeps the words on one subject, up to the next subject. */
+export function focusOn(statement: Statement, subject: Concept): Statement {
+  const { clause, tokens } = statement;
+  const named = tokens.length > RUN_ON_TOKENS ? clause.mentions.find(({ concept }) => concept === subject) : undefined;
+  if (!named) return statement;
+  const others = clause.mentions.filter(
+    ({ concept }) => concept !== subject && [...DOCUMENTED, 'works', 'accident', 'pay'].includes(concept)
+  );
+  const start = Math.max(0, named.from - FOCUS.before, ...others.map(({ to }) => (to < named.from ? to : 0)));
+  const end = Math.min(named.to + FOCUS.after, others.find(({ from }) => from > named.to + 1)?.from ?? Infinity);
+  return {
+    ...statement,
+    tokens: tokens.slice(start, end),
+    clause: new TextSpan(clause.mentions.filter(({ from, to }) => to > start && from < end)),
+  };
+}
 
 /** The clause names the subject, or names none and follows a clause or a question that does: "le CT ? il est périmé". */
 export function isAbout({ clause, before, asked, turn }: Statement, subject: Concept): boolean {

@@ -1,27 +1,33 @@
+import type { Concept } from '../../knowledge/language/lexicon.ts';
 import { type Evidence, type Topic, TOPICS } from '../../types/evidence.ts';
 import { oldestFirst, rankOf } from '../chronology.ts';
 import type { Deal } from '../deal.ts';
 import { isAssertion, quoteClause } from '../parsing/statement.ts';
 import * as goods from './goodsTopics.ts';
 import { shownTopics, type TopicStatement } from './shownTopics.ts';
-import type { StanceReader } from './stance.ts';
+import { focusOn, type StanceReader } from './stance.ts';
 import * as vehicle from './vehicleTopics.ts';
 
+const focused =
+  (subject: Concept, read: StanceReader): StanceReader =>
+  (statement, deal) =>
+    read(focusOn(statement, subject), deal);
+
 const READERS: Record<Topic, StanceReader> = {
-  proof_of_purchase: goods.proofStance,
-  warranty: goods.warrantyStance,
+  proof_of_purchase: focused('invoice', goods.proofStance),
+  warranty: focused('warranty', goods.warrantyStance),
   working_order: goods.workingStance,
   accessories: goods.accessoriesStance,
-  battery_health: goods.batteryStance,
+  battery_health: focused('battery', goods.batteryStance),
   account_unlocked: goods.unlockedStance,
   serial_number: goods.serialStance,
   authenticity: goods.authenticityStance,
   measurements: goods.measurementsStance,
-  service_history: vehicle.serviceStance,
-  inspection: vehicle.inspectionStance,
-  registration: vehicle.registrationStance,
+  service_history: focused('servicing', vehicle.serviceStance),
+  inspection: focused('inspection', vehicle.inspectionStance),
+  registration: focused('registration', vehicle.registrationStance),
   accident_free: vehicle.accidentStance,
-  timing_belt: vehicle.timingBeltStance,
+  timing_belt: focused('timingBelt', vehicle.timingBeltStance),
 };
 
 const VEHICLES_ONLY: Topic[] = ['inspection', 'registration', 'timing_belt'];

@@ -10,13 +10,15 @@ export function registrationStance(statement: Statement): Stance {
   const { clause, sentence } = statement;
   if (clause.says('unregistered') && !clause.names('sparePart')) return 'denied';
   if (clause.says('notMyName') && !clause.names('invoice')) return 'denied';
-  if (clause.names('inMyName') && !clause.names('invoice', 'cash')) return clause.says('inMyName') ? 'claimed' : 'denied';
+  const sellersName = statement.isEcho ? 'inYourName' : 'inMyName';
+  if (clause.names(sellersName) && !clause.names('invoice', 'cash')) return clause.says(sellersName) ? 'claimed' : 'denied';
   if (!isAbout(statement, 'registration') || (clause.names('registrationCopy') && !clause.says('ownName'))) return null;
+  if (sentence.says('recovered')) return 'claimed';
   if (clause.says('otherName')) return 'denied';
   if (clause.says('ownName')) return 'claimed';
   if (clause.denies('missingPart', 'otherName', 'lien') || clause.says('reassurance')) return null;
   const held = possession(statement, 'registration');
-  return held === 'claimed' && !sentence.says('included') ? null : held;
+  return held === 'claimed' && !sentence.says('included') && !statement.isEcho ? null : held;
 }
 
 function isStale(statement: Statement, asOf: string): boolean {
@@ -32,6 +34,7 @@ function isStale(statement: Statement, asOf: string): boolean {
 
 export function inspectionStance(statement: Statement, { asOf }: Deal): Stance {
   const { clause, after, sentence, passage } = statement;
+  if (clause.says('retestPassed') && !clause.says('failed')) return 'claimed';
   if (!isAbout(statement, 'inspection')) return null;
   const isPromised = [clause, after].some(span => span.says('willBeDone'));
   const isLacking =

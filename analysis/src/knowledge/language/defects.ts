@@ -13,20 +13,24 @@ export const DEFECTS = {
   dead: ` non roulant|fonctionnel|fonctionnelle|demarrant, hors service|de_usage, allume|allument|demarre|boote pas|plus, aucun|plus signe de vie, pour bricoleur|reparation|reparateur, non runner, not turn*|power*|switch* on|up, not start|starting|boot*, no power, bricked, no enciende|funciona, non funziona|funzionante, fur bastler, defekt`,
   forParts: `pour =pieces|=piece, epave, moteur casse|serre|hs|mort, for parts|spares|repair, spares or|and|/ repair, para piezas|repuestos|reparar, per ricambi`,
   malfunction: `
+    pris sa retraite, rendu le ame, fait|en greve, garde le silence, a fait son temps, aux abonnes absents, veut plus|pas rien? savoir|marcher|demarrer|tourner|fonctionner|charger|se_allumer|se_ouvrir, fait des caprices|bulles, boude, jete le eponge, dit adieu, tire sa reverence, fait plus son travail|office|job, fait la tete, ses humeurs, quand ca lui chante, se fait prier, sert plus a rien, decoratif seulement, regonfler .. tous|toutes|souvent, flaque, serpilliere|bassine .. dessous|sous, y reprendre a, plusieurs essais|tentatives, cesse|arrete de ${FUNCTIONS}|chauffe, que|seulement|uniquement branche|sur_secteur, que de un cote, un seul cote|ecouteur .. marche|fonctionne, hors de etat, en rade, kaput, dead zone,
     chauffe plus|mal,
     aucun|aucune son|image|signal|reaction,
     ${FUNCTIONS} pas|plus|mal|difficilement|par_intermittence|a_moitie|quand_il_veut|quand_elle_veut|presque_plus|que_si|que_sur_secteur, hs, panne, defectueux, defectueuse, defaillant, dysfonctionn*, inutilisable, inoperant, capricieux, capricieuse, deconne, fait des siennes, rendu le ame, a|ont lache, grille|crame|claque depuis, a|est|sont grille|crame|mort|foutu|nase|naze,
     eteint|coupe|arrete|stoppe|redemarre|deconnecte|bloque|fige|decharge|vide|ouvre|bouge .. seul|seule|parfois|souvent|regulierement|aleatoirement|au_bout|sans_raison|temps_en_temps|en_plein|en_cours|vite, une fois sur deux|trois|#, du mal a, peine a demarrer|charger|chauffer, refuse de demarrer|charger|se_allumer|lire, faut insister|forcer|bouger|taper,
     permet|arrive|tient|tiennent plus|pas, faux|mauvais contact, code|message de? erreur|defaut, en|affiche|indique erreur, erreur e|f|# #?, mode degrade, voyant|temoin .. allume|moteur|orange|rouge|airbag|abs|fap|injection|clignote, disjoncte*, sauter les plombs|le_disjoncteur|le_compteur, court circuit,
     fuit, fui, fuient, suint*, goutte dessous|un_peu, perd|perte .. huile|eau|liquide|puissance|pression|air, consomme|mange|boit|bouffe|consommation .. huile|liquide, eau dessous|par_terre, degonfle, creve, infiltration, prend|pris le eau|humidite, tombe dans le|la|les eau|piscine|toilettes, oxyd*, degat des eaux,
-    patine, broute, cale a|au|souvent|parfois, a coups, fume blanc|bleu|noir|un_peu|beaucoup|blanche|bleue|noire, craque, accroche en|un_peu, surchauffe, chauffe beaucoup|enormement|trop|anormalement, gresill*, =scintille|=scintillement, clignote, grince, couine, siffle, claque a|au, cogne, saute, coince, grippe, roue|jante|disque .. voile, du jeu dans|au, a|pris du jeu, joint de culasse,
+    patine, broute, cale a|au|souvent|parfois, a coups, fume blanc|bleu|noir|un_peu|beaucoup|blanche|bleue|noire, craque, accroche en|un_peu, surchauffe, chauffe beaucoup|enormement|trop|anormalement, gresill*, =scintille|=scintillement, clignote, grince, couine, siffle, claque a|au, cogne, =saute|=sautent, coince, grippe, roue|jante|disque .. voile, du jeu dans|au, a|pris du jeu, joint de culasse,
     ${NOISE} .. anormal|bizarre|suspect|metallique|roulement|essorage|etrange|enorme|infernal|inquietant|avion|froid, gros|drole|fait|font|leger|petit|beaucoup ${NOISE}, claquement, drift*, derive, bug, bugs, bugue, beug*, plante souvent|parfois|regulierement|en|des|au, =freeze|=freezes, rame, artefact, ecran noir|bleu au|des|apres,
     pixel mort|bloque|defectueux, ligne|bande|trait|barre .. verte|verticale|horizontale|rose .. ecran|dalle|image, ligne|bande|trait .. ecran|dalle, ecran|dalle .. ligne|bande|trait, image fantome, marquage .. dalle|ecran, plus|pas de son|image|etincelle|froid|reseau|affichage|compression, gonfle .. batterie, batterie .. gonfle, champignon, reste enfonce|bloque|noir|froid|tiede|muet, muet,
     not|no_longer|stopped|never|barely|hardly|not_always ${FUNCTIONS_EN}, faulty, fault, defective, malfunction*, temperamental, intermittent*, unresponsive, playing|acting|plays|acts up, packed up|in, died, is|are dead, has failed|gone, failing, blown, seized, on its way out,
     cuts|cutting|shuts|shutting|turns|switches|drops out|off|down .. random*|itself|after|sometimes|own|when, cuts|cutting out, randomly, keeps restarting|crashing|freezing|cutting|disconnecting|stopping|tripping, crashes, error code|message, an error, warning|engine|airbag|abs|management light, limp mode,
     leak*, drips, burns|uses|burning|loses|losing .. oil|coolant|pressure|air|time, water|liquid damage*, overheat*, slips, slipping, judder*, misfir*, stalls, =smokes, crunch*, grinding, rattl*, knocking, squeak*, buzzes, buzzing, crackl*, flicker*, =sticks when|sometimes|a_bit|occasionally, sticking, sticky, stuck, jammed, jams, wobbl*,
     loud|weird|strange|odd|funny|makes .. noise, noisy, dead|stuck pixel|zone|spot, burn in, screen burn, line .. screen|display, no sound|picture|signal, swollen, fungus, only works|charges, struggles to,
-    no_longer|stopped heat*`,
+    no_longer|stopped heat*,
+    given|gave up, mind of its own, on strike, gone quiet|silent|dark, has retired, seen better days, puddle, only .. plugged in, few tries|goes|attempts, refuses to, hit and|or miss, dodgy, knackered, kaput`,
+  /** has|with|small|slight|an|one|only issue|problem, issue|problem with */
+  hasTrouble: `a|ai|petit|gros|seul|leger|avec|presente|un probleme|souci, probleme|souci de|au|avec|sur`,
   /** A fault in an oven, a virtue in a laptop or an engine. */
   staysCool: `chauffe pas, not heat*, not get hot`,
   breakage: `
@@ -57,13 +61,15 @@ export const DEFECTS = {
     petit, ptit, leger, legere, legerement, quelques, fine, fin, mini, discret, discrete, un peu, mineur, mineure, normal, normaux, habituel*, classique, sans gravite|importance, rien de grave|mechant, son age, du temps, deux|=2 ou? trois|=3,
     small, light, lightly, slight*, minor, few, some, little, couple, usual, odd, surface, expected, pequen*, leve, ligero, piccol*, leicht*`,
   faint: `
-    micro, microrayure, minuscule, infime, minime, superficiel*, imperceptible, invisible, peine visible|perceptible, de usage|utilisation, usure normale, se voit pas|a_peine, peu visible,
+    micro, microrayure, minuscule, infime, minime, superficiel*, imperceptible, invisible, peine visible|perceptible, de usage|utilisation, usure normale, se voit a peine, peu visible,
     tiny, faint, hairline scratch*, barely|hardly visible|noticeable, superficial, signs of use|wear, normal wear, wear and tear, age related, de uso`,
   severe:
     'gros, grosse, profond, profonde, important, grand, grande, enorme, nombreux, nombreuses, beaucoup, fortement, tres use|abime|raye|marque, bien visible|use|abime|raye|marque, prononce, partout, est|sont abime, deep, big, large, heavy, heavily, bad, badly, lots, significant, very worn, all over',
   repaired: `
+    poser|monter|installer|mettre|pose|monte|installe|mis|rachete .. neuf|neuve|nouveau|nouvelle, neuf|neuve mis|mise|pose|monte|installe|depuis, ressoude, recolle, redresse, devoile, rebouche, reprise par, detache au|par, debossele, remarche, refonctionne, rentre dans le ordre, intervenu, plus de trace, y parait plus,
     =remplace|=remplacee|=remplaces|=remplacees|=change|=changee|=changes|=changees|=repare|=reparee|=repares|=reparees, ete|ai|fait changer|remplacer|reparer, refait, resolu, corrige, recousu, restaure, repeint, ressemele, ete|est|probleme regle, remis a|en neuf|etat, pris en charge, est|sont parti, disparu, ai enleve|retire, mis un|une neuf|neuve|nouveau|nouvelle, plus aucun|rien,
-    replaced, repaired, fixed, sorted, mended, resolved, restored, rebuilt, resoled, restitched, swapped, fitted|put|installed .. new, new .. fitted|installed, came out, peeled it off, cambiad*, sostituit*`,
+    replaced, repaired, fixed, sorted, mended, resolved, restored, rebuilt, resoled, restitched, swapped, fitted|put|installed .. new, new .. fitted|installed, came out, peeled it off, cambiad*, sostituit*,
+    resoldered, reglued, straightened, taken care of, dealt with, seen to, put right, cured, had it done`,
   /** A repair did not end the fault. */
   persists:
     'toujours pareil|la|present, revenu, revient, recommence, persiste, rien change, de|a nouveau, quand meme, came|is back, again, still does|there|happens',
@@ -79,6 +85,7 @@ export const DEFECTS = {
   /** Things whose damage is not the item's. */
   wrapping: `
     verre trempe, film, protection de? ecran, protege ecran, vitre|verre de protection, coque de protection, la|sa coque .. offerte|fournie, emballage, carton, blister, boite .. abime|dechire|enfonce, housse, screen protector, protector, tempered glass, packaging, box`,
+  byDesign: `est|sont de origine|voulu|volontaire|expres, fait expres, ce est le modele|style|design, fait|font partie du modele|style|charme|design, effet voulu, destroy, deliberate*, intentional*, by design, on purpose, part of the look|design|style|charm, distressed, factory rip*`,
   ownCamera: `mon appareil photo .. casse|panne|hs|marche, camera|appareil_photo de mon, my phone? camera`,
   sellersLife: `
     je reponds|lis|connecte|sors|roule|descends|monte|ferme|ouvre|regle|lave pas|plus, me en sers,
@@ -88,9 +95,11 @@ export const DEFECTS = {
     aucun|sans|zero|pas defaut, rien a signaler|prevoir, aucun|pas frais, ras, impeccable, irreprochable, intact, pas un pet,
     flawless, immaculate, pristine, mint, no issues|faults|problems|defects|damage, sin aranazos|golpes, impecable`,
   works: `
+    remarche, refonctionne, fait le job|travail|taf,
     fonctionne, =marche|=marchent, fonctionnel, fonctionnelle, operationnel*, etat de fonctionnement, bon|parfait fonctionnement, fonctionnement parfait|impeccable|ok|normal|nickel, roule, roulant, demarre, tourne bien|parfaitement|nickel|comme|rond|impec*|sans,
     chauffe|refroidit|lave|aspire|imprime|essore|seche|vole|sonne|coupe|freine bien|parfaitement|nickel|normalement|impec*, teste et? ok|approuve|verifie, tout est ok|teste, aucun probleme|souci mecanique|technique|de_fonctionnement, mecanique|moteur saine|sain|parfait|impeccable|irreprochable|ok|nickel, tient le heure,
-    =works, working, all|they|both|everything|it|buttons|keys|functions work, work perfectly|fine|great|well, functional, functions perfectly|fine, runs, drives|rides|plays|starts|flies well|fine|great|perfectly|first|beautifully|smoothly|like, keeps .. time, funciona, funzionante, funktioniert`,
+    =works, working, all|they|both|everything|it|buttons|keys|functions work, work perfectly|fine|great|well, functional, functions perfectly|fine, runs, drives|rides|plays|starts|flies well|fine|great|perfectly|first|beautifully|smoothly|like, keeps .. time, funciona, funzionante, funktioniert,
+    does the job`,
   agreement: `ca marche pour, ok|oui|accord ca marche, ca roule, works for me, that works, am working, working away|abroad|offshore|on|from|in, un|du|au|le|bon marche, marche arriere|pied|avant`,
   untested:
     'pas|non|jamais pu? teste|verifie, pas pu|de_quoi|moyen_de .. tester|essayer, peux pas .. tester .. faute|car, fonctionnait, marchait, untested, not tested, not been able to test, worked when|last',

@@ -38,6 +38,7 @@ export const GRAMMAR = {
     no, not, never, without, nothing, none, neither, nor, free of|from, unable to, refuse to, lost|misplaced|binned the|my`,
   /** Negates what stands before it. */
   lateNegator: `
+    le|la|les ai .. jamais|pas|plus,
     perdu, egare, jete, paume, introuvable, absent, manquant, disparu, refuse, interdit, exclu, impossible, inutile, neant, non merci,
     pas|non|plus fourni|inclus|incluse|compris|disponible|accepte|possible|retrouve|garde|conserve|necessaire|envisageable|autorise,
     le|la|les|en ai|avons|a|retrouve|trouve|prends|accepte|fais|veux|donne|utilise|communique|montre|envoie pas|plus|jamais,
@@ -62,6 +63,7 @@ export const GRAMMAR = {
     ever, once, involved, reported, for, longer, show*`,
   /** Holds a word that would otherwise raise a signal or a negation. */
   harmless: `
+    qui|ca dechire, casse les prix|la_baraque, mort de rire, a tomber, tout casser,
     plus rapide|rapidement|vite|facilement|fort|longtemps|loin|souvent,
     larges|motif =rayures, rayure blanc|blanche|bleu|noir|noire|rouge|gris|grise|verticale|horizontale|tennis|marine, couleur|coloris|teinte .. rouille, cuir .. patine, je ne vends rien separement,
     hesite pas, ne hesite pas, pas cher|chere|mal|grave|genant, non fumeur, sans fil|sac|contact|plomb|manche|doute|engagement,
@@ -75,15 +77,18 @@ export const GRAMMAR = {
     ray ban, boite gants, multi tache, taches menageres|quotidiennes|bureautiques|courantes|lourdes, vide maison|grenier|dressing|poche,
     blocage|verrouillage|securite enfant|direction|centralise|differentiel|roue|fourche|clavier, child|steering|central|disc|bike lock*,
     margiela replica, dead stock, walking|red dead, copie scan|scanner|couleur|fax, faux monnayeurs|frais|espoir|plan|bond|billet|profil|acheteur,
-    fausse manip*|note, coup coeur|fil|main|oeil|chiffon|eponge|propre|peinture|neuf, du coup, tombe bien|parfaitement, m1|m2|m3|m4|m5|bionic|nfc chip`,
+    fausse manip*|note, coup coeur|fil|main|oeil|chiffon|eponge|propre|peinture|neuf, du coup, tombe bien|parfaitement, m1|m2|m3|m4|m5|bionic|nfc chip,
+    break the bank, cracking condition|little|bike|car, broken in`,
   /** The seller warns against something, or turns it away. */
   warning: `
+    ne achetez jamais,
     mefiez, mefie toi, mefiance, attention aux, gare aux, avis aux, marre des, stop aux, abstenir, abstenez, passez chemin|route, passe ton chemin,
     je signale, sera|seront signale|ignore|bloque, ce est? pas moi, brouteur, arnaqueur, escroc, ce est une arnaque, sont des arnaques, = arnaque,
     pas la? peine .. proposer|demander|parler|essayer_de, inutile .. proposer|tenter, ne me? proposez|parlez pas, reponds pas aux, ne cliquez jamais|pas|sur,
     ne donnez|communiquez|versez|envoyez|payez jamais, si on|quelqu .. demande|envoie|propose|contacte, ignorez, on me a .. propose|demande, ceux qui .. propos*|veulent|demandent,
     beware, watch out for, be careful|wary of|with, scammers, is a scam, not from? me, will be reported|ignored|blocked, do not bother, do not even try|ask,
-    if anyone|someone|anybody .. asks|sends|offers|messages|contacts, ignore any`,
+    if anyone|someone|anybody .. asks|sends|offers|messages|contacts, ignore any,
+    never buy|send|pay|give|share .. anyone|stranger|that|who`,
   yes: `
     oui, si si, ok, bien sur, evidemment, tout a fait, absolument, exact, exactement, effectivement, en effet, affirmatif, carrement, volontiers,
     avec plaisir, de accord, ca marche, ce est? ca|fait|bon|possible|le_cas, je le|les ai, je vous|te le|la|les|ca envoie|donne|mets|fais|montre,
@@ -113,6 +118,9 @@ export const GRAMMAR = {
     faut que je cherche|regarde|verifie|retrouve|voie, je vais chercher|regarder|verifier|voir, dois chercher|verifier|regarder|avoir, sais pas|plus, aucune idee, je ignore,
     pas sur|certain de|que, peut etre, je cherche|regarde, inconnu, a verifier, saurais pas,
     not sure, no idea, do not know, dunno, will check|look, have to check|look, maybe, might, unknown`,
-  amount: '# €|=e|eur|euro|balles|quid|£|$, €|£|$ #, # % du|de|of, la moitie, un tiers, une partie, petite? somme, half',
+  amount: `
+    dizaine|vingtaine|trentaine|cinquantaine|centaine|dix|vingt|trente|quarante|cinquante|cent|mille|quelques euro|balles, dixieme|quart|cinquieme|pourcentage du|de prix|montant|somme, petit billet|geste,
+    # €|=e|eur|euro|balles|quid|£|$, €|£|$ #, # % du|de|of, la moitie, un tiers, une partie, petite? somme, half,
+    ten|twenty|thirty|fifty|hundred|thousand euro|quid, tenner, tenth|quarter|third|part|fraction of the price, little something, small|token amount|sum`,
   number: '#',
 };

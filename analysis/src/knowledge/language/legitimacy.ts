@@ -10,21 +10,28 @@ export const LEGITIMACY = {
     un|une|des|du|est|sont faux|fausse, copie aaa|conforme|parfaite|chinoise|haut|de_qualite|identique|exacte, est|sont|belle|bonne|excellente|super|ce|simple copie, =1 : =1, qualite|grade|quality|copy aaa, qualite|quality miroir|mirror|master,
     mirror|master quality|copy, is|are|good|great|quality|perfect|exact copy|copies|clone|rep, un|une clone|repro|reproduction|rep, cartouche repro, unauthori* authentic, ${NOT} officiel|officielle|official|licensed, unofficial`,
   fakeHint: `
+    sort|sortent|vient|viennent|provient pas .. atelier|boutique|maison|usine|chez, jamais vu|connu .. boutique|atelier|vendome|suisse|italie, hommage, dans le esprit de .. logo, gravure|logo|marquage|poincon|etiquette|details .. identique|fidele|bien_imite|bien_reproduit, fait|font|fera illusion, bluffant, circuit|marche|fabrication|production parallele, version alternative|economique|abordable, cousin|cousine|jumeau|jumelle|sosie .. ${REAL}, bien imite,
     comme|identique|pareil|meme|conforme|proche|ressemble|fidele .. le|les|la|un|une|aux|au ${REAL}, voit|voient|verra|fait|fera|voir|faire pas|aucune|jamais la? diff*, personne .. diff|difference, aucune|zero|impossible .. difference avec, que du feu, se y meprendre,
     le|la|les|un|une vrai|original|originaux coute|vaut|valent, ce prix .. doutez|doute|imaginez|attendez|rever|sais|savez, vu le prix .. doutez|doute|imaginez, inspire|inspiration de? chanel|dior|hermes|vuitton|gucci|cartier|rolex|marque|luxe|modele, meme usine|fournisseur, sorti|direct de? usine .. sans,
     top|best|pk|ljr|og|god batch, dhgate, pandabuy, yupoo, weidian, hacoo, cnfans, fournisseur|arrivage|import|vient|viennent|ramene|rapporte .. turquie|chine|thailande|dubai|istanbul|bangkok, marche|souk|bazar .. turquie|marrakech|vintimille|istanbul|bangkok|bali|thailande,
     garantis|garantir|certifie|certifier pas .. authenticite, pas garantir|certifier .. authenticite|authentique|vrai, passera|passe pas .. authentification|verification, pas .. de la marque .. logo, pas de chez .. logo,
-    same|identical|like|close .. the ${REAL}, not|nobody|no_one|never .. tell|spot|notice .. difference|apart, same factory, inspired by, designer inspired, call you out, not guarantee .. authentic*, not pass .. authenticat*|legit`,
+    same|identical|like|close .. the ${REAL}, not|nobody|no_one|never .. tell|spot|notice .. difference|apart, same factory, inspired by, designer inspired, call you out, not guarantee .. authentic*, not pass .. authenticat*|legit,
+    never seen it|them|the_inside, engraving|logo|stamp|marking|details .. identical|spot_on, homage, lookalike, look alike, not come from .. boutique|store|factory, fool*, passes for|as, for|at this|that price .. expect|know|think`,
   genuine: `
     authentique, authenticite, authentifie, est|sont|ce|un|une|des|du|% vrai|original|originaux, produit|article|maillot|paire|modele|sac|version officiel|officielle|original, poinconne, legit,
     achete|commande .. boutique_officielle|site_officiel|revendeur_agree|revendeur_officiel, genuine, authentic, authenticity, authenticated, real thing|deal|ones|one, is|are|%|they|it|not real|original`,
-  fakesElsewhere: `beaucoup|plein|trop|tellement|nombreux|contrairement .. faux|fausse|contrefacon|copie|imitation|fake|replique, circule, deteste, horreur, lots|many|unlike|hate|plenty .. fake|replica|copies`,
+  fakesElsewhere: `
+    faux contact|pli|rond,
+    fait avoir|arnaquer, tombe sur un|une, reconnaitre|distinguer|reperer, peur, eviter, comprends,
+    beaucoup|plein|trop|tellement|nombreux|contrairement .. faux|fausse|contrefacon|copie|imitation|fake|replique, circule, deteste, horreur, lots|many|unlike|hate|plenty .. fake|replica|copies,
+    been scammed|burned|stung, how to spot, worried about`,
   sparePart: `chargeur, cable, batterie, coque, manette, ecran, de rechange, ligne, pot, echappement, filtre, cartouche de? encre, toner, le bracelet, battery, strap, =controller|=controllers, screen, case`,
   certificate: `certificat|carte|preuve de? authenticite, certificate|proof of authenticity, authenticity card`,
   account: `
+    de votre|ton compte,
     icloud, i cloud, compte apple|google|samsung|xiaomi|mi|nintendo|psn|microsoft|dji|steam|meta|xbox|playstation|garmin|amazon|huawei, mon|mes|son|ses|le|les|aucun|tout|de compte, identifiant, apple id, localiser, localisation, frp, activation, session,
     code de? deverrouillage|verrouillage|acces|ecran, mot de passe, mdp, bios, efi, account, find my, passcode, password`,
-  siteAccount: `compte leboncoin|vinted|facebook|paypal|bancaire|vendeur, votre|ton compte, vinted|facebook|paypal|bank|your account`,
+  siteAccount: `compte leboncoin|vinted|facebook|paypal|bancaire|vendeur, votre|ton compte sera|est|va, vinted|facebook|paypal|bank account, your account will|is`,
   credentials: `mot de passe, mdp, identifiant, le|son code, password, passcode, login`,
   locked: `
     bloque, blocage, verrouille, verrouillage, verrou, simlock*, lie, associe, rattache, encore|toujours|reste connecte|dessus|actif|active|present|dedans, reste le|un|son, demande|reclame .. compte|identifiant|code|mot|mdp|icloud, oublie, ancien|ancienne|precedent ${OWNER},
@@ -42,6 +49,7 @@ export const LEGITIMACY = {
     desimlock*, debloque tout|tous|operateur, tout|tous operateur, reinitialis*, remis|remise a zero, formate, reset, parametres|reglages de usine, imei clean|propre|ok, libre de tout compte,
     unlocked, sim free, any|all network|carrier, signed|logged out, wiped, clean imei`,
   blacklisted: `
+    operateur .. liste|bloque|coupe,
     blacklist*, black liste|list|listed, liste noire, imei .. bloque|bannie|banni|blocked|barred|opposition|grille|signale, declare|signale .. vole|perdu|perte, bloque par .. operateur|sfr|orange|free|bouygues|assurance, operateur le a bloque,
     reported .. stolen|lost, barred, blocked by .. network|carrier|operator, network blocked`,
   banned:
@@ -50,6 +58,7 @@ export const LEGITIMACY = {
     trouve|ramasse .. rue|tram|metro|bus|train|rer|parc|terre|soiree|plage|gare|taxi|bar|festival|banc|boite_de_nuit|parking|vestiaire|concert|uber, oublie|laisse par un|une client|cliente|passager|voyageur|inconnu,
     personne .. reclame, jamais reclame, objets trouves, tombe du camion, found .. street|bus|train|park|taxi|tube|metro|bar|gym|ground|club|festival|beach|uber, lost and found, lost property, nobody|never claimed, fell off .. truck|lorry`,
   unpaid: `
+    mensualite|echeance|forfait|abonnement .. pas|non|plus honore|paye|regle,
     pas|plus|arrete|cesse .. paye|payer|rembourse|regle .. mensualite|echeance|forfait|abonnement|credit|operateur, paye|paie|rembourse|paierai plus|pas les|le|mon mensualite|echeance|forfait|abonnement|credit, pas fini de .. payer|rembourser, reste .. mensualite|echeance,
     impaye, encore|toujours en|sous location|leasing|credit|loa|lld, credit|leasing|financement .. en cours, location|leasing|loue chez free|sfr|orange|bouygues|operateur, free flex,
     stopped paying, still paying|owe, not paid off, unpaid, outstanding finance|balance|payments, still on|under contract|finance|lease`,
@@ -58,22 +67,30 @@ export const LEGITIMACY = {
     jamais|pas rendu|restitue .. employeur|entreprise|boite, remote management, managed|supervised|enrolled by|in, company|corporate profile|lock*`,
   emptyBox: `
     boite|carton|emballage|coffret|boitier|ecrin|flacon|packaging vide, boite|carton|emballage|ecrin uniquement|seulement, uniquement|seulement|juste|que la|le|les boite|carton|emballage|ecrin,
-    vends|vente|annonce|agit|prix|achetez .. boite|carton|emballage seul|seule, empty box|case|packaging, box|packaging only, only|just the box|packaging`,
-  packaging: `boite, carton, emballage, ecrin, packaging, box`,
+    vends|vente|annonce|agit|prix|achetez .. boite|carton|emballage seul|seule, vente|annonce|prix|offre porte|concerne|correspond sur|que|uniquement? conditionnement|emballage|carton|boite|ecrin, empty box|case|packaging, box|packaging only, only|just the box|packaging`,
+  packaging: `
+    conditionnement,
+    boite, carton, emballage, ecrin, packaging, box`,
   withoutItem: `
+    appareil|console|telephone|montre|sac|contenu .. reste|restant .. chez|salon|moi|poignet, je garde .. appareil|console|telephone|montre, fait|font|faisant pas partie, sans .. contenu,
     sans|pas console|telephone|iphone|montre|sac|appareil|chaussures|carte_graphique|tablette|ordinateur|ecouteurs|baskets|drone|paire, console|telephone|iphone|montre|appareil|tablette|ordinateur|drone|ecouteurs non|pas inclus|incluse|fourni|compris|vendu|dedans, rien dedans|a_le_interieur,
-    no console|phone|watch|shoes|device|card|laptop, console|phone|watch|shoes|device|card|laptop|drone not included, nothing inside`,
+    no console|phone|watch|shoes|device|card|laptop, console|phone|watch|shoes|device|card|laptop|drone not included, nothing inside,
+    i am keeping, stays with me, not part of`,
   whatIsSold:
     'il se agit, vous achetez, tu achetes, annonce|vente|prix .. concerne|porte|pour|correspond, je vends|vend, vous recevrez, bien lire, lisez bien, you are buying|paying|getting, listing|sale|price is for, this is, selling, you will receive|get, read carefully',
   dummy: `
     factice, maquette de? exposition|presentation|vitrine|demonstration, sans|aucune|pas electronique, modele|telephone de? vitrine|presentation|exposition|demonstration non fonctionnel, dummy, non working|functional display, mock up, mockup, no electronics, display prop`,
   pictureOnly: `
+    recevrez|achetez|agit|vends .. tirage|poster|affiche|cliche|dessin|illustration|miniature|porte_cle|sticker|fond_de_ecran,
     achetez|achetes|vends|vend|agit|recevrez|concerne que|uniquement|seulement? la|une|un|le photo|image|poster|affiche|impression|dessin|pdf|fichier|guide|tuto|lien|liste|methode|miniature, photo imprime,
-    buying|for|receive|selling only? a printed? photo|picture|poster|print|pdf|guide of|only|on, photo|picture only`,
+    buying|for|receive|selling only? a printed? photo|picture|poster|print|pdf|guide of|only|on, photo|picture only,
+    receive|buying|getting .. print|poster|drawing|miniature|keyring|sticker`,
   rental: `
+    me rapporte|rendre|ramene|restitue, a =rendre|=restituer|=rapporter, tarif|prix .. entend .. journee|jour|semaine|vendredi|samedi|week|mois|heure, tarif|prix journalier|hebdomadaire|mensuel, mise a disposition .. journee|week|semaine, je prete, reste ma propriete, prix|tarif .. loyer|mensualite,
     a louer, je loue, je le|la|les loue, en location uniquement|seulement, propose|disponible|uniquement|seulement a|en la? location, est|agit une location, location a|par la? journee|jour|semaine|mois|week|heure|soiree|uniquement|seulement, location uniquement|seulement, tarif|prix de|pour location,
     prix|tarif .. pour|par|a la|le|une? journee|jour|semaine|week_end|weekend|soiree|nuit, # €|=e|euro la|par|/ journee|jour|semaine|nuit|soiree, pas a vendre, reprise|transfert|cession de? leasing|loa|lld,
-    for rent|hire, rental|hire only|price, is a rental, price is per day|week|night|month|weekend, not for sale, daily|weekly rate, rent* it out, lease takeover|=transfer`,
+    for rent|hire, rental|hire only|price, is a rental, price is per day|week|night|month|weekend, not for sale, daily|weekly rate, rent* it out, lease takeover|=transfer,
+    bring it back, to be returned, price .. covers|for .. weekend|day|week|night, price .. monthly`,
   wanted: `
     je ne? vends rien, mon budget, cherche|souhaite|voudrais|aimerais a? acheter|acquerir un|une, annonce de recherche, est une recherche|demande, je suis acheteur|acheteuse, ce est moi qui cherche|achete|recherche,
     wtb, want|looking|wanting to buy a|an|one, wanted ad, my budget, not selling anything`,

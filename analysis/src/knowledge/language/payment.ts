@@ -9,22 +9,31 @@ const HOLDING = 'reserve|reservation|bloque|garde|retenir|mettre_de_cote|mette_d
 
 export const PAYMENT = {
   transfer: `
+    banque a banque, transmets|donne|envoie|communique mes coordonnees .. somme|argent|colis, somme|argent|fonds|sous|montant .. mon releve|compte, beneficiaire, depuis|via|par votre|ta banque,
     fr =76 #,
     virement, rib, iban, mes coordonnees bancaires, sur mon compte bancaire|perso|personnel|courant, transfert bancaire|argent|fonds, sepa, compte nickel,
     =virez, me =virer|=vires|=vire, =virer .. somme|argent|montant|#, directement sur mon compte, compte a compte,
     bank|wire|instant|direct|by|via|a|the|you =transfer, =transfer the|me|#|€|£|it|only|first, you|please|to wire, wire the|me|#|€, my bank details|account, sort code, bacs,
-    straight|directly to|into my account|bank`,
+    straight|directly to|into my account|bank,
+    bank to bank, money|funds .. my account|bank, as a payee, from your bank`,
   friendsAndFamily: `
+    comme .. un|une ami|proche|amie .. paypal|achat, paypal .. comme si, sans cocher|indiquer|mentionner|preciser .. achat|bien|vente|motif, option .. personnel|sans_frais|gratuite,
     entre proche|ami|amis, paypal .. ami|amis|proche|famille|friend|family|gift|cadeau|perso|ff|don, paypal sans frais|protection, ami|amis /|et|ou famille|proche, famille /|et|ou ami|amis,
     option|mode|cochez|choisissez|selectionnez .. ami|amis|proche, argent|envoi un proche|ami, pas .. biens et|ou|/ services,
-    friend and|&|/|or? family, family and|&|/|or friend, f & f, fnf, send|sent|mark .. as a? gift|friend, not goods and|& services, personal payment`,
+    friend and|&|/|or? family, family and|&|/|or friend, f & f, fnf, send|sent|mark .. as a? gift|friend, not goods and|& services, personal payment,
+    someone you know|trust, option .. friend|personal|family, rather than a purchase|goods, not .. as a purchase|goods,
+    paypal f & f`,
   paypal: 'paypal, pay pal',
-  instantApp:
-    'wero, lydia, paylib, revolut, sumeria, pumpkin, lyf pay, payconiq, twint, bizum, satispay, zelle, venmo, cash app, cashapp, skrill, via|par|by|on|through wise',
+  instantApp: `
+    appli|application de votre|ta banque, appli|application bancaire, euro|€|argent|somme|paye .. sur|avec mon numero,
+    wero, lydia, paylib, revolut, sumeria, pumpkin, lyf pay, payconiq, twint, bizum, satispay, zelle, venmo, cash app, cashapp, skrill, via|par|by|on|through wise,
+    banking app, money .. my number`,
   prepaid: `
+    buraliste, bureau de tabac,
     coupon|recharge|ticket|code|carte|par|en|via|ou =pcs, =pcs mastercard|ou, transcash, trans cash, neosurf, paysafe*, toneo, cashlib, flexepin, carte|bon|cheque cadeau,
     carte|coupon|recharge|ticket prepaye, coupon|recharge|ticket .. tabac|buraliste, tabac|buraliste .. coupon|recharge|ticket, en|par coupon,
-    carte|code itunes|amazon|google_play|steam, gift|prepaid|itunes|amazon card|voucher, giftcard, steam|apple voucher|gift, top up voucher`,
+    carte|code itunes|amazon|google_play|steam, gift|prepaid|itunes|amazon card|voucher, giftcard, steam|apple voucher|gift, top up voucher,
+    tobacconist, voucher .. code|tabac|shop`,
   crypto: 'crypto, cryptomonnaie, cryptocurrency, bitcoin, btc, usdt, usdc, ethereum, eth, binance, tether',
   moneyOrder: `
     western union, moneygram, money gram, mandat cash|postal|express|international|urgent|compte, par|votre|un mandat, par|via ria, orange|mobile money,
@@ -41,16 +50,21 @@ export const PAYMENT = {
     bouton acheter, biens et|ou|/ services, protection acheteur, goods and|& services, buyer protection, buy now? button, pay|buy .. ${SITE}`,
   /** The seller gives a reason to leave the site's payment. */
   bypass: `
+    contourner|oublions ${SITE}, se|nous passer du|de ${SITE},
+    ${SITE} .. retient|garde|bloque|prend|preleve|met|gourmand* .. fonds|argent|commission|frais|temps|semaine|sous, sans intermediaire,
     hors|dehors|outside|off ${SITE}, sans|pas passer par .. ${CHECKOUT}, passe|passez|achetez|payez|utilise|prends|accepte|veux|fais pas|plus .. ${CHECKOUT},
     ${CHECKOUT} .. bug*|beug*|bloque|desactive|panne|suspendu|indisponible|maintenance|plante|deconne|down|broken|frozen|glitch*|playing_up,
     ${CHECKOUT} .. marche|fonctionne|passe pas|plus, pas de paiement securise|leboncoin|vinted, pas par|via|sur ${SITE}, pas confiance .. ${SITE},
     eviter|economiser|sans|evite|economise commission, eviter|economiser frais, trop de frais|com|commission, entre nous, en direct, annule .. achat|commande,
-    avoid|skip|save|dodge .. fees|commission, not use|using|trust|through .. ${SITE}, ${CHECKOUT} not work*, between us|ourselves, cancel .. order`,
+    avoid|skip|save|dodge .. fees|commission, not use|using|trust|through .. ${SITE}, ${CHECKOUT} not work*, between us|ourselves, cancel .. order,
+    ${SITE} .. holds|takes|keeps .. money|funds|cut|ages`,
   payDirectly: `paye|regle|paiement|reglement .. directement|en_direct|entre_nous|hors|en_dehors, arrange .. entre nous, pay me direct*, pay|payment .. outside|off`,
   pay: `
+    participation|contribution de|aux #|frais, confie .. somme|fonds, prix|somme .. confie, provision, dedommagement, consigne .. somme,
     paye, =paie|=paies, paiement, payiez, paierez, payerez, regle, reglement, verse, versement, =avancer|=avancez|=avances, acquitter, argent, fonds, somme, les sous, montant,
     envoye|envoie|envoi|fais|faites|faire|laisse|depose|mets|demande .. # €|=e|euro|balles, envoye|=envoie|=envoies #,
-    =pay|=pays, paying, paid, payment, money, funds, send|sends|sending .. #, settle`,
+    =pay|=pays, paying, paid, payment, money, funds, send|sends|sending .. #, settle,
+    contribution`,
   deposit: `
     acompte, arrhes, accompte, une|petite avance, avance de #, caution, depot de garantie, frais|cheque|montant|somme|paiement|virement de reservation, # €|=e|euro de reservation,
     premier versement, prepaiement, pre paiement, gage|preuve|signe de bonne_foi|serieux, reservation payante,
@@ -59,10 +73,13 @@ export const PAYMENT = {
   withoutDeposit: `sans .. acompte|arrhes|versement|avance|paiement|virement|caution|argent, without .. deposit|payment|money`,
   balance: `le reste|solde|restant|complement, deduit|deduis|deduire|deductible, the rest|balance|remainder, deducted, off the price`,
   fee: `
+    # €|=e|euro de|pour transport|transporteur|livreur|demenageur|douane|assurance|caution, transport|livraison|demenageur .. a payer|regler|avancer,
+    relais|colis|paquet|douane|transporteur|livreur .. attend|demande|reclame|exige .. participation|supplement|complement|#, supplement|complement .. affranchissement|livraison|port, frais supplementaires,
     frais .. regler|payer|avancer|verser, # €|=e|euro de frais,
     frais de? dossier|douane|dedouanement|assurance|transport|transporteur|deblocage|deplacement|gardiennage|convoyage|acheminement|transit|activation|stockage|sortie|demenagement|rapatriement,
     assurance .. colis|transport|remboursable|livraison, frais|taxe .. remboursable|rembourse, taxe|droits douane*, payer|regler|avancer transporteur|demenageur|essence|carburant|trajet|peage|transport|livreur,
-    customs|insurance|release|handling|admin|transport|=courier|clearance|refundable|moving|storage fee|charge|cost, cover|pay .. fuel|petrol|movers|transport|=courier`,
+    customs|insurance|release|handling|admin|transport|=courier|clearance|refundable|moving|storage fee|charge|cost, cover|pay .. fuel|petrol|movers|transport|=courier,
+    redelivery|extra|small fee|charge, surcharge`,
   beforeSeeing: `
     avant .. ${SEEING}, avant que .. ${SEEING}, sans le|la? avoir vu, puis|ensuite|apres|et .. donne|envoie|communique .. adresse, adresse .. apres|reception|une_fois,
     before .. view*|come|coming|visit*|see|seeing|meet*|collect*|pickup|pick|drive|address, sight unseen, then .. the address, address .. once|after`,
@@ -72,7 +89,7 @@ export const PAYMENT = {
     envoie|expedie|poste .. apres|ensuite|derriere|dans_la_foulee,
     upfront, up front, in advance, beforehand, first, before .. ship*|post*|send*|dispatch*|deliver*, once|after|when|soon_as .. paid|payment|money|funds|lands|clears|received`,
   toReserve: `
-    pour|afin .. ${HOLDING}, pour|afin que .. ${HOLDING}, si .. voulez|veux|souhaitez .. ${HOLDING}, ${HOLDING} .. contre|moyennant|des_reception|apres|si|que_si|que_avec|que_contre,
+    pour|afin .. ${HOLDING}, pour|afin que .. ${HOLDING}, ici votre|ta venue|visite|passage, pour .. refuse|decline|ecarte|dire_non .. autres, si .. voulez|veux|souhaitez .. ${HOLDING}, ${HOLDING} .. contre|moyennant|des_reception|apres|si|que_si|que_avec|que_contre,
     pour|afin .. confirmer|valider|garantir|prouver|montrer .. rdv|rendez|visite|serieux|venue|interet|engagement, et je .. ${HOLDING}|mets_de_cote,
     to hold|reserve|secure, to keep it, to take .. down|off, hold|reserve .. if|once, and i .. hold|reserve, to show|prove .. serious`,
   payAgain: `

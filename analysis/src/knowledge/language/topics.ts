@@ -27,6 +27,9 @@ export const TOPIC_WORDS = {
     avec, fourni, inclus, incluse, compris, livre, vendu, dans sa|son|leur, de origine, present, offert, +, tous|toutes, sont la, y est|sont, je ai, donne, joins, mets, accompagne, ainsi que, complet, disponible,
     with, includ*, comes|come, supplied, all, original, plus, are there, have, thrown in, con, incluye`,
   complete: 'complet, =complete, tout y est, tout est la|fourni|inclus, full set, everything included, all there, boxed',
+  comesWith: `
+    je donne|laisse|mets|rajoute .. avec, offert|offerte avec,
+    fourni, inclus, incluse, livre|vendu avec, included, comes with, supplied with, thrown in`,
   bare: `vendu|vendue|livre nu|seul|seule, console|telephone|appareil|machine|tablette seul|seule, console|phone|unit|tool|tablet only, bare unit|tool`,
   battery: 'batterie, battery, =batteries, autonomie, accu, capacite max*, soh, bateria, batteria, akku, tient|tiennent|holds .. charge',
   chargeLevel: `charge|recharge|eteint|coupe a #, charged to #`,
@@ -34,8 +37,10 @@ export const TOPIC_WORDS = {
     bon, bonne, neuf, neuve, excellent, parfait, parfaitement, impeccable, impec, nickel, top, super, ok, tient, tiennent, dure, change, remplace, recent, saine, # h|heure|km|jour|min|minute|cycle|semaine|hours|hrs|days|miles, journee,
     good, great, new, fine, healthy, strong, holds, lasts, runs, replaced, perfect, all day, nueva, nuova`,
   weak: `
+    rendu le ame, que|seulement|uniquement branche|sur_secteur, a fait son temps, plus toute jeune,
     fatigue, faible, faiblit, mort, hs, use, usee, gonfle, degrade, foutu, naze, a =changer|=remplacer|prevoir|revoir, fin de vie, tient|tiennent|dure|charge pas|plus|mal|peu|que|a_peine, plus que, decharge|vide|descend|fond .. vite|rapidement|en, maintenance, reparation recommande, mauvais, mauvaise, pas terrible|top|ouf, limite, reduit,
-    tired, weak, dead, poor, worn, shot, bad, swollen, degraded, drains, dies, not hold|last, only lasts|holds|gets, barely, needs .. replac*|new, service recommended`,
+    tired, weak, dead, poor, worn, shot, bad, swollen, degraded, drains, dies, not hold|last, only lasts|holds|gets, barely, needs .. replac*|new, service recommended,
+    only .. plugged in, seen better days`,
   serial:
     'imei, numero de? serie|chassis|cadre|identification|grave, vin, serial, se / ne, sn, date code, code date, bicycode, frame|chassis number',
   erased: `efface, illisible, gratte, arrache, lime, meule, decolle, scratched|rubbed|filed|worn off, unreadable, removed`,
@@ -55,10 +60,12 @@ export const TOPIC_WORDS = {
   registration: 'carte grise, cg, certificat de? immatriculation, papiers, v =5, logbook, log book, registration, papers, paperwork, title',
   ownName:
     'mon|notre nom, mon propre nom, en regle, a jour, ok, je suis .. titulaire|proprietaire, francaise, disponible, fourni, in my own? name, in order, registered to me',
-  inMyName: `a mon|notre nom, est a votre|ton nom, in my|your name, registered to me`,
+  inMyName: `a mon|notre nom, in my name, registered to me`,
+  inYourName: `a votre|ton nom, in your name`,
   otherName: `
     nom de|du .. ${OTHER_PERSON}, a son nom, deja barre, barre par, ${NOT} fait|faite|refait|change|mise|mis|mute|transferred, pas eu le temps, etranger|etrangere|belge|allemand|allemande|espagnole|italienne|anglaise|suisse|polonaise, a refaire, duplicata, enverrai|donnerai .. plus_tard|apres, suivra,
     previous|last|old|friend|brother|cousin|mate|uncle|ex|else|dad|father|late .. name, in his|her|their name`,
+  recovered: `ai recu|obtenu|refait|eu duplicata|nouvelle, le ai retrouve, got a duplicate|replacement, found it`,
   notMyName: `${NOT} encore? mis|mise|fait|faite|passe|registered|put? a|in mon|my|notre nom|name`,
   unregistered: `
     ${NOT} immatricule|homologue|dedouane, plaques belges|allemandes|etrangeres|anglaises|espagnoles|suisses|italiennes|polonaises, sans|pas quitus|certificat_de_cession|cession, succession pas|non .. regle|termine|faite,
@@ -68,11 +75,14 @@ export const TOPIC_WORDS = {
   accident: `
     accident, accidente, sinistre, carton a|en, collision, accrochage, a|ai tape, percute, embouti, choc avant|arriere|frontal|lateral, vge, vei, passe au marbre, procedure .. expert*, airbags .. declenche, chute, glissade, tonneau, sortie de route,
     crash, crashed, written|write off, cat ne|se, rear ended, salvage, prang, been dropped`,
-  accidentFree: `accident|crash free`,
+  accidentFree: `
+    jamais tombe|chute|couche|tape,
+    accident|crash free,
+    never dropped|been_dropped|been_down`,
   timingBelt: 'distribution, courroie, cambelt, cam|timing|wet belt|chain, the belt, moteur a chaine',
   timingChain: `moteur|distribution a|par chaine, est une chaine, chaine de distribution, timing chain, chain driven`,
   done: 'fait, refait, change, remplace, neuf, neuve, ok, recent, effectue, a jour, chaine, a|en #, done, changed, replaced, new, chain, at|in #',
-  due: `a faire|refaire|=changer|prevoir|=remplacer, prevoir, de origine, faudra, jamais, pas|non .. fait|change|remplace|touche, depasse, due, overdue, original, needs, never, not .. done|changed|replaced`,
+  due: `a faire|refaire|=changer|prevoir|=remplacer, prevoir, de origine, faudra, pas|non|jamais .. fait|change|remplace|touche, depasse, due, overdue, original, needs, not|never .. done|changed|replaced`,
   dimension: `
     # cm|mm|centimetre|inches, # x|×|* #, # me # x|de|sur, dimension|mesure|mensuration|longueur|largeur|hauteur|profondeur|diametre|epaule|aisselle|entrejambe|semelle_interieure|tour_de|a_plat .. #,
     length|width|height|depth|waist|inseam|chest|pit|insole|measures|measurements|diameter|sleeve .. #`,
