@@ -49,6 +49,8 @@ export type Topic = (typeof TOPICS)[number];
 export interface Quoted {
   quote: string;
   source: Source;
+  /** The buyer's question, when the quote is a short answer that says nothing without it. */
+  question?: Quoted;
   /** Proposed by the operator's language model, not found by the rules. */
   proposed?: true;
 }

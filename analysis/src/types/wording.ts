@@ -21,6 +21,8 @@ export type SignalAdviceTable = {
 export interface TopicAdvice {
   /** With its article, to go inside a sentence. */
   name: Bilingual;
+  /** The good news in a claim, to go in a list; null where the claim is worth nothing unproven. */
+  asset: Bilingual | null;
   unknown: Bilingual;
   claimed: Bilingual;
   denied: Bilingual;

@@ -60,6 +60,7 @@ function reasonToCheck(situation: Situation): Reason | null {
   if (warning) return { kind: 'warning', signal: warning };
   const openDefect = evidence.signals.find(signal => signal.omittedByAd || (isSeriousDefect(signal) && !signal.repairCostCents));
   if (openDefect) return { kind: 'open_defect', signal: openDefect };
+  if (!evidence.signals.length && situation.photoRemarks.some(remark => remark.showsDamage)) return { kind: 'damage_in_photo' };
   const facts = factsInTheWay(situation);
   if (facts) return facts;
   if (!estimate) return { kind: 'no_estimate' };

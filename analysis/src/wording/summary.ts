@@ -85,6 +85,11 @@ function reasonSentence(situation: Situation, reason: Reason, voice: Voice): Bil
   }
   if (reason.kind === 'unavailable')
     return { fr: "D'après l'annonce, l'article n'est plus disponible.", en: 'According to the ad, the item is no longer available.' };
+  if (reason.kind === 'damage_in_photo')
+    return {
+      fr: 'Une photo semble montrer un dommage dont le vendeur ne parle pas.',
+      en: 'A photo seems to show damage that the seller does not mention.',
+    };
   return priceReason(situation, voice);
 }
 
@@ -105,6 +110,8 @@ function stepToCheck({ noRangeReason }: Situation, reason: Reason): Bilingual {
       fr: "Demandez au vendeur s'il est encore à vendre avant toute autre démarche.",
       en: 'Ask the seller whether it is still for sale before anything else.',
     };
+  if (reason.kind === 'damage_in_photo')
+    return { fr: 'Regardez-la de près et demandez-lui une explication.', en: 'Look at it closely and ask them to explain.' };
   if (reason.kind === 'no_asked_price')
     return { fr: 'Demandez-le au vendeur, saisissez-le et relancez une analyse.', en: 'Ask the seller for it, enter it and reassess.' };
   if (reason.kind === 'no_estimate') {

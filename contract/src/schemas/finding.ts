@@ -7,7 +7,12 @@ export const sourceSchema = z.discriminatedUnion('kind', [
 ]);
 
 /** `quote` is null once its seller entry has been deleted: show it as "removed". */
-export const citationSchema = z.object({ source: sourceSchema, quote: z.string().nullable() });
+export const citationSchema = z.object({
+  source: sourceSchema,
+  quote: z.string().nullable(),
+  /** The buyer's own question, which the next citation answers. */
+  byBuyer: z.boolean().optional(),
+});
 
 export const findingSchema = z.object({
   /** Names the same finding across versions and languages. */

@@ -4,6 +4,7 @@ import type { TopicAdvice } from '../../types/wording.ts';
 export const TOPIC_ADVICE: Record<Topic, TopicAdvice> = {
   proof_of_purchase: {
     name: { fr: "la preuve d'achat", en: 'the proof of purchase' },
+    asset: { fr: "une preuve d'achat", en: 'a proof of purchase' },
     unknown: { fr: "On ne sait pas s'il existe une facture.", en: 'It is not known whether there is a receipt.' },
     claimed: {
       fr: "Une preuve d'achat est annoncée, mais pas encore montrée.",
@@ -21,6 +22,7 @@ export const TOPIC_ADVICE: Record<Topic, TopicAdvice> = {
   },
   warranty: {
     name: { fr: 'la garantie', en: 'the warranty' },
+    asset: { fr: 'une garantie en cours', en: 'a running warranty' },
     unknown: { fr: "On ne sait pas s'il reste de la garantie.", en: 'It is not known whether any warranty is left.' },
     claimed: { fr: "La garantie est annoncée, sans justificatif pour l'instant.", en: 'A warranty is claimed, with no document so far.' },
     denied: { fr: "L'article n'est plus sous garantie.", en: 'The item is out of warranty.' },
@@ -32,17 +34,19 @@ export const TOPIC_ADVICE: Record<Topic, TopicAdvice> = {
   },
   working_order: {
     name: { fr: 'le bon fonctionnement', en: 'the working order' },
+    asset: { fr: 'un bon fonctionnement', en: 'good working order' },
     unknown: { fr: 'Le vendeur ne dit pas que tout fonctionne.', en: 'The seller does not say that everything works.' },
     claimed: { fr: 'Le bon fonctionnement repose sur la parole du vendeur.', en: "That it works rests on the seller's word." },
     denied: { fr: 'Le vendeur ne garantit pas que tout fonctionne.', en: 'The seller does not vouch that everything works.' },
     why: {
-      fr: "« Bon état » décrit l'aspect ; seul un essai montre que tout marche.",
-      en: '"Good condition" describes the looks; only a test shows that it all works.',
+      fr: 'Un bel aspect peut cacher une panne ; seul un essai montre que tout marche.',
+      en: 'Good looks can hide a fault; only a test shows that it all works.',
     },
     proof: { fr: "Voir l'article en marche, de vos yeux ou en vidéo.", en: 'See the item running, in person or on video.' },
   },
   accessories: {
     name: { fr: 'les accessoires', en: 'the accessories' },
+    asset: { fr: 'des accessoires fournis', en: 'included accessories' },
     unknown: { fr: 'Les accessoires fournis ne sont pas précisés.', en: 'The accessories included are not listed.' },
     claimed: { fr: 'Les accessoires annoncés restent à voir.', en: 'The accessories mentioned remain to be seen.' },
     denied: { fr: 'Il manque au moins un accessoire.', en: 'At least one accessory is missing.' },
@@ -54,6 +58,7 @@ export const TOPIC_ADVICE: Record<Topic, TopicAdvice> = {
   },
   battery_health: {
     name: { fr: "l'état de la batterie", en: "the battery's health" },
+    asset: { fr: 'une batterie en bon état', en: 'a healthy battery' },
     unknown: { fr: "L'état de la batterie n'est pas indiqué.", en: "The battery's health is not given." },
     claimed: {
       fr: "L'état de la batterie est déclaré, sans preuve pour l'instant.",
@@ -71,6 +76,7 @@ export const TOPIC_ADVICE: Record<Topic, TopicAdvice> = {
   },
   account_unlocked: {
     name: { fr: "l'absence de verrouillage", en: 'the absence of a lock' },
+    asset: { fr: 'un appareil sans verrouillage', en: 'an unlocked device' },
     unknown: {
       fr: "Rien ne dit que l'appareil est libre de tout compte ou blocage.",
       en: 'Nothing says that the device is free of accounts and locks.',
@@ -91,6 +97,7 @@ export const TOPIC_ADVICE: Record<Topic, TopicAdvice> = {
   },
   serial_number: {
     name: { fr: 'le numéro de série', en: 'the serial number' },
+    asset: { fr: 'un numéro de série consultable', en: 'an available serial number' },
     unknown: { fr: "Le numéro de série n'a pas été communiqué.", en: 'The serial number has not been given.' },
     claimed: {
       fr: "Le numéro de série reste à comparer avec celui de l'article.",
@@ -108,6 +115,7 @@ export const TOPIC_ADVICE: Record<Topic, TopicAdvice> = {
   },
   service_history: {
     name: { fr: "l'entretien", en: 'the servicing' },
+    asset: { fr: 'un entretien suivi', en: 'regular servicing' },
     unknown: { fr: "Rien n'est dit de l'entretien.", en: 'Nothing is said about servicing.' },
     claimed: { fr: "L'entretien est annoncé, sans facture montrée.", en: 'Servicing is claimed, with no invoice shown.' },
     denied: { fr: "L'historique d'entretien manque.", en: 'The service history is missing.' },
@@ -122,6 +130,7 @@ export const TOPIC_ADVICE: Record<Topic, TopicAdvice> = {
   },
   inspection: {
     name: { fr: 'le contrôle technique', en: 'the roadworthiness inspection' },
+    asset: { fr: 'un contrôle technique passé', en: 'a passed inspection' },
     unknown: { fr: "Le contrôle technique n'est pas mentionné.", en: 'The roadworthiness inspection is not mentioned.' },
     claimed: {
       fr: "Le contrôle technique est annoncé, mais son procès-verbal n'a pas été montré.",
@@ -139,6 +148,7 @@ export const TOPIC_ADVICE: Record<Topic, TopicAdvice> = {
   },
   registration: {
     name: { fr: 'la carte grise', en: 'the registration' },
+    asset: { fr: 'des papiers en règle', en: 'papers in order' },
     unknown: {
       fr: 'On ne sait pas si la carte grise est au nom du vendeur.',
       en: "It is not known whether the registration is in the seller's name.",
@@ -156,6 +166,7 @@ export const TOPIC_ADVICE: Record<Topic, TopicAdvice> = {
   },
   accident_free: {
     name: { fr: "l'absence d'accident", en: 'the accident history' },
+    asset: { fr: 'un passé sans accident', en: 'an accident-free history' },
     unknown: { fr: "Rien n'est dit d'un éventuel accident ou choc.", en: 'Nothing is said about any accident or impact.' },
     claimed: { fr: "L'absence d'accident repose sur la parole du vendeur.", en: "That it has had no accident rests on the seller's word." },
     denied: { fr: 'Il y a eu un accident ou une chute.', en: 'There has been an accident or a fall.' },
@@ -170,6 +181,7 @@ export const TOPIC_ADVICE: Record<Topic, TopicAdvice> = {
   },
   timing_belt: {
     name: { fr: 'la distribution', en: 'the timing belt' },
+    asset: { fr: 'une distribution en ordre', en: 'a timing belt or chain in order' },
     unknown: { fr: 'On ne sait pas où en est la distribution.', en: 'The state of the timing belt or chain is not known.' },
     claimed: {
       fr: 'La distribution est dite en ordre, sans facture montrée.',
@@ -187,6 +199,7 @@ export const TOPIC_ADVICE: Record<Topic, TopicAdvice> = {
   },
   authenticity: {
     name: { fr: "l'authenticité", en: 'the authenticity' },
+    asset: null,
     unknown: { fr: "Rien n'indique la provenance de cet article de marque.", en: 'Nothing shows where this branded item came from.' },
     claimed: {
       fr: "L'authenticité est affirmée par le vendeur, pas démontrée.",
@@ -204,6 +217,7 @@ export const TOPIC_ADVICE: Record<Topic, TopicAdvice> = {
   },
   measurements: {
     name: { fr: 'les mesures', en: 'the measurements' },
+    asset: { fr: 'des mesures précises', en: 'precise measurements' },
     unknown: { fr: 'Les mesures exactes ne sont pas données.', en: 'The exact measurements are not given.' },
     claimed: { fr: 'Les mesures sont celles du vendeur.', en: "The measurements are the seller's own." },
     denied: { fr: 'Le vendeur ne donne pas les mesures.', en: 'The seller does not give the measurements.' },

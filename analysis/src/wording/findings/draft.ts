@@ -1,10 +1,9 @@
-import type { Finding, Section, Severity } from '@analyser/contract/schemas/finding';
-import type { Evidence, Quoted } from '../../types/evidence.ts';
-import type { Fact, FactName } from '../../types/passage.ts';
+import type { Citation, Finding, Section, Severity } from '@analyser/contract/schemas/finding';
+import type { Quoted } from '../../types/evidence.ts';
 import type { Bilingual } from '../../types/wording.ts';
 import type { Voice } from '../voice.ts';
 
-const CITATIONS_AT_MOST = 4;
+const CITATIONS_AT_MOST = 6;
 
 /** A finding before it is given a section and a language. */
 export interface Draft {
@@ -18,11 +17,14 @@ export interface Draft {
   quotes?: Quoted[];
 }
 
-export const latestFact = ({ facts }: Evidence, name: FactName): Fact | undefined => facts.findLast(fact => fact.name === name);
+/** A bare "yes" means nothing without its question. */
+function cite({ source, quote, question }: Quoted): Citation[] {
+  return [...(question ? [{ source: question.source, quote: question.quote, byBuyer: true }] : []), { source, quote }];
+}
 
 export function toFinding(draft: Draft, section: Section, voice: Voice): Finding {
   const { code, subject, severity = 'info', text, why, advice, quotes = [] } = draft;
-  const distinct = [...new Map(quotes.map(quoted => [quoted.quote, quoted])).values()];
+  const distinct = [...new Map(quotes.map(quoted => [`${quoted.question?.quote}${quoted.quote}`, quoted])).values()];
   const proposed = quotes.length > 0 && quotes.every(quoted => quoted.proposed);
   return {
     key: subject ? `${code}:${subject}` : code,
@@ -32,7 +34,7 @@ export function toFinding(draft: Draft, section: Section, voice: Voice): Finding
     text: voice.say(text),
     why: why ? voice.say(why) : null,
     advice: advice ? voice.say(advice) : null,
-    citations: distinct.slice(0, CITATIONS_AT_MOST).map(({ source, quote }) => ({ source, quote })),
+    citations: distinct.slice(0, CITATIONS_AT_MOST).flatMap(cite),
     origin: proposed ? 'model' : 'rules',
   };
 }

@@ -1,11 +1,16 @@
-import { TOPIC_ADVICE } from '../../knowledge/advice/topicAdvice.ts';
+import type { Evidence } from '../../types/evidence.ts';
+import type { Fact, FactName } from '../../types/passage.ts';
 import type { Situation } from '../../types/situation.ts';
 import type { Voice } from '../voice.ts';
-import { latestFact, type Draft } from './draft.ts';
+import type { Draft } from './draft.ts';
 
-const TIRED_BATTERY_PERCENT = 85;
+export const TIRED_BATTERY_PERCENT = 85;
 const HEAVY_USE_KM_A_YEAR = 25_000;
 const POORLY_RATED = { score: 0.8, count: 3 };
+
+const latestFact = ({ facts }: Evidence, name: FactName): Fact | undefined => facts.findLast(fact => fact.name === name);
+
+export const batteryPercent = (evidence: Evidence): number | null => Number(latestFact(evidence, 'battery_percent')?.value) || null;
 
 function tiredBattery({ evidence }: Situation): Draft[] {
   const battery = latestFact(evidence, 'battery_percent');
@@ -15,7 +20,11 @@ function tiredBattery({ evidence }: Situation): Draft[] {
     fr: `À ${percent} %, la batterie approche de son remplacement.`,
     en: `At ${percent}%, the battery is nearing replacement.`,
   };
-  return [{ code: 'tired_battery', text, why: TOPIC_ADVICE.battery_health.why, quotes: [battery] }];
+  const advice = {
+    fr: 'Comptez une batterie neuve dans votre budget, et dites-le en négociant.',
+    en: 'Allow for a new battery in your budget, and say so when you bargain.',
+  };
+  return [{ code: 'tired_battery', text, advice, quotes: [battery] }];
 }
 
 function heavyUse({ evidence, identity, product, asOf }: Situation, voice: Voice): Draft[] {

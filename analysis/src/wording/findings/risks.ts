@@ -2,7 +2,7 @@ import type { AdState } from '@analyser/contract/schemas/enums';
 import { adviceFor } from '../../knowledge/advice/signalAdvice.ts';
 import { isDealBreaker, isDefect, isSeriousDefect } from '../../knowledge/advice/signalRoles.ts';
 import { TOPIC_ADVICE } from '../../knowledge/advice/topicAdvice.ts';
-import type { Signal } from '../../types/evidence.ts';
+import type { Quoted, Signal } from '../../types/evidence.ts';
 import type { Situation } from '../../types/situation.ts';
 import type { Bilingual } from '../../types/wording.ts';
 import type { Draft } from './draft.ts';
@@ -34,6 +34,12 @@ function subjectOf(signal: Signal): string | undefined {
   return isSeriousDefect(signal) ? 'serious' : 'disclosed';
 }
 
+/** The asked price is a figure, not the seller's words. */
+function quotesOf(signal: Signal): Quoted[] {
+  if (signal.code === 'price_too_low') return [];
+  return signal.against ? [signal.against, signal] : [signal];
+}
+
 /** One finding for each kind of signal, worded after the gravest and quoting them all. A contradiction keeps to its two sides. */
 export function signalDrafts(rankedSignals: Signal[]): Draft[] {
   const drafts: Draft[] = [];
@@ -44,7 +50,7 @@ export function signalDrafts(rankedSignals: Signal[]): Draft[] {
     if (!earlier) {
       const { why, advice } = adviceFor(signal);
       const severity = isDealBreaker(signal) ? 'danger' : 'caution';
-      drafts.push({ code, subject, severity, text: headline(signal), why, advice, quotes: against ? [against, signal] : [signal] });
+      drafts.push({ code, subject, severity, text: headline(signal), why, advice, quotes: quotesOf(signal) });
     } else if (!against) earlier.quotes?.push(signal);
   }
   return drafts;

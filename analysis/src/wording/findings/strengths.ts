@@ -5,6 +5,7 @@ import type { Decision, Situation } from '../../types/situation.ts';
 import type { Bilingual } from '../../types/wording.ts';
 import type { Voice } from '../voice.ts';
 import type { Draft } from './draft.ts';
+import { batteryPercent, TIRED_BATTERY_PERCENT } from './figures.ts';
 
 const WELL_RATED = { score: 0.9, count: 5 };
 
@@ -48,14 +49,21 @@ function shownTopics({ topics, signals }: Evidence): Draft[] {
   });
 }
 
-function answeredFacts({ product, evidence }: Situation, voice: Voice): Draft[] {
-  const answered = product.keyFacts.map(fact => fact.topic).filter(topic => evidence.topics[topic]?.state === 'claimed');
-  if (!answered.length || evidence.signals.some(({ code }) => code === 'contradiction')) return [];
-  const names = voice.list(answered.map(topic => TOPIC_ADVICE[topic].name));
-  const quotes = answered.flatMap((topic: Topic) => evidence.topics[topic] ?? []);
-  return [
-    { code: 'informative', text: { fr: `Le vendeur vous renseigne sur ${names}.`, en: `The seller tells you about ${names}.` }, quotes },
-  ];
+function assetOf(topic: Topic, evidence: Evidence): Bilingual | null {
+  const percent = topic === 'battery_health' && batteryPercent(evidence);
+  if (!percent) return TOPIC_ADVICE[topic].asset;
+  return percent < TIRED_BATTERY_PERCENT ? null : { fr: `une batterie à ${percent} %`, en: `a battery at ${percent}%` };
+}
+
+function claimedAssets({ evidence }: Situation, voice: Voice): Draft[] {
+  const claims = TOPICS.flatMap(topic => {
+    const [claim, asset] = [evidence.topics[topic], assetOf(topic, evidence)];
+    return claim?.state === 'claimed' && asset ? { claim, asset } : [];
+  });
+  if (!claims.length || evidence.signals.some(({ code }) => code === 'contradiction')) return [];
+  const assets = voice.list(claims.map(({ asset }) => asset));
+  const text = { fr: `Le vendeur annonce ${assets}.`, en: `The seller reports ${assets}.` };
+  return [{ code: 'claimed_assets', text, quotes: claims.map(({ claim }) => claim) }];
 }
 
 function welcomeRemarks({ remarks, signals }: Evidence): Draft[] {
@@ -98,7 +106,7 @@ export function strengths(situation: Situation, { verdict }: Decision, voice: Vo
   const drafts = [
     ...shownTopics(evidence),
     ...fairPrice(situation, voice),
-    ...answeredFacts(situation, voice),
+    ...claimedAssets(situation, voice),
     ...sellerStanding(situation, voice),
     ...welcomeRemarks(evidence),
   ];

@@ -2,13 +2,14 @@ import { TOPIC_ADVICE } from '../../knowledge/advice/topicAdvice.ts';
 import type { Evidence, Topic } from '../../types/evidence.ts';
 import type { Situation } from '../../types/situation.ts';
 import type { Bilingual } from '../../types/wording.ts';
-import { latestFact, type Draft } from './draft.ts';
+import type { Draft } from './draft.ts';
+import { batteryPercent } from './figures.ts';
 
 /** Claims that raise a price, so they are worth a proof on any product. */
 const SELLING_POINTS: readonly Topic[] = ['authenticity', 'proof_of_purchase', 'warranty'];
 
 function claimText(topic: Topic, evidence: Evidence): Bilingual {
-  const percent = topic === 'battery_health' && Number(latestFact(evidence, 'battery_percent')?.value);
+  const percent = topic === 'battery_health' && batteryPercent(evidence);
   if (!percent) return TOPIC_ADVICE[topic].claimed;
   return {
     fr: `La batterie est annoncée à ${percent} %, sans capture pour l'instant.`,
