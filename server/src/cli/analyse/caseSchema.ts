@@ -24,7 +24,7 @@ export const caseSchema = z.object({
   asOf: z.iso.date().nullish(),
   marketplace: marketplaceSchema.nullish(),
   url: textSchema(LIMITS.linkChars).nullish(),
-  buyingMethod: buyingMethodSchema,
+  buyingMethod: buyingMethodSchema.default('pickup'),
   ad: adSchema.nullish(),
   page: z.string().nullish(),
   pastedText: textSchema(LIMITS.pastedChars).nullish(),

@@ -27,6 +27,7 @@ const ENGLISH = {
   message: 'Message to the seller',
   ad: 'ad',
   note: 'your note',
+  question: 'your question',
   entry: 'seller info',
   disclaimer:
     'A decision aid only: no guarantee of authenticity, seller identity, absence of fraud or outcome. Verify important facts before paying.',
@@ -57,6 +58,7 @@ const LABELS: Record<Locale, typeof ENGLISH> = {
     message: 'Message au vendeur',
     ad: 'annonce',
     note: 'votre note',
+    question: 'votre question',
     entry: 'info vendeur',
     disclaimer:
       "Simple aide à la décision : ni l'authenticité, ni l'identité du vendeur, ni l'absence de fraude, ni l'issue de la vente ne sont garanties. Vérifiez les faits importants avant de payer.",
@@ -64,8 +66,10 @@ const LABELS: Record<Locale, typeof ENGLISH> = {
 };
 
 export function findingLines({ text, citations, why, advice }: Finding, locale: Locale): string[] {
-  const cite = ({ quote, source }: Citation): string =>
-    `“${quote?.replace(/\s+/g, ' ')}” (${LABELS[locale][source.kind]}${source.kind === 'entry' ? ` ${source.number}` : ''})`;
+  const labels = LABELS[locale];
+  const origin = ({ source, byBuyer }: Citation): string =>
+    byBuyer ? labels.question : `${labels[source.kind]}${source.kind === 'entry' ? ` ${source.number}` : ''}`;
+  const cite = (citation: Citation): string => `“${citation.quote?.replace(/\s+/g, ' ')}” (${origin(citation)})`;
   return [text, ...citations.map(cite), why, advice].filter(line => line !== null);
 }
 
