@@ -38,6 +38,7 @@ export function adRules(subject: Subject) {
   it('refunds a blocked fetch, then makes version 1 from supplied content', async () => {
     const blocked = await buyer.analyse({ content: undefined });
     expect(blocked).toMatchObject({ ad: { fetchStatus: 'failed' }, versions: [{ status: 'failed', errorCode: 'fetch_blocked' }] });
+    await expectRefusal(buyer.reassess(blocked.adId), 'content_needed');
 
     const imageId = await buyer.upload();
     const request = { adId: blocked.adId, idempotencyKey: newKey(), content: { pastedText: AD_TEXT, imageIds: [imageId] } };
@@ -49,6 +50,13 @@ export function adRules(subject: Subject) {
       versions: [{ version: 1, trigger: 'initial', status: 'ready' }],
     });
     expect(await buyer.ledger()).toEqual(['signup 3', 'analysis -1', 'refund_failed_analysis 1', 'analysis -1']);
+  });
+
+  it('keeps an edit made before the content came', async () => {
+    const { adId } = await buyer.analyse({ content: undefined });
+    await buyer.api.updateAd({ adId, category: 'appliances' });
+    await buyer.api.supplyContent({ adId, idempotencyKey: newKey(), content: { pastedText: AD_TEXT } });
+    expect((await buyer.settled(adId)).report.inputs.category).toBe('appliances');
   });
 
   it('never replaces a ready version with supplied content', async () => {
