@@ -26,7 +26,7 @@ const PAPERWORK: Concept[] = ['invoice', 'registration', 'inspection', 'servicin
 /** "À rayures" is a pattern and "a des rayures" is damage: only the article differs, and phrases pass over articles. */
 const STRIPED = /\ba (?:fines |grosses )?rayures/;
 
-export function failsToWork({ clause }: Statement, deal: Deal): boolean {
+export function failsToWork({ clause, sentence }: Statement, deal: Deal): boolean {
   if (clause.says('staysCool')) return deal.identity.category === 'appliances' || deal.identity.category === 'other';
   return (
     clause.says('dead', 'malfunction') ||

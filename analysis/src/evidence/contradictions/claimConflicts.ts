@@ -1,9 +1,11 @@
 import type { Concept } from '../../knowledge/language/lexicon.ts';
+import { OPPOSITES } from '../../knowledge/language/variants.ts';
 import type { Signal, Topic } from '../../types/evidence.ts';
 import { rankOf } from '../chronology.ts';
 import type { Deal } from '../deal.ts';
+import { isAboutTheItem } from '../facts/gatherFacts.ts';
 import { readDefect } from '../faults.ts';
-import { isAssertion, isMessage, quoteClause, type Statement } from '../parsing/statement.ts';
+import { isMessage, quoteClause, type Statement } from '../parsing/statement.ts';
 import type { TopicStatement } from '../topics/shownTopics.ts';
 import { contradiction } from './contradiction.ts';
 
@@ -38,6 +40,8 @@ function promisesOf(statement: Statement): string[] {
     ...(clause.says('noDamage') && passage.field !== 'attribute' ? ['flawless'] : []),
     ...(clause.says('complete') || clause.denies('missingPart') ? ['complete'] : []),
     ...(clause.says('sealed') ? ['unused'] : []),
+    ...(clause.says('untouched') ? ['untouched'] : []),
+    ...OPPOSITES.flatMap(([promised]) => (clause.says(promised) ? promised : [])),
   ];
 }
 
@@ -47,15 +51,19 @@ function retractionsOf(statement: Statement, deal: Deal): string[] {
   return [
     ...(isDefect ? [...stemsOf(statement, DAMAGE, false), 'flawless'] : []),
     ...(clause.says('missingPart') ? stemsOf(statement, ['accessory'], false) : []),
-    ...(clause.names('trial', 'refusal', 'reassurance') ? [] : stemsOf(statement, ['accessory'], true)),
+    ...(clause.names('trial', 'refusal', 'reassurance', 'emptyBox') ? [] : stemsOf(statement, ['accessory'], true)),
     ...(isDefect && clause.says('missingPart') ? ['complete'] : []),
     ...(clause.says('used') ? ['unused'] : []),
+    ...(clause.says('repaired') && statement.sentence.names('vitalPart', 'battery') && deal.identity.category !== 'vehicles'
+      ? ['untouched']
+      : []),
+    ...OPPOSITES.flatMap(([promised, opposite]) => (clause.says(opposite) ? promised : [])),
   ];
 }
 
 /** "Aucune rayure", "complet" or "jamais servi" in the ad, and the opposite in a message. */
 export function conditionConflicts(deal: Deal): Signal[] {
-  const assertions = deal.statements.filter(isAssertion);
+  const assertions = deal.statements.filter(isAboutTheItem);
   const inAd = assertions.filter(statement => !isMessage(statement));
   const promises = new Map(inAd.flatMap(statement => promisesOf(statement).map(key => [key, statement] as const)));
   for (const disclosed of inAd.flatMap(statement => retractionsOf(statement, deal))) promises.delete(disclosed);

@@ -2,7 +2,7 @@ import { type Statement, wordingOf } from '../parsing/statement.ts';
 
 const EUROS = /(\d[\d.]*) (?:€|e|eur|euros?|balles)(?: |$)|€ (\d[\d.]*)/;
 const PERCENT = /\b(\d{2,3})(?:\.\d+)? (?:%|pour ?cent|percent)/;
-const BARE_PERCENT = /(?:^|(?:batterie|est|is) (?:a|at) |batterie )(\d{2,3})(?:$| en | actually)/;
+const BARE_PERCENT = /(?:^|(?:batterie|est|is) (?:a|at) |batterie |affiche |indique |says |shows )(\d{2,3})(?:$| en | actually)/;
 const LOWEST_HEALTH_PERCENT = 40;
 
 /** The first sum of euros in a clause, in cents. */

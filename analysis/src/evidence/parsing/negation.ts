@@ -38,6 +38,9 @@ function reachForward(words: Words, start: number): number {
     if (at >= words.tokens.length || subjects.has(wordAt(words, at))) return at;
     const end = Math.max(at + 1, ...words.matches.filter(({ from }) => from === at).map(({ to }) => to));
     const isListed = wordAt(words, end) === 'et' && (wordAt(words, end + 1) === 'de' || isWithin(words, end + 1, [...FAULTS]));
+    // "Aucun brin cassé": the fault qualifies the noun that is denied.
+    if (at === start && /^aucun|^no$/.test(wordAt(words, at - 1)) && isWithin(words, end, [...FAULTS]) && !isWithin(words, at, [...FAULTS]))
+      return end + 1;
     if (!links.has(wordAt(words, end)) && !isListed) return end;
     at = end + 1;
   }

@@ -22,6 +22,7 @@ export function readLock(statement: Statement, { identity }: Deal): SignalVarian
   const variant = clause.choose(LOCKS) ?? (isTiedToAccount(statement) ? 'account' : clause.choose(BAD_TITLES));
   if (!variant || identity.category === 'vehicles' || identity.category === 'fashion') return null;
   if (identity.category !== 'electronics' && !(variant === 'account' && sentence.names('account'))) return null;
+  if (clause.says('past') && sentence.says('released', 'repaired') && !sentence.says('cannotRelease')) return null;
   const isLifted = (clause.says('released') && !clause.says('cannotRelease')) || (turn.says('willRelease') && !turn.says('cannotRelease'));
   return isLifted && (variant === 'account' || variant === 'managed') ? null : variant;
 }

@@ -29,6 +29,18 @@ export const DEFECTS = {
     loud|weird|strange|odd|funny|makes .. noise, noisy, dead|stuck pixel|zone|spot, burn in, screen burn, line .. screen|display, no sound|picture|signal, swollen, fungus, only works|charges, struggles to,
     no_longer|stopped heat*,
     given|gave up, mind of its own, on strike, gone quiet|silent|dark, has retired, seen better days, puddle, only .. plugged in, few tries|goes|attempts, refuses to, hit and|or miss, dodgy, knackered, kaput`,
+  /** A behaviour that is a fault when it comes and goes, or has to be lived with. */
+  symptom: `
+    se coupe|bloque|eteint|arrete|fige|deconnecte|etouffe|emballe|deregle|decroche|detache|souleve|enfonce|vide|relance|met_en_securite, coupure, cale, tremble, vibre, tousse, hoquete, saccade, sautille, deraille, frotte, bloque, plante, redemarre, decroche, force, goutte, deborde, fume, bave, retarde, baisse, chute a|de,
+    tire|part|va|bouge|penche|tourne|avance .. gauche|droite|tout_seul|toute_seule, devient|reste|ressort|sort|sortent|restent .. sombre|noir|flou|vert|rose|blanc|tiede|froid|trempe|mouille|sale|brulant|humide, flou, odeur de chaud, dirait un avion|tracteur,
+    cuts, shuts, drops, freezes, restarts, shakes, vibrates, stutters, skips, rubs, lifting, bulg*, dies, stops, hesitates, pulls|drifts|moves .. left|right|own, goes|turns|stays|comes_out .. off|dark|black|blurry|dim|cold|wet|warm, blurry`,
+  fitful: `
+    parfois, de temps en temps, par moment, il arrive que, lui arrive, sans prevenir|raison, sans que on .. touche, de un coup, au bout de, des que on|je, a chaud|froid, en cote|montee|virage, dans les cotes|montees|virages, au freinage|ralenti, a le essorage|acceleration, un peu, souvent, depuis peu|hier|quelques|une_chute|que,
+    sometimes, now and then|again, occasionally, every so often, after a while|few, the second you, as soon as you, when cold|hot|warm|braking, has started, a bit, under load`,
+  workaround: `
+    on se y fait|habitue, on se en passe, faut|suffit .. eteindre|rallumer|relancer|redemarrer|debrancher|tenir|maintenir|caler|secouer|appuyer_fort|insister|taper, ca repart, plus moyen de .. relancer|demarrer|allumer|charger|ouvrir|fermer, prix en consequence, empeche pas .. fonctionn*|marcher|rouler|utilis*, gene pas .. fonctionn*|utilis*,
+    get used to it, live with it, have|need to .. wiggle|jiggle|restart|hold|unplug|press_hard|prop, priced accordingly, not affect .. use|function*`,
+  asDesigned: `fin de cycle|cuisson|programme, comme indique|prevu, ce est normal, automatique*, mode eco|veille, pour economiser, is normal, as it should, when finished|done, automatically`,
   /** has|with|small|slight|an|one|only issue|problem, issue|problem with */
   hasTrouble: `a|ai|petit|gros|seul|leger|avec|presente|un probleme|souci, probleme|souci de|au|avec|sur`,
   /** A fault in an oven, a virtue in a laptop or an engine. */
@@ -85,9 +97,12 @@ export const DEFECTS = {
   /** Things whose damage is not the item's. */
   wrapping: `
     verre trempe, film, protection de? ecran, protege ecran, vitre|verre de protection, coque de protection, la|sa coque .. offerte|fournie, emballage, carton, blister, boite .. abime|dechire|enfonce, housse, screen protector, protector, tempered glass, packaging, box`,
-  byDesign: `est|sont de origine|voulu|volontaire|expres, fait expres, ce est le modele|style|design, fait|font partie du modele|style|charme|design, effet voulu, destroy, deliberate*, intentional*, by design, on purpose, part of the look|design|style|charm, distressed, factory rip*`,
+  byDesign: `
+    fait|vieilli|sali|use en usine, aspect|effet sali|vintage|vieilli,
+    est|sont de origine|voulu|volontaire|expres, fait expres, ce est le modele|style|design, fait|font partie du modele|style|charme|design, effet voulu, destroy, deliberate*, intentional*, by design, on purpose, part of the look|design|style|charm, distressed, factory rip*`,
   ownCamera: `mon appareil photo .. casse|panne|hs|marche, camera|appareil_photo de mon, my phone? camera`,
   sellersLife: `
+    je craque|rame|bug|deconne,
     je reponds|lis|connecte|sors|roule|descends|monte|ferme|ouvre|regle|lave pas|plus, me en sers,
     manque de? place|temps|espace|utilisation|usage|argent|pratique|motivation, je|me suis casse|fatigue|blesse, jambe|genou|poignet|cheville|epaule casse, mon|ma mari|pere|mere|femme|chien|chat .. mort, accident de? travail|ski|la_vie, raison de sante, me|nous manque, my leg|arm|knee|back|wrist, husband|wife|father|mother|dad|mum died`,
   onlyWrapping: `juste|seulement|que|uniquement|est le|la verre_trempe|film|protection|vitre_de_protection|reflet|poussiere, un reflet, only|just the|a screen? protector|reflection`,

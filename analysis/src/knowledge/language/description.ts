@@ -1,6 +1,7 @@
 /** How sellers grade an item, and what else they say of it and of the sale. */
 export const DESCRIPTION = {
   sealed: `
+    carton|boite|emballage|neuf|neuve jamais ouvert,
     sous blister|cello|cellophane|scelle, scelle, jamais deballe|servi|utilise|porte|mis|monte, non deballe|ouvert|porte|utilise, neuf|neuve avec|dans|sous|emballe|jamais, etiquette encore,
     sealed, unopened, unused, unworn, brand new, never used|worn, new with|in tags|box, bnib, bnwt, nwt, deadstock, precintado, sin abrir|estrenar|usar, a estrenar, nuevo con, nuovo|nuove con, sigillato, mai usat*|indossat*, neu mit, ungetragen`,
   likeNew: `
@@ -12,8 +13,9 @@ export const DESCRIPTION = {
   fair: 'satisfaisant, etat correct|moyen|passable|de_usage|use, mauvais etat, dans son jus, fair|poor|acceptable condition, used fair, satisfactory, well used|worn, aceptable, lo ha dado todo, discret* condizion*',
   refurbished: 'reconditionne, remis a neuf, back market, backmarket, refurb*, reacondicionado, ricondizionato, generaluberholt',
   used: `
-    servi|utilise|porte|mis|roule|joue .. fois|mois|an|ans|annee|semaine|saison|jours|hiver|quotidien*|regulierement, me en sers|servais, je le|la|les utilise|porte|utilisais|portais,
+    servi|utilise|porte|mis|roule|joue .. fois|mois|an|ans|annee|semaine|saison|jours|hiver|automne|printemps|tout_le_ete|souvent|beaucoup|quotidien*|regulierement, me en sers|servais, je le|la|les utilise|porte|utilisais|portais,
     used|worn|wore .. times|twice|months|year|weeks|daily|every|season`,
+  untouched: `jamais repare|demonte|ouvert, aucune reparation, tout|pieces|ecran de origine, never repaired|opened, all original`,
   firstOwner:
     'premiere main, =1 ere|re|er|e main|proprietaire|proprio, premier|seul|unique|seule|premiere proprietaire|proprio, first|one|single|only|sole|original|=1 owner, owned from|since new',
   owner: `main, proprietaire, proprio, owner`,
@@ -43,6 +45,7 @@ export const DESCRIPTION = {
     'propose|offre|prends|prendre|accepte*|feriez|faites|faire|laisse*|possible|ok|accord|descendre|baisser .. #, # €|=e|euro|balles, # .. irait|va|convient, take|accept|do|offer|about .. #, €|£ #',
   /** The sentence is about another item than the one for sale. */
   otherItem: `
+    a le origine, au depart, de base, originally,
     passe|passer|passage a|au|sur|chez, ai pris|rachete|recu|commande un|une|le|la, ai achete un|une, cause|pour|suite .. achat|acheter, remplace par, je ai aussi, vends aussi|egalement, un|une autre, le autre, mon nouveau|nouvel|ancien|autre, ma nouvelle, echange contre, compatible, equivalent, compare, mieux que, comme le|la|un|une, contrairement, par rapport,
     upgrad*, switch* to, moved|moving to, also selling|have, another, my new|other|old, swap for, compared, similar to, unlike`,
   keywords: `mots cles|clefs, tags, keywords`,

@@ -63,6 +63,7 @@ export const GRAMMAR = {
     ever, once, involved, reported, for, longer, show*`,
   /** Holds a word that would otherwise raise a signal or a negation. */
   harmless: `
+    un|petit|dernier =mot,
     qui|ca dechire, casse les prix|la_baraque, mort de rire, a tomber, tout casser,
     plus rapide|rapidement|vite|facilement|fort|longtemps|loin|souvent,
     larges|motif =rayures, rayure blanc|blanche|bleu|noir|noire|rouge|gris|grise|verticale|horizontale|tennis|marine, couleur|coloris|teinte .. rouille, cuir .. patine, je ne vends rien separement,
@@ -114,6 +115,7 @@ export const GRAMMAR = {
   past: `
     etait, etaient, avait, avaient, a|ai eu, autrefois, auparavant, a le epoque, ancien|ancienne, le an|ete|hiver dernier, le annee derniere,
     was, were, had, used to, old, previously, last year`,
+  firstPerson: `je, nous, vous, tu, i, we`,
   unsure: `
     faut que je cherche|regarde|verifie|retrouve|voie, je vais chercher|regarder|verifier|voir, dois chercher|verifier|regarder|avoir, sais pas|plus, aucune idee, je ignore,
     pas sur|certain de|que, peut etre, je cherche|regarde, inconnu, a verifier, saurais pas,

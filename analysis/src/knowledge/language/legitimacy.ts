@@ -6,10 +6,12 @@ const OWNER = 'proprietaire|proprio|utilisateur|vendeur|titulaire|owner|user|kee
 /** Whether the item is what it seems, and the seller's to sell. */
 export const LEGITIMACY = {
   fake: `
+    chibson, mouvement|movement clone, clone movement, clean|noob|vs|zf|ar factory, vsf,
     contrefacon, contrefait, replique, replica, repliqua, imitation, fake, counterfeit, knock off, knockoff, bootleg, superclone, super clone, dupe, =reps, ua pair|batch|quality|version, paire|qualite|version ua,
     un|une|des|du|est|sont faux|fausse, copie aaa|conforme|parfaite|chinoise|haut|de_qualite|identique|exacte, est|sont|belle|bonne|excellente|super|ce|simple copie, =1 : =1, qualite|grade|quality|copy aaa, qualite|quality miroir|mirror|master,
     mirror|master quality|copy, is|are|good|great|quality|perfect|exact copy|copies|clone|rep, un|une clone|repro|reproduction|rep, cartouche repro, unauthori* authentic, ${NOT} officiel|officielle|official|licensed, unofficial`,
   fakeHint: `
+    se y trompe*, y croit|croient, shenzhen, guangzhou, canton, aliexpress|temu|wish .. logo,
     sort|sortent|vient|viennent|provient pas .. atelier|boutique|maison|usine|chez, jamais vu|connu .. boutique|atelier|vendome|suisse|italie, hommage, dans le esprit de .. logo, gravure|logo|marquage|poincon|etiquette|details .. identique|fidele|bien_imite|bien_reproduit, fait|font|fera illusion, bluffant, circuit|marche|fabrication|production parallele, version alternative|economique|abordable, cousin|cousine|jumeau|jumelle|sosie .. ${REAL}, bien imite,
     comme|identique|pareil|meme|conforme|proche|ressemble|fidele .. le|les|la|un|une|aux|au ${REAL}, voit|voient|verra|fait|fera|voir|faire pas|aucune|jamais la? diff*, personne .. diff|difference, aucune|zero|impossible .. difference avec, que du feu, se y meprendre,
     le|la|les|un|une vrai|original|originaux coute|vaut|valent, ce prix .. doutez|doute|imaginez|attendez|rever|sais|savez, vu le prix .. doutez|doute|imaginez, inspire|inspiration de? chanel|dior|hermes|vuitton|gucci|cartier|rolex|marque|luxe|modele, meme usine|fournisseur, sorti|direct de? usine .. sans,
@@ -34,15 +36,20 @@ export const LEGITIMACY = {
   siteAccount: `compte leboncoin|vinted|facebook|paypal|bancaire|vendeur, votre|ton compte sera|est|va, vinted|facebook|paypal|bank account, your account will|is`,
   credentials: `mot de passe, mdp, identifiant, le|son code, password, passcode, login`,
   locked: `
+    relie,
     bloque, blocage, verrouille, verrouillage, verrou, simlock*, lie, associe, rattache, encore|toujours|reste connecte|dessus|actif|active|present|dedans, reste le|un|son, demande|reclame .. compte|identifiant|code|mot|mdp|icloud, oublie, ancien|ancienne|precedent ${OWNER},
     connais|souviens|rappelle pas|plus, impossible|arrive_pas|peux_pas|pas_pu|pas_reussi .. enlever|retirer|supprimer|deconnecter|desactiver|debloquer, a debloquer|deverrouiller, faire sauter|debloquer, contourn*, bypass*,
     lock, locked, linked, tied, still signed|logged|on, asks|asking|wants for, forgot*, previous|old|last ${OWNER}, not remember|remove, stuck on`,
   lockedOut: `
+    personne .. connait|a|sait|souvient .. mot_de_passe|mdp|code, connait|connais|connaissons|retrouve pas|plus le? mot_de_passe|mdp,
     bloque|verrouille .. activation|ecran_bonjour|ecran_hello|code|proprietaire, code .. oublie|inconnu, oublie le code, connais|ai pas|plus le code, iphone|ipad indisponible|desactive,
-    activation lock*, locked to owner, forgot* the pin|code|passcode, not know the pin|code|passcode`,
+    activation lock*, locked to owner, forgot* the pin|code|passcode, not know the pin|code|passcode,
+    nobody|no_one knows .. password|passcode`,
   released: `
+    sorti, desinscrit, desenrole,
     retire, supprime, deconnecte, deconnecterai, dissocie, desactive, efface, enleve, libre, vierge, clean, propre, ok, delie, desassocie, dejumele, debloque, deverrouille,
-    removed, remove, signed|logged|sign|log out, off, disabled, unlinked, unpaired, unbound, wiped, erased, cleared, free, unlocked`,
+    removed, remove, signed|logged|sign|log out, off, disabled, unlinked, unpaired, unbound, wiped, erased, cleared, free, unlocked,
+    released, unenrolled`,
   cannotRelease: `impossible|arrive_pas|peux_pas|peut_pas|pas_pu|pas_reussi|sais_pas .. enlever|retirer|supprimer|deconnecter|desactiver|debloquer|deverrouiller, a|faire|faut|faudra|se|pour debloquer|deverrouiller, oublie, not .. remove|unlock|remember, forgot*`,
   willRelease: `deconnecterai, retirerai, enleverai, supprimerai, desactiverai, dissocierai, reinitialiserai, effacerai, sera|seront|vais deconnecte|retire|supprime|reinitialise|dissocie|enleve|desactive|efface, deconnecte|retire|enleve|supprime|reinitialise|desactive|dissocie|efface .. devant|ensemble|avant|sur_place, i will .. remove|sign|log|wipe|reset|unlink`,
   unlocked: `
@@ -84,7 +91,7 @@ export const LEGITIMACY = {
     recevrez|achetez|agit|vends .. tirage|poster|affiche|cliche|dessin|illustration|miniature|porte_cle|sticker|fond_de_ecran,
     achetez|achetes|vends|vend|agit|recevrez|concerne que|uniquement|seulement? la|une|un|le photo|image|poster|affiche|impression|dessin|pdf|fichier|guide|tuto|lien|liste|methode|miniature, photo imprime,
     buying|for|receive|selling only? a printed? photo|picture|poster|print|pdf|guide of|only|on, photo|picture only,
-    receive|buying|getting .. print|poster|drawing|miniature|keyring|sticker`,
+    receive|buying|getting .. print|printed|photograph|printout|poster|drawing|miniature|keyring|sticker`,
   rental: `
     me rapporte|rendre|ramene|restitue, a =rendre|=restituer|=rapporter, tarif|prix .. entend .. journee|jour|semaine|vendredi|samedi|week|mois|heure, tarif|prix journalier|hebdomadaire|mensuel, mise a disposition .. journee|week|semaine, je prete, reste ma propriete, prix|tarif .. loyer|mensualite,
     a louer, je loue, je le|la|les loue, en location uniquement|seulement, propose|disponible|uniquement|seulement a|en la? location, est|agit une location, location a|par la? journee|jour|semaine|mois|week|heure|soiree|uniquement|seulement, location uniquement|seulement, tarif|prix de|pour location,

@@ -5,6 +5,7 @@ import { GRAMMAR } from './grammar.ts';
 import { LEGITIMACY } from './legitimacy.ts';
 import { PAYMENT } from './payment.ts';
 import { TOPIC_WORDS } from './topics.ts';
+import { VARIANTS } from './variants.ts';
 import { VERIFICATION } from './verification.ts';
 
 /**
@@ -14,7 +15,17 @@ import { VERIFICATION } from './verification.ts';
  *     a|b   either word     a_b|c  "a b", or "c"      a?  optional      ..  up to four other words
  *     abcd* any ending      =a     this very spelling  #   any number    <link> <email> <phone>
  */
-export const LEXICON = { ...GRAMMAR, ...PAYMENT, ...DEALINGS, ...VERIFICATION, ...LEGITIMACY, ...DEFECTS, ...TOPIC_WORDS, ...DESCRIPTION };
+export const LEXICON = {
+  ...GRAMMAR,
+  ...PAYMENT,
+  ...DEALINGS,
+  ...VERIFICATION,
+  ...LEGITIMACY,
+  ...DEFECTS,
+  ...TOPIC_WORDS,
+  ...DESCRIPTION,
+  ...VARIANTS,
+};
 
 export type Concept = keyof typeof LEXICON;
 

@@ -66,7 +66,7 @@ export const PAYMENT = {
     =pay|=pays, paying, paid, payment, money, funds, send|sends|sending .. #, settle,
     contribution`,
   deposit: `
-    acompte, arrhes, accompte, une|petite avance, avance de #, caution, depot de garantie, frais|cheque|montant|somme|paiement|virement de reservation, # €|=e|euro de reservation,
+    acompte, arrhes, accompte, une|petite avance, avance de # €|=e|euro|%, caution, depot de garantie, frais|cheque|montant|somme|paiement|virement de reservation, # €|=e|euro de reservation,
     premier versement, prepaiement, pre paiement, gage|preuve|signe de bonne_foi|serieux, reservation payante,
     deposit, down payment, downpayment, holding|reservation|booking|viewing fee|payment, advance payment, prepay*, good faith payment`,
   holding: `${HOLDING}, visite, rdv, rendez vous, deplace, adresse, hold, viewing, address`,

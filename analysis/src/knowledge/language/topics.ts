@@ -37,10 +37,12 @@ export const TOPIC_WORDS = {
     bon, bonne, neuf, neuve, excellent, parfait, parfaitement, impeccable, impec, nickel, top, super, ok, tient, tiennent, dure, change, remplace, recent, saine, # h|heure|km|jour|min|minute|cycle|semaine|hours|hrs|days|miles, journee,
     good, great, new, fine, healthy, strong, holds, lasts, runs, replaced, perfect, all day, nueva, nuova`,
   weak: `
+    eteint|coupe .. debranche, faut .. laisser branche,
     rendu le ame, que|seulement|uniquement branche|sur_secteur, a fait son temps, plus toute jeune,
     fatigue, faible, faiblit, mort, hs, use, usee, gonfle, degrade, foutu, naze, a =changer|=remplacer|prevoir|revoir, fin de vie, tient|tiennent|dure|charge pas|plus|mal|peu|que|a_peine, plus que, decharge|vide|descend|fond .. vite|rapidement|en, maintenance, reparation recommande, mauvais, mauvaise, pas terrible|top|ouf, limite, reduit,
     tired, weak, dead, poor, worn, shot, bad, swollen, degraded, drains, dies, not hold|last, only lasts|holds|gets, barely, needs .. replac*|new, service recommended,
-    only .. plugged in, seen better days`,
+    only .. plugged in, seen better days,
+    off|dies .. unplug*|pull`,
   serial:
     'imei, numero de? serie|chassis|cadre|identification|grave, vin, serial, se / ne, sn, date code, code date, bicycode, frame|chassis number',
   erased: `efface, illisible, gratte, arrache, lime, meule, decolle, scratched|rubbed|filed|worn off, unreadable, removed`,
@@ -48,13 +50,15 @@ export const TOPIC_WORDS = {
     historique,
     carnet, historique .. entretien|complet|limpide|disponible, factures|dossier|justificatif|suivi .. entretien|garage|revision|reparation|concession|travaux, entretien|entretiens, entretenu .. chez|concession|garage|regulierement|reseau|par|facture, revision, revise, suivi .. chez|concession|garage|complet|reseau, toutes les factures,
     service history|book|record|stamps|invoices|receipts, fsh, serviced, full history, maintenance record|history|log, dealer maintained`,
-  inspection: `ct, controle technique|tech, dernier|le|au controle, contre visite, mot until|till|expired|ran|passed|failed|valid|due, no|the|new|fresh|months|valid|its|full|without =mot, technical inspection, roadworth*, itv`,
+  inspection: `ct, controle technique|tech, dernier|le|au controle, contre visite, mot until|till|expired|ran|passed|failed|valid|due, =mot, technical inspection, roadworth*, itv`,
   failed: `
     refuse, recale, defavorable, rate, pas passe|fait|bon|ok|refait, passe|passera|ferai|fais|refais|repasse|repasserai|passerai|referai pas, a faire|refaire|passer|repasser|prevoir, a votre|ta charge, charge de le? acheteur, a vos|tes frais, vous le? ferez|passerez, a vous de, avec|en|sous|une contre visite, defaillance majeure|critique,
     failed, fail, not pass|done, is due, needs .. doing|new|one|retest, up to you, buyer to|will, you will need|have`,
   exempt: `pas soumis|concerne|obligatoire|requis|exige|necessaire, non soumis|concerne|requis, pas encore soumis|necessaire|besoin|obligatoire, pas besoin de ct|controle, moins de =4|quatre|=5|cinq ans, premier ct|controle, dispense, exempt*, not required|needed, not due until|yet`,
   willBeDone: `sera fait|passe|refait|ok|fourni|effectue|realise|vierge|repasse, je le? ferai|passerai|repasserai|referai, je le fais|passe|repasse|refais, vais .. passer|faire|refaire|repasser, rdv pris, fait|passe|refait avant|pour la vente, will be done, i will .. get|do|put, booked`,
-  retestPassed: `contre visite .. ok|valide|passe|faite|leve|favorable|effectue, repasse .. ok|vierge|favorable|succes, ct|controle_technique ok|vierge|valide, passed .. retest, retest .. passed`,
+  retestPassed: `
+    levee, ct|controle_technique .. favorable,
+    contre visite .. ok|valide|passe|faite|leve|favorable|effectue, repasse .. ok|vierge|favorable|succes, ct|controle_technique ok|vierge|valide, passed .. retest, retest .. passed`,
   retest: `contre visite, retest`,
   passed: 'ok, vierge, valide, valable, favorable, bon, ras, a jour, leve, moins de # mois, passed, valid, clean, fresh',
   registration: 'carte grise, cg, certificat de? immatriculation, papiers, v =5, logbook, log book, registration, papers, paperwork, title',
@@ -73,7 +77,8 @@ export const TOPIC_WORDS = {
   lien: 'gage, gagee, opposition, saisie .. huissier|tresor, otci, =lien on, finance owing|outstanding, outstanding finance|loan',
   lienLifted: `leve, solde, non gage .. ok|vierge|fourni, lifted, cleared, paid off`,
   accident: `
-    accident, accidente, sinistre, carton a|en, collision, accrochage, a|ai tape, percute, embouti, choc avant|arriere|frontal|lateral, vge, vei, passe au marbre, procedure .. expert*, airbags .. declenche, chute, glissade, tonneau, sortie de route,
+    eu|pris|fait|aucun carton, choc avec|contre, heurte, rentre dedans|dans_un, pris un sanglier|chevreuil|poteau|mur|trottoir,
+    accident, accidente, sinistre, collision, accrochage, a|ai tape, percute, embouti, choc avant|arriere|frontal|lateral, vge, vei, passe au marbre, procedure .. expert*, airbags .. declenche, chute, glissade, tonneau, sortie de route,
     crash, crashed, written|write off, cat ne|se, rear ended, salvage, prang, been dropped`,
   accidentFree: `
     jamais tombe|chute|couche|tape,
