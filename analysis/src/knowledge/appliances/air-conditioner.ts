@@ -34,7 +34,7 @@ export const AIR_CONDITIONER: ProductType = {
   ],
   questions: [
     {
-      id: 'capacity',
+      id: 'ask-capacity',
       fr: 'Quelle est sa puissance de froid, en BTU ou en watts ?',
       en: 'What is its cooling capacity, in BTU or watts?',
       answeredBy: /\b(?:\d+ ?(?:btu|k?w|watts?)\b|btu)/,

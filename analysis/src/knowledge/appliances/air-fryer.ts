@@ -10,7 +10,7 @@ export const AIR_FRYER: ProductType = {
   keyFacts: [{ ...WORKING_ORDER, blocksFromEuros: 100 }, INVOICE, ACCESSORIES],
   questions: [
     {
-      id: 'coating',
+      id: 'ask-coating',
       unless: UNUSED,
       fr: 'Le revêtement de la cuve est-il rayé ou écaillé ?',
       en: "Is the basket's coating scratched or flaking?",

@@ -26,7 +26,7 @@ export const COFFEE_MACHINE: ProductType = {
   ],
   questions: [
     {
-      id: 'descaling',
+      id: 'ask-descaling',
       unless: UNUSED,
       fr: 'À quel rythme a-t-elle été détartrée, et quand pour la dernière fois ?',
       en: 'How often has it been descaled, and when was the last time?',
@@ -131,7 +131,7 @@ export const COFFEE_MACHINE: ProductType = {
         fr: 'Faites-vous les nettoyages à la pastille, et combien de cafés a-t-elle faits ?',
         en: 'Do you run the tablet cleaning cycles, and how many coffees has it made?',
       },
-      answeredBy: /\b(?:pastille|compteur|\d ?cafes|revis|tablet|serviced)/,
+      answeredBy: /\b(?:pastille|compteur|\d+ ?cafes|revis|tablet|serviced)/,
     },
     {
       id: 'sage-solenoid',

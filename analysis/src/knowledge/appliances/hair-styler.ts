@@ -34,7 +34,7 @@ export const HAIR_STYLER: ProductType = {
   questions: [
     AGE,
     {
-      id: 'salon',
+      id: 'ask-salon',
       unless: UNUSED,
       fr: 'A-t-il servi à la maison ou en salon, et à quelle fréquence ?',
       en: 'Was it used at home or in a salon, and how often?',

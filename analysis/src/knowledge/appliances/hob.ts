@@ -32,7 +32,7 @@ export const HOB: ProductType = {
   ],
   questions: [
     {
-      id: 'gas-type',
+      id: 'ask-gas-type',
       when: GAS,
       fr: 'Est-elle réglée pour le gaz de ville ou la bouteille, et avez-vous les autres injecteurs ?',
       en: 'Is it set up for mains or bottled gas, and do you have the other jets?',

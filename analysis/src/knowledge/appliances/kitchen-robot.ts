@@ -101,8 +101,8 @@ export const KITCHEN_ROBOT: ProductType = {
         en: 'From 95 °C the simmering basket must be used instead, as up-to-date software reminds you.',
       },
       check: {
-        fr: 'Connectez le TM6 au Wi-Fi et cherchez une mise à jour dans les Paramètres, puis faites déconnecter le compte Cookidoo.',
-        en: 'Connect the TM6 to Wi-Fi and look for an update in Settings, then have the Cookidoo account signed out.',
+        fr: 'Connectez le TM6 au Wi-Fi et cherchez une mise à jour dans les Paramètres, avec votre propre compte Cookidoo.',
+        en: 'Connect the TM6 to Wi-Fi and look for an update in Settings, with your own Cookidoo account.',
       },
       ask: {
         fr: 'Le logiciel est-il à jour, et le robot se connecte-t-il bien à Cookidoo ?',

@@ -24,7 +24,7 @@ export const MICROWAVE: ProductType = {
   questions: [
     AGE,
     {
-      id: 'cavity',
+      id: 'ask-cavity',
       unless: UNUSED,
       fr: "L'intérieur a-t-il de la rouille ou de la peinture écaillée ?",
       en: 'Is there any rust or flaking paint inside?',

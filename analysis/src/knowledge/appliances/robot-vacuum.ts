@@ -25,11 +25,11 @@ export const ROBOT_VACUUM: ProductType = {
   ],
   questions: [
     {
-      id: 'hours',
+      id: 'ask-hours',
       unless: UNUSED,
       fr: "Combien d'heures de nettoyage l'application affiche-t-elle ?",
       en: 'How many hours of cleaning does the app show?',
-      answeredBy: /\b\d ?(?:h|heures|hours|cycles)\b/,
+      answeredBy: /\b\d+ ?(?:h|heures|hours|cycles)\b/,
     },
     AGE,
     REPAIRS,

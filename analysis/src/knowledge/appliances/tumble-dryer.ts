@@ -24,7 +24,7 @@ export const TUMBLE_DRYER: ProductType = {
   ],
   questions: [
     {
-      id: 'kind',
+      id: 'ask-kind',
       fr: 'Est-ce un modèle à évacuation, à condensation ou à pompe à chaleur ?',
       en: 'Is it a vented, condenser or heat pump model?',
       answeredBy: /\b(?:evacuation|condens|pompe a chaleur|vented|heat.?pump)/,

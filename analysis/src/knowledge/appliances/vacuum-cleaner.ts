@@ -28,7 +28,7 @@ export const VACUUM_CLEANER: ProductType = {
   questions: [
     AGE,
     {
-      id: 'use',
+      id: 'ask-use',
       unless: UNUSED,
       fr: 'A-t-il aspiré du plâtre ou des gravats, et de quand date le filtre ?',
       en: 'Has it been used on plaster dust or rubble, and how old is the filter?',

@@ -27,7 +27,7 @@ export const WASHING_MACHINE: ProductType = {
     STILL_CONNECTED,
     REPAIRS,
     {
-      id: 'transit-bolts',
+      id: 'ask-transit-bolts',
       fr: 'Avez-vous gardé les vis qui bloquent le tambour pour le transport ?',
       en: 'Have you kept the bolts that lock the drum for transport?',
       answeredBy: /\b(?:(?:vis|boulons?|brides?|cales?) de (?:transport|bridage|blocage)|(?:transit|transport|shipping) bolts)/,
@@ -105,7 +105,7 @@ export const WASHING_MACHINE: ProductType = {
     },
     {
       id: 'top-loader-flaps',
-      when: named(/\b(?:top|(?:par le )?dessus)\b/),
+      when: named(/\b(?:top(?! etat)|(?:par le )?dessus)\b/),
       unless: UNUSED,
       text: {
         fr: "Sur un lave-linge à ouverture par le dessus, le verrou des portillons du tambour s'use.",

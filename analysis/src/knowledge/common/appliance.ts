@@ -30,7 +30,7 @@ export const LARGE_APPLIANCE_SIZE: KeyFact = {
 };
 
 export const STILL_CONNECTED: Question = {
-  id: 'connected',
+  id: 'ask-connected',
   unless: UNUSED,
   fr: "L'appareil est-il encore branché, et sinon depuis quand est-il arrêté ?",
   en: 'Is the appliance still connected, and if not, how long has it been out of use?',

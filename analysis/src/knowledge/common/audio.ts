@@ -1,11 +1,5 @@
 import type { Check } from '../../types/productType.ts';
 
-export const PAIRING: Check = {
-  id: 'pairing',
-  fr: 'Connectez votre téléphone et éloignez-vous de quelques mètres : le son ne doit pas se couper.',
-  en: 'Connect your phone and walk a few metres away: the sound must not cut out.',
-};
-
 export const LEFT_AND_RIGHT: Check = {
   id: 'left-right',
   topic: 'working_order',

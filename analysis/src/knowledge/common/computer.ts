@@ -2,14 +2,14 @@ import type { Check, Question } from '../../types/productType.ts';
 import { REPAIRS_STATED, UNUSED, anyOf } from './patterns.ts';
 
 export const COMPUTER_SPECS: Question = {
-  id: 'specs',
+  id: 'ask-specs',
   fr: 'Quels sont le processeur, la mémoire vive et la capacité du disque ?',
   en: 'What are the processor, memory and drive size?',
   answeredBy: /\b(?:\d{1,4} ?(?:go|gb|gigas?|to|tb)\b|ram\b|\d{1,2} ?\/ ?(?:128|256|512)\b)/,
 };
 
 export const SPILLS: Question = {
-  id: 'spills',
+  id: 'ask-spills',
   unless: UNUSED,
   fr: 'A-t-il déjà reçu du liquide, fait une chute ou été réparé ?',
   en: 'Has it ever had a spill, a drop or a repair?',

@@ -12,7 +12,7 @@ export const CYCLE_INVOICE: KeyFact = {
 };
 
 export const FRAME_SIZE: Question = {
-  id: 'frame-size',
+  id: 'ask-frame-size',
   unless: named(/\b(?:pliant|pliable|folding|brompton|cargo)\b/),
   fr: 'Quelle est la taille du cadre, et pour quelle stature convient-il ?',
   en: 'What size is the frame, and what height of rider does it suit?',
@@ -20,7 +20,7 @@ export const FRAME_SIZE: Question = {
 };
 
 export const MARKING: Question = {
-  id: 'marking',
+  id: 'ask-marking',
   fr: 'Le vélo est-il marqué (Bicycode ou autre), et pourrez-vous le transférer à mon nom ?',
   en: 'Is the bike security marked (Bicycode or similar), and can you transfer it to my name?',
   answeredBy: /\b(?:bicycode|marquage|grave\b|paravol|recobike|fnuci|apic\b|identifiant|security mark|registered)/,

@@ -22,7 +22,7 @@ export const ACCOUNT_REMOVED: KeyFact = {
 };
 
 export const SCREEN_FLAWS: Question = {
-  id: 'screen',
+  id: 'ask-screen',
   unless: UNUSED,
   fr: "L'écran a-t-il des rayures, des taches, des lignes ou des pixels morts ?",
   en: 'Does the screen have any scratches, patches, lines or dead pixels?',

@@ -13,6 +13,7 @@ import {
   PETROL,
   SKYACTIV_DIESEL,
   TDI_16,
+  dated,
 } from './engines.ts';
 import { anyOf, named } from './patterns.ts';
 
@@ -66,7 +67,7 @@ export const ADBLUE_TANK: WeakPoint = {
 
 export const HDI_TURBO: WeakPoint = {
   id: 'hdi-turbo',
-  when: HDI_16,
+  when: dated(HDI_16),
   unless: anyOf(PETROL, BLUEHDI),
   years: [2004, 2010],
   text: {
@@ -90,9 +91,8 @@ export const HDI_TURBO: WeakPoint = {
 
 export const DCI_BEARINGS: WeakPoint = {
   id: 'dci-bearings',
-  when: DCI_15,
+  when: dated(DCI_15),
   years: [2001, 2008],
-  fromAgeYears: 15,
   text: {
     fr: 'Les premiers 1.5 dCi souffrent de leur injection et de leurs coussinets de bielle.',
     en: 'Early 1.5 dCi engines suffer from injection faults and worn big-end bearings.',
@@ -114,7 +114,7 @@ export const DCI_BEARINGS: WeakPoint = {
 
 export const N47_CHAIN: WeakPoint = {
   id: 'n47-chain',
-  when: N47,
+  when: dated(N47),
   unless: PETROL,
   years: [2007, 2014],
   topic: 'timing_belt',
@@ -163,7 +163,7 @@ export const ECOBLUE_BELT: WeakPoint = {
 
 export const TDI_EGR: WeakPoint = {
   id: 'tdi-egr',
-  when: TDI_16,
+  when: dated(TDI_16),
   years: [2009, 2014],
   text: {
     fr: 'La vanne EGR et les injecteurs sont les points faibles du 1.6 TDI.',
@@ -283,7 +283,7 @@ export const SKYACTIV_SOOT: WeakPoint = {
 export const PARTICULATE_FILTER: WeakPoint = {
   id: 'particulate-filter',
   when: DIESEL,
-  unless: BLUEHDI,
+  unless: anyOf(BLUEHDI, PETROL),
   years: [2011, 2022],
   text: {
     fr: "Le filtre à particules d'un diesel se colmate sur les petits trajets.",

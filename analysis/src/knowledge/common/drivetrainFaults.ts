@@ -1,5 +1,5 @@
 import type { WeakPoint } from '../../types/productType.ts';
-import { DSG7, MANUAL_GEARBOX, NISSAN_CVT, POWERSHIFT, WET_CLUTCH_DSG } from './engines.ts';
+import { DSG7, MANUAL_GEARBOX, NISSAN_CVT, POWERSHIFT, WET_CLUTCH_DSG, dated } from './engines.ts';
 import { anyOf, named } from './patterns.ts';
 
 export const DSG7_CLUTCH: WeakPoint = {
@@ -52,7 +52,7 @@ export const POWERSHIFT_CLUTCH: WeakPoint = {
 
 export const EDC_CLUTCH: WeakPoint = {
   id: 'edc',
-  when: named(/\bedc ?6?\b/),
+  when: dated(named(/\bedc ?6?\b/)),
   unless: MANUAL_GEARBOX,
   years: [2010, 2016],
   text: {

@@ -5,7 +5,19 @@ function litres(size: `${number}.${number}`): RegExp {
   return new RegExp(`(?<![\\d.,])${size.replace('.', '[.,l]')}(?!\\d)`);
 }
 
-const PSA = named(/\b(?:peugeot|citroen|ds ?[3-7]?|[1-5]0[78]|[2-5]008|c[345]|berlingo|partner|rifter|crossland|grandland)\b/);
+/** For a fault of an engine's early years only: an ad that gives no such year is more likely a later, sound version. */
+export function dated(engine: RegExp): RegExp {
+  return allOf(engine, /\b(?:199\d|200\d|201[0-6])\b/);
+}
+
+/** A bare model number counts only as the title's first word: elsewhere "2008" is a year and "208" a mileage. */
+const PSA = named(
+  anyOf(/\b(?:peugeot|citroen|ds ?[3-7]|c[345]|berlingo|partner|rifter|crossland|grandland)\b/, /^(?:[1-5]0[78]|[235]008)\b/)
+);
+
+const SMALL_PSA_CAR = allOf(PSA, named(/\b(?:208|2008|308|c3|cactus)\b/));
+
+const PURETECH_RATING = named(/\b(?:82|1[013]0)(?: ?c[hv])?\b(?![ .]?\d{3}\b)/);
 
 const RENAULT_GROUP = named(/\b(?:renault|dacia|nissan|clio|captur|megane|scenic|kadjar|kangoo|duster|lodgy|dokker|qashqai|juke)\b/);
 
@@ -42,11 +54,12 @@ const AUTOMATIC_GEARBOX = anyOf(
 
 export const SMALL_PURETECH = anyOf(
   allOf(anyOf(PSA, OPEL_BY_PSA), anyOf(/pure ?-?tech/, litres('1.2'))),
-  allOf(named(/\b(?:208|2008|308|c3|cactus)\b/), named(anyOf(litres('1.0'), /\b82(?: ?c[hv])?\b(?![ .]?\d{3}\b)/)))
+  allOf(SMALL_PSA_CAR, named(anyOf(litres('1.0'), /\b82 ?c[hv]\b/))),
+  allOf(SMALL_PSA_CAR, PETROL, anyOf(PURETECH_RATING, /\bpuissance din ?: (?:82|83|100|110|130)\b/))
 );
 
-/** Sold under the same name, but with a timing chain. */
-export const CHAIN_PURETECH = named(anyOf(litres('1.6'), /\b(?:pure ?tech (?:150|165|180|200|225)|hybride?4?)\b/));
+/** The same cars' larger and hybrid petrol engines, which have a timing chain. */
+export const PSA_CHAIN_ENGINE = named(anyOf(litres('1.4'), litres('1.6'), /\b(?:pure ?tech (?:150|165|180|200|225)|hybride?4?)\b/));
 
 export const BLUEHDI_15 = anyOf(allOf(PSA, DIESEL, litres('1.5')), allOf(OPEL_BY_PSA, litres('1.5')), /blue ?hdi 130/);
 

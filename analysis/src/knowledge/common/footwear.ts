@@ -11,7 +11,7 @@ export const INSOLE_LENGTH: KeyFact = {
 };
 
 export const TIMES_WORN: Question = {
-  id: 'worn',
+  id: 'ask-worn',
   unless: UNUSED,
   fr: 'Combien de fois ont-elles été portées, et les semelles sont-elles usées ?',
   en: 'How often have they been worn, and are the soles worn down?',

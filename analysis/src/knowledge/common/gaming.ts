@@ -12,7 +12,7 @@ export const CONSOLE_ONLINE: KeyFact = {
 };
 
 export const GAMES_INCLUDED: Question = {
-  id: 'games',
+  id: 'ask-games',
   when: /\b(?:jeux|games)\b/,
   fr: 'Les jeux fournis sont-ils physiques ? Les jeux téléchargés restent liés à votre compte.',
   en: 'Are the games included physical copies? Downloaded games stay tied to your account.',

@@ -21,7 +21,7 @@ export const FLAT_MEASUREMENTS: KeyFact = {
 };
 
 export const FABRIC_FLAWS: Question = {
-  id: 'flaws',
+  id: 'ask-flaws',
   unless: UNUSED,
   fr: "Y a-t-il des taches, des accrocs ou des traces d'usure ?",
   en: 'Are there any stains, snags or signs of wear?',
@@ -32,7 +32,7 @@ export const FABRIC_FLAWS: Question = {
 };
 
 export const ODOUR: Question = {
-  id: 'odour',
+  id: 'ask-odour',
   unless: UNUSED,
   fr: "Y a-t-il une odeur de tabac, de parfum ou d'humidité ?",
   en: 'Is there any smell of smoke, perfume or damp?',

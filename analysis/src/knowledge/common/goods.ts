@@ -52,14 +52,14 @@ export const DIMENSIONS: KeyFact = {
 };
 
 export const AGE: Question = {
-  id: 'age',
+  id: 'ask-age',
   fr: "De quand date l'achat ?",
   en: 'When was it bought?',
   answeredBy: AGE_STATED,
 };
 
 export const WEAR: Question = {
-  id: 'wear',
+  id: 'ask-wear',
   unless: UNUSED,
   fr: "Y a-t-il des rayures, des chocs ou des défauts qu'on ne voit pas sur les photos ?",
   en: 'Are there any scratches, dents or flaws that the photos do not show?',
@@ -67,7 +67,7 @@ export const WEAR: Question = {
 };
 
 export const REPAIRS: Question = {
-  id: 'repairs',
+  id: 'ask-repairs',
   unless: UNUSED,
   fr: 'Y a-t-il déjà eu une réparation ou une pièce changée ?',
   en: 'Has it ever been repaired or had a part replaced?',

@@ -2,7 +2,7 @@ import type { Check, Question } from '../../types/productType.ts';
 import { UNUSED } from './patterns.ts';
 
 export const HOUSEHOLD: Question = {
-  id: 'household',
+  id: 'ask-household',
   unless: UNUSED,
   fr: 'Y a-t-il des fumeurs ou des animaux dans le logement ?',
   en: 'Are there any smokers or pets in the home?',
@@ -10,7 +10,7 @@ export const HOUSEHOLD: Question = {
 };
 
 export const ACCESS: Question = {
-  id: 'access',
+  id: 'ask-access',
   fr: 'Le meuble se démonte-t-il, et à quel étage se trouve-t-il ?',
   en: 'Does it come apart, and which floor is it on?',
   answeredBy: /\b(?:demont|etage|rdc|rez.de|ascenseur|plain.pied|dismantl|disassembl|floor|comes? apart)/,

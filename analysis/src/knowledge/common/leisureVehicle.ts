@@ -1,7 +1,7 @@
 import type { Check, Question } from '../../types/productType.ts';
 
 export const DAMP_TEST: Question = {
-  id: 'damp-test',
+  id: 'ask-damp-test',
   fr: "Avez-vous un test d'étanchéité récent, et y a-t-il déjà eu une infiltration ?",
   en: 'Do you have a recent damp test, and has water ever got in?',
   answeredBy: /\b(?:etanch|infiltr|humidite|damp|water ingress|leak)/,

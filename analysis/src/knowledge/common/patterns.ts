@@ -8,11 +8,11 @@ export function anyOf(...patterns: RegExp[]): RegExp {
 }
 
 /**
- * Matches only in the title, which is the text's first line, or in a brand, model or product attribute.
+ * Matches only in the title, which is the text's first line, or in a brand, model, version or product attribute.
  * Descriptions name other things too: "je passe au TM7", "compatible PS5", keyword lists.
  */
 export function named({ source }: RegExp): RegExp {
-  return new RegExp(`(?:^|\\n(?:marque|brand|modele|model|produit|type) ?:)[^\\n]*?(?:${source})`);
+  return new RegExp(`(?:^|\\n(?:marque|brand|modele|model|version|motorisation|produit|type) ?:)[^\\n]*?(?:${source})`);
 }
 
 /** The item itself is still in its factory wrapping, as against one of its accessories. */
@@ -30,7 +30,7 @@ export const UNUSED = anyOf(
 
 /** The seller says when the item was bought or how old it is. */
 export const AGE_STATED =
-  /\b(?:(?:19|20)[0-9]\d\b|\d{1,2} ?(?:ans?|mois|semaines?|years?|yrs?|months?|weeks?)\b|(?:un|deux|trois|quatre|cinq|six|quelques) (?:ans?|mois)\b|(?:a|one|two|three|four|five|six|few) (?:years?|months?)\b|an(?:nee)? dernier|last year)/;
+  /\b(?:(?:19|20)\d\d\b|\d{1,2} ?(?:ans?|mois|semaines?|years?|yrs?|months?|weeks?)\b|(?:un|deux|trois|quatre|cinq|six|quelques) (?:ans?|mois)\b|(?:a|one|two|three|four|five|six|few) (?:years?|months?)\b|an(?:nee)? dernier|last year)/;
 
 /** The seller says something, good or bad, about marks of use. */
 export const WEAR_STATED =

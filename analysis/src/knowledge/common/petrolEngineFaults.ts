@@ -1,6 +1,5 @@
 import type { WeakPoint } from '../../types/productType.ts';
 import {
-  CHAIN_PURETECH,
   DIESEL,
   ECOBOOST_10,
   LARGE_TSI,
@@ -8,16 +7,18 @@ import {
   OTHER_TCE,
   PRINCE_THP,
   PRINCE_VTI,
+  PSA_CHAIN_ENGINE,
   SMALL_PURETECH,
   SMALL_TSI,
   TCE_12,
+  dated,
 } from './engines.ts';
 import { allOf, anyOf, named } from './patterns.ts';
 
 export const PURETECH_BELT: WeakPoint = {
   id: 'puretech-belt',
   when: SMALL_PURETECH,
-  unless: anyOf(DIESEL, CHAIN_PURETECH),
+  unless: anyOf(DIESEL, PSA_CHAIN_ENGINE),
   years: [2012, 2022],
   topic: 'timing_belt',
   text: {
@@ -42,7 +43,7 @@ export const PURETECH_BELT: WeakPoint = {
 export const PURETECH_OIL: WeakPoint = {
   id: 'puretech-oil',
   when: allOf(SMALL_PURETECH, named(/\b(?:1[013]0|155)(?: ?c[hv])?\b(?![ .]?\d{3}\b)|turbo|thp/)),
-  unless: anyOf(DIESEL, CHAIN_PURETECH),
+  unless: anyOf(DIESEL, PSA_CHAIN_ENGINE),
   years: [2014, 2023],
   text: {
     fr: "Les 1.2 PureTech turbo d'avant février 2023 peuvent consommer beaucoup d'huile.",
@@ -90,7 +91,7 @@ export const TCE_OIL: WeakPoint = {
 
 export const THP_CHAIN: WeakPoint = {
   id: 'thp-chain',
-  when: PRINCE_THP,
+  when: dated(PRINCE_THP),
   unless: anyOf(DIESEL, SMALL_PURETECH),
   years: [2007, 2013],
   topic: 'timing_belt',
@@ -164,7 +165,7 @@ export const ECOBOOST_BELT: WeakPoint = {
 
 export const TSI_CHAIN: WeakPoint = {
   id: 'tsi-chain',
-  when: SMALL_TSI,
+  when: dated(SMALL_TSI),
   unless: anyOf(DIESEL, named(/\b(?:golf (?:7|vii|8|viii)|gte|act)\b/)),
   years: [2006, 2012],
   topic: 'timing_belt',
@@ -189,7 +190,7 @@ export const TSI_CHAIN: WeakPoint = {
 
 export const TFSI_OIL: WeakPoint = {
   id: 'tfsi-oil',
-  when: LARGE_TSI,
+  when: dated(LARGE_TSI),
   unless: DIESEL,
   years: [2008, 2012],
   text: {
@@ -213,7 +214,7 @@ export const TFSI_OIL: WeakPoint = {
 
 export const N43_INJECTORS: WeakPoint = {
   id: 'n43-injectors',
-  when: N43,
+  when: dated(N43),
   unless: DIESEL,
   years: [2007, 2011],
   text: {
@@ -237,7 +238,7 @@ export const N43_INJECTORS: WeakPoint = {
 
 export const PORSCHE_IMS: WeakPoint = {
   id: 'ims-bearing',
-  when: named(/\b(?:boxster|cayman|99[67])\b/),
+  when: dated(named(/\b(?:boxster|cayman|porsche (?:911|99[67]))\b/)),
   unless: named(/\b(?:turbo|gt[23]|718|981)\b/),
   years: [1997, 2008],
   text: {

@@ -32,7 +32,7 @@ export const APPLE_ACCOUNT: KeyFact = {
 };
 
 export const CARRIER: Question = {
-  id: 'carrier',
+  id: 'ask-carrier',
   fr: 'Le téléphone est-il débloqué tout opérateur et entièrement payé, sans location en cours ?',
   en: 'Is the phone unlocked for all networks and fully paid for, with no lease running?',
   answeredBy:

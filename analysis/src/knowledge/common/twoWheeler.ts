@@ -10,7 +10,7 @@ export const FALLS: KeyFact = {
 };
 
 export const STOCK_PARTS: Question = {
-  id: 'stock',
+  id: 'ask-stock',
   fr: "Tout est-il d'origine, et sinon, les pièces d'origine sont-elles fournies ?",
   en: 'Is everything standard, and if not, are the original parts included?',
   answeredBy: /\b(?:origine|homologu|debrid|aucune modif|stock\b|standard|original (?:parts|exhaust)|unmodified)/,

@@ -1,9 +1,10 @@
 import type { Check, KeyFact, Question, WeakPoint } from '../../types/productType.ts';
 import { allOf, anyOf, named } from './patterns.ts';
 
+/** Ages are counted in calendar years, so only from 5 is a car sure to be over 4 years old. */
 export const INSPECTION: KeyFact = {
   topic: 'inspection',
-  fromAgeYears: 4,
+  fromAgeYears: 5,
   blocksFromEuros: 0,
   checkableOnSite: false,
   ask: {
@@ -14,7 +15,7 @@ export const INSPECTION: KeyFact = {
 
 export const LIGHT_VEHICLE_INSPECTION: KeyFact = {
   topic: 'inspection',
-  fromAgeYears: 5,
+  fromAgeYears: 6,
   checkableOnSite: false,
   ask: {
     fr: 'Avez-vous un contrôle technique de moins de 6 mois pour la vente ?',
@@ -63,7 +64,7 @@ export const TIMING_BELT: KeyFact = {
 };
 
 export const OWNERS: Question = {
-  id: 'owners',
+  id: 'ask-owners',
   fr: 'Depuis quand avez-vous le véhicule, et combien de propriétaires a-t-il eus ?',
   en: 'How long have you had the vehicle, and how many owners has it had?',
   answeredBy:
@@ -71,7 +72,7 @@ export const OWNERS: Question = {
 };
 
 export const KEYS: Question = {
-  id: 'keys',
+  id: 'ask-keys',
   fr: 'Avez-vous le double des clés ?',
   en: 'Do you have the spare key?',
   answeredBy:
@@ -107,15 +108,16 @@ export const COLD_START: Check = {
 
 export const HISTOVEC: Check = {
   id: 'proof-histovec',
-  topic: 'registration',
+  topic: 'serial_number',
   fr: "Pouvez-vous m'envoyer le lien du rapport HistoVec ? Il est gratuit sur histovec.interieur.gouv.fr.",
   en: 'Could you send me the link to the HistoVec report? It is free on histovec.interieur.gouv.fr.',
 };
 
 export const HISTORY_REPORT: Question = {
-  id: 'history-report',
-  fr: 'Le rapport HistoVec signale-t-il un sinistre, un gage ou une importation ?',
-  en: 'Does the HistoVec report show any damage, lien or import?',
+  id: 'ask-history-report',
+  topic: 'serial_number',
+  fr: "Pouvez-vous me partager le rapport HistoVec, l'historique officiel et gratuit du véhicule ?",
+  en: "Could you share the HistoVec report, the vehicle's free official history?",
   answeredBy: /\b(?:histo ?vec|car ?vertical|autoviza|rapport d'historique|history report)/,
 };
 

@@ -24,7 +24,7 @@ export const ACTION_CAMERA: ProductType = {
   ],
   questions: [
     {
-      id: 'water',
+      id: 'ask-water',
       unless: UNUSED,
       fr: "A-t-elle servi en mer, et a-t-elle déjà pris l'eau ?",
       en: 'Has it been used in the sea, and has water ever got in?',

@@ -31,7 +31,7 @@ export const CAMERA_LENS: ProductType = {
   ],
   questions: [
     {
-      id: 'glass',
+      id: 'ask-glass',
       unless: UNUSED,
       fr: 'Les lentilles ont-elles des rayures, un voile ou des champignons ?',
       en: 'Does the glass have any scratches, haze or fungus?',

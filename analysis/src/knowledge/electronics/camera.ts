@@ -29,11 +29,11 @@ export const CAMERA: ProductType = {
   ],
   questions: [
     {
-      id: 'shutter-count',
+      id: 'ask-shutter-count',
       unless: anyOf(FILM, FIXED_LENS, UNUSED),
       fr: "Combien de déclenchements l'appareil a-t-il ?",
       en: 'What is the shutter count?',
-      answeredBy: /\b(?:declench|decl\b|clics|obturations|shutter|actuation|clicks|\d ?k? (?:photos prises|shots))/,
+      answeredBy: /\b(?:declench|decl\b|clics|obturations|shutter|actuation|clicks|\d+ ?k? (?:photos prises|shots))/,
     },
     DROPS_OR_DAMP,
     AGE,

@@ -24,7 +24,7 @@ export const COMPUTER_PART: ProductType = {
   ],
   questions: [
     {
-      id: 'drive-health',
+      id: 'ask-drive-health',
       when: DRIVE,
       unless: SEALED,
       fr: "Quel état de santé et combien d'heures CrystalDiskInfo affiche-t-il ?",

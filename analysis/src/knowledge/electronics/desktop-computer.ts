@@ -20,7 +20,7 @@ export const DESKTOP_COMPUTER: ProductType = {
     COMPUTER_SPECS,
     AGE,
     {
-      id: 'power-supply',
+      id: 'ask-power-supply',
       when: /\b(?:gamer|gaming|[rg]tx)\b/,
       fr: "Quelles sont la marque et la puissance de l'alimentation ?",
       en: 'What make and wattage is the power supply?',

@@ -41,14 +41,14 @@ export const DRONE: ProductType = {
   ],
   questions: [
     {
-      id: 'crash',
+      id: 'ask-crash',
       unless: UNUSED,
       fr: "A-t-il déjà subi un crash ou touché l'eau ?",
       en: 'Has it ever crashed or touched water?',
       answeredBy: /\b(?:crash|chute|tombe|accident|chocs?\b)/,
     },
     {
-      id: 'class',
+      id: 'ask-class',
       fr: 'Porte-t-il un marquage de classe européenne (C0, C1, C2) ?',
       en: 'Does it carry a European class mark (C0, C1, C2)?',
       answeredBy: /\b(?:c[0-4]\b|classe|class\b|2(?:49|50) ?g)/,

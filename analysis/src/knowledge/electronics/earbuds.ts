@@ -36,7 +36,7 @@ export const EARBUDS: ProductType = {
   questions: [
     AGE,
     {
-      id: 'water',
+      id: 'ask-water',
       unless: UNUSED,
       fr: "Sont-ils déjà tombés dans l'eau ou passés en machine ?",
       en: 'Have they ever been dropped in water or been through the wash?',
@@ -94,7 +94,7 @@ export const EARBUDS: ProductType = {
     {
       id: 'crackle',
       when: named(/\bair ?pods? pro\b/),
-      unless: named(/\b(?:pro ?[23]|[23] ?(?:e|eme|nd|rd)|gen(?:eration)? ?[23]|usb-?c)\b/),
+      unless: named(/\b(?:pro ?[23]\w?|[23] ?(?:e|eme|nd|rd)|gen(?:eration)? ?[23]|usb-?c)\b/),
       text: {
         fr: 'Les premiers AirPods Pro peuvent grésiller en mode réduction de bruit.',
         en: 'First-generation AirPods Pro can crackle with noise cancelling on.',

@@ -22,7 +22,7 @@ export const GRAPHICS_CARD: ProductType = {
   ],
   questions: [
     {
-      id: 'mining',
+      id: 'ask-mining',
       unless: UNUSED,
       fr: 'A-t-elle servi au minage, ou été démontée ?',
       en: 'Has it been used for mining, or taken apart?',
@@ -30,7 +30,7 @@ export const GRAPHICS_CARD: ProductType = {
         /\b(?:min(?:age|ee?|er|ing|ed)\b|demont|(?:uniquement|que) (?:pour|du|en) (?:le )?(?:jeu|gaming)|gaming only|never opened)/,
     },
     {
-      id: 'temperature',
+      id: 'ask-temperature',
       unless: UNUSED,
       fr: 'Quelle température atteint-elle en pleine charge ?',
       en: 'How hot does it get under full load?',

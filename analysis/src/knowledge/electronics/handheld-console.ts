@@ -32,7 +32,7 @@ export const HANDHELD_CONSOLE: ProductType = {
     SCREEN_FLAWS,
     GAMES_INCLUDED,
     {
-      id: 'modified',
+      id: 'ask-modified',
       unless: UNUSED,
       fr: 'La console a-t-elle été ouverte ou modifiée ?',
       en: 'Has the console been opened or modified?',

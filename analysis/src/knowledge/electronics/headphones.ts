@@ -28,7 +28,7 @@ export const HEADPHONES: ProductType = {
   ],
   questions: [
     {
-      id: 'pads',
+      id: 'ask-pads',
       unless: UNUSED,
       fr: "Dans quel état sont les coussinets et l'arceau ?",
       en: 'What condition are the ear pads and headband in?',

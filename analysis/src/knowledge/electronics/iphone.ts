@@ -37,7 +37,7 @@ export const IPHONE: ProductType = {
   ],
   questions: [
     {
-      id: 'parts',
+      id: 'ask-parts',
       unless: UNUSED,
       fr: "L'écran, la batterie ou une autre pièce ont-ils été changés, et par qui ?",
       en: 'Has the screen, battery or any other part been replaced, and by whom?',
@@ -208,7 +208,10 @@ export const IPHONE: ProductType = {
     },
     {
       id: 'esim-only',
-      when: allOf(named(/\biphone ?1[4-7]\b/), /\b(?:usa|etats-unis|americaine?|(?:version|modele) us|us (?:model|version))\b/),
+      when: allOf(
+        named(/\biphone ?1[4-7]\b/),
+        /\b(?:(?:aux?|des|from the|in the) usa|etats-unis|americaine?|(?:version|modele|import) usa?|us (?:model|version))\b/
+      ),
       text: {
         fr: "Depuis l'iPhone 14, les modèles américains n'ont pas de tiroir SIM.",
         en: 'Since the iPhone 14, US models have had no SIM tray.',

@@ -2,7 +2,7 @@ import type { ProductType } from '../../types/productType.ts';
 import { COMPUTER_SPECS, KEYS_AND_PORTS, SPECS_ON_RECEIPT, SPILLS } from '../common/computer.ts';
 import { PLAIN_COLOURS, SCREEN_ON_RECEIPT } from '../common/device.ts';
 import { ACCESSORIES, INVOICE, WORKING_ORDER } from '../common/goods.ts';
-import { SEALED, named } from '../common/patterns.ts';
+import { SEALED, anyOf, named } from '../common/patterns.ts';
 import { APPLE_ACCOUNT, SEALED_BOX_PHOTO } from '../common/phone.ts';
 
 const APPLE_SILICON = /\b(?:m[1-5]|neo)\b/;
@@ -30,7 +30,7 @@ export const MACBOOK: ProductType = {
     SPILLS,
     COMPUTER_SPECS,
     {
-      id: 'layout',
+      id: 'ask-layout',
       fr: 'Le clavier est-il un AZERTY français ?',
       en: 'Which layout does the keyboard have, AZERTY or QWERTY?',
       answeredBy: /\b(?:azerty|qwert[yz]|clavier (?:fr|us|uk)|(?:french|uk|us) (?:keyboard|layout))/,
@@ -89,7 +89,7 @@ export const MACBOOK: ProductType = {
     {
       id: 'butterfly-keyboard',
       when: named(/\b(?:pro\b[^\n]{0,40}(?:201[6-9]|touch ?bar)|air\b[^\n]{0,40}201[89]|macbook (?:retina )?12)\b/),
-      unless: named(APPLE_SILICON),
+      unless: named(anyOf(APPLE_SILICON, /\b16\b(?! ?g)/)),
       years: [2015, 2019],
       text: {
         fr: 'Le clavier papillon de cette génération se bloque ou double les lettres.',

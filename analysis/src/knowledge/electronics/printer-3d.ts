@@ -24,14 +24,14 @@ export const PRINTER_3D: ProductType = {
   ],
   questions: [
     {
-      id: 'hours',
+      id: 'ask-hours',
       unless: UNUSED,
       fr: "Combien d'heures d'impression a-t-elle environ ?",
       en: 'Roughly how many hours has it printed?',
       answeredBy: /\b\d{1,5} ?(?:h|heures?|hours?|hrs|impressions|prints|bobines)\b/,
     },
     {
-      id: 'modified',
+      id: 'ask-modified',
       unless: UNUSED,
       fr: 'A-t-elle été modifiée, côté pièces ou firmware ?',
       en: 'Has it been modified, in parts or firmware?',

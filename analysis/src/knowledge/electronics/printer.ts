@@ -22,7 +22,7 @@ export const PRINTER: ProductType = {
   ],
   questions: [
     {
-      id: 'last-use',
+      id: 'ask-last-use',
       unless: UNUSED,
       fr: 'Quand a-t-elle imprimé pour la dernière fois ?',
       en: 'When did it last print?',
@@ -30,7 +30,7 @@ export const PRINTER: ProductType = {
         /\b(?:derniere impression|regulierement|toutes les semaines|pas servi depuis|testee|last (?:used|print)|regularly|tested)/,
     },
     {
-      id: 'supplies',
+      id: 'ask-supplies',
       fr: "Reste-t-il de l'encre ou du toner ?",
       en: 'Is there any ink or toner left?',
       answeredBy: /\b(?:cartouche|toner|niveau|reservoirs? (?:plein|rempli)|sans encre|cartridge|ink (?:level|left|included))/,

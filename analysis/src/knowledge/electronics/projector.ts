@@ -9,7 +9,7 @@ export const PROJECTOR: ProductType = {
   keyFacts: [{ ...WORKING_ORDER, blocksFromEuros: 100 }, ACCESSORIES, INVOICE],
   questions: [
     {
-      id: 'lamp-hours',
+      id: 'ask-lamp-hours',
       unless: UNUSED,
       fr: "Combien d'heures d'utilisation le menu affiche-t-il ?",
       en: 'How many hours of use does the menu show?',

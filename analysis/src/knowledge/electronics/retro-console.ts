@@ -27,13 +27,13 @@ export const RETRO_CONSOLE: ProductType = {
   ],
   questions: [
     {
-      id: 'original',
+      id: 'ask-original',
       fr: "Est-elle entièrement d'origine, ou a-t-elle été modifiée (coque, écran, puce) ?",
       en: 'Is it all original, or has it been modified (shell, screen, chip)?',
       answeredBy: /\b(?:origin|modifi|modd|pucee?|ips\b|recap|coque neuve|reshell)/,
     },
     {
-      id: 'region',
+      id: 'ask-region',
       unless: named(/\b(?:game ?boy|gba|psp|ds)\b/),
       fr: 'Est-ce une version européenne (PAL) ou un import ?',
       en: 'Is it a European (PAL) version or an import?',

@@ -147,7 +147,7 @@ export const SMARTPHONE: ProductType = {
     },
     {
       id: 'poco-mainboard',
-      when: named(/\b(?:poco ?x3(?: ?pro)?|poco ?m3|mi ?11(?! ?lite))\b/),
+      when: named(/\b(?:poco ?x3 ?pro|poco ?m3(?! ?pro)|mi ?11(?! ?lite))\b/),
       text: {
         fr: 'Ce modèle connaît des pannes subites de carte mère.',
         en: 'This model is prone to sudden mainboard failure.',

@@ -1,5 +1,4 @@
 import type { ProductType } from '../../types/productType.ts';
-import { PAIRING } from '../common/audio.ts';
 import { BATTERY_LIFE, CHARGING_PORT } from '../common/device.ts';
 import { ACCESSORIES, AGE, INVOICE, SAME_SERIAL, SERIAL_PHOTO, WEAR } from '../common/goods.ts';
 import { SEALED, anyOf, named } from '../common/patterns.ts';
@@ -33,7 +32,12 @@ export const SPEAKER: ProductType = {
       fr: 'Passez un morceau riche en basses, doucement puis fort : ni grésillement, ni vibration, ni extinction.',
       en: 'Play a bass-heavy track, quietly then loudly: no crackle, rattle or shutdown.',
     },
-    { ...PAIRING, when: anyOf(PORTABLE, /\bbluetooth\b/) },
+    {
+      id: 'pairing',
+      when: anyOf(PORTABLE, /\bbluetooth\b/),
+      fr: 'Connectez votre téléphone et éloignez-vous de quelques mètres : le son ne doit pas se couper.',
+      en: 'Connect your phone and walk a few metres away: the sound must not cut out.',
+    },
     {
       id: 'cabinet',
       fr: "Regardez les membranes visibles et les angles : ni déchirure, ni enfoncement, ni trace d'eau.",
@@ -99,8 +103,8 @@ export const SPEAKER: ProductType = {
         en: "They cannot be grouped with the brand's recent speakers.",
       },
       check: {
-        fr: 'Ouvrez "À propos de mon système" dans l\'application du vendeur et lisez S1 ou S2.',
-        en: 'Open "About My System" in the seller\'s app and see whether it says S1 or S2.',
+        fr: 'Ouvrez "À propos de mon système" dans l\'application Sonos et lisez S1 ou S2.',
+        en: 'Open "About My System" in the Sonos app and see whether it says S1 or S2.',
       },
       ask: {
         fr: 'De quelle génération est-elle, S1 ou S2 ?',

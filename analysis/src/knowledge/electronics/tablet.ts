@@ -27,7 +27,7 @@ export const TABLET: ProductType = {
   questions: [
     SCREEN_FLAWS,
     {
-      id: 'origin',
+      id: 'ask-origin',
       fr: "Est-ce un achat personnel, ou la tablette vient-elle d'une école ou d'une entreprise ?",
       en: 'Was the tablet a personal purchase, or did it come from a school or company?',
       answeredBy: /\b(?:achete|achat|facture|cadeau|offert|ecole|entreprise|mdm|bought|receipt|gift|school|company)/,

@@ -28,14 +28,14 @@ export const TURNTABLE: ProductType = {
   ],
   questions: [
     {
-      id: 'stylus',
+      id: 'ask-stylus',
       unless: UNUSED,
       fr: 'De quand date le diamant ?',
       en: 'How old is the stylus?',
       answeredBy: /\b(?:diamant|saphir|pointe|cellule (?:neuve|changee)|stylus|needle)/,
     },
     {
-      id: 'preamp',
+      id: 'ask-preamp',
       fr: 'A-t-elle un préampli intégré, ou faut-il une entrée phono ?',
       en: 'Does it have a built-in preamp, or does it need a phono input?',
       answeredBy: /\b(?:pre-?amp|phono|usb|bluetooth)/,

@@ -42,13 +42,13 @@ export const VIDEO_GAME: ProductType = {
   ],
   questions: [
     {
-      id: 'region',
+      id: 'ask-region',
       fr: 'Est-ce la version européenne, et en quelles langues ?',
       en: 'Is it the European version, and in which languages?',
       answeredBy: /\b(?:pal\b|ntsc|fra?\b|vf\b|francais|europ|jap|import|anglais|french|english|uk\b)/,
     },
     {
-      id: 'physical',
+      id: 'ask-physical',
       when: named(/\b(?:switch|ps5|series|pc)\b/),
       fr: 'Le jeu est-il bien sur disque ou cartouche, et non un code à télécharger ?',
       en: 'Is the game on a disc or cartridge, not a download code?',

@@ -24,7 +24,7 @@ export const VR_HEADSET: ProductType = {
   ],
   questions: [
     {
-      id: 'lenses',
+      id: 'ask-lenses',
       unless: UNUSED,
       fr: 'Les lentilles ont-elles des rayures, ou ont-elles pris le soleil ?',
       en: 'Are the lenses scratched, or have they been in direct sunlight?',

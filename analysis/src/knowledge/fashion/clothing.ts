@@ -11,11 +11,11 @@ export const CLOTHING: ProductType = {
   questions: [
     FABRIC_FLAWS,
     {
-      id: 'altered',
+      id: 'ask-altered',
       unless: UNUSED,
       fr: 'Le vêtement a-t-il été retouché, ou a-t-il rétréci au lavage ?',
       en: 'Has it been altered, or has it shrunk in the wash?',
-      answeredBy: /\b(?:retouch|ourlet|retreci|raccourci|\d ?cm\b|jamais porte|alter|hemmed|shrunk|never worn)/,
+      answeredBy: /\b(?:retouch|ourlet|retreci|raccourci|\d+ ?cm\b|jamais porte|alter|hemmed|shrunk|never worn)/,
     },
   ],
   onSite: [

@@ -22,7 +22,7 @@ export const COAT: ProductType = {
   questions: [
     FABRIC_FLAWS,
     {
-      id: 'fastenings',
+      id: 'ask-fastenings',
       unless: UNUSED,
       fr: 'Les fermetures et les boutons sont-ils tous présents et en bon état ?',
       en: 'Are all the fastenings and buttons there and in good order?',

@@ -24,13 +24,13 @@ export const FORMAL_WEAR: ProductType = {
   ],
   questions: [
     {
-      id: 'altered',
+      id: 'ask-altered',
       fr: 'La tenue a-t-elle été retouchée, et pour quelle stature ?',
       en: 'Has it been altered, and for what height?',
       answeredBy: /\b(?:retouch|ourlet|sur.mesure|ajuste|je mesure|1 ?m ?[5-9]\d|alter|hemmed|tailored)/,
     },
     {
-      id: 'cleaned',
+      id: 'ask-cleaned',
       unless: UNUSED,
       fr: "Est-elle passée au pressing depuis la dernière fois qu'elle a été portée ?",
       en: 'Has it been dry-cleaned since it was last worn?',

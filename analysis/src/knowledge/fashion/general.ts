@@ -21,7 +21,7 @@ export const GENERAL_FASHION: ProductType = {
   questions: [
     FABRIC_FLAWS,
     {
-      id: 'material',
+      id: 'ask-material',
       fr: "En quelle matière est l'article ?",
       en: 'What is the item made of?',
       answeredBy:

@@ -31,7 +31,7 @@ export const HANDBAG: ProductType = {
   ],
   questions: [
     {
-      id: 'corners',
+      id: 'ask-corners',
       unless: UNUSED,
       fr: 'Dans quel état sont les coins, les anses et la doublure ?',
       en: 'What condition are the corners, handles and lining in?',
@@ -39,7 +39,7 @@ export const HANDBAG: ProductType = {
     },
     ODOUR,
     {
-      id: 'restored',
+      id: 'ask-restored',
       fromEuros: 250,
       unless: UNUSED,
       fr: 'A-t-il été recoloré ou réparé ?',

@@ -33,11 +33,11 @@ export const JEWELLERY: ProductType = {
   ],
   questions: [
     {
-      id: 'metal',
+      id: 'ask-metal',
       fr: 'Le métal est-il massif ou plaqué, et combien pèse le bijou ?',
       en: 'Is the metal solid or plated, and what does the piece weigh?',
       answeredBy:
-        /\b(?:massif|plaque|acier|laiton|fantaisie|vermeil|750|925|\d ?(?:g|gr|grammes?|k|carats?)\b|solid|plated|steel|sterling)/,
+        /\b(?:massif|plaque|acier|laiton|fantaisie|vermeil|750|925|\d+ ?(?:g|gr|grammes?|k|carats?)\b|solid|plated|steel|sterling)/,
     },
     { ...REPAIRS, fromEuros: 100 },
     WEAR,

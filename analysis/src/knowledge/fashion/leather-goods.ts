@@ -25,7 +25,7 @@ export const LEATHER_GOODS: ProductType = {
   questions: [
     WEAR,
     {
-      id: 'personalised',
+      id: 'ask-personalised',
       fromEuros: 80,
       unless: UNUSED,
       fr: 'Y a-t-il des initiales marquées ou une modification, comme un trou ajouté ?',

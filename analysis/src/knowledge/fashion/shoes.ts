@@ -16,7 +16,7 @@ export const SHOES: ProductType = {
   questions: [
     TIMES_WORN,
     {
-      id: 'fit',
+      id: 'ask-fit',
       fr: 'Taillent-elles normalement, grand ou petit ?',
       en: 'Do they run true to size, large or small?',
       answeredBy:

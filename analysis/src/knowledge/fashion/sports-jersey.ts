@@ -23,17 +23,17 @@ export const SPORTS_JERSEY: ProductType = {
   ],
   questions: [
     {
-      id: 'print',
+      id: 'ask-print',
       unless: UNUSED,
       fr: 'Le flocage et les sponsors sont-ils intacts, sans craquelure ni décollement ?',
       en: 'Are the printing and sponsors intact, with no cracking or peeling?',
       answeredBy: /\b(?:craquel|decoll|(?:flocage|sponsors?) (?:officiel|intact|parfait|impec)|comme neuf|crack|peel|like new)/,
     },
     {
-      id: 'version',
+      id: 'ask-version',
       fr: 'Est-ce la version supporter ou la version joueur, en taille adulte ou enfant ?',
       en: "Is it the fan or the player version, in an adult's or a child's size?",
-      answeredBy: /\b(?:supporter|joueur|stadium|player|fan\b|adulte?|enfant|\d ans|kids?\b|youth)/,
+      answeredBy: /\b(?:supporter|joueur|stadium|player|fan\b|adulte?|enfant|\d+ ans|kids?\b|youth)/,
     },
   ],
   onSite: [

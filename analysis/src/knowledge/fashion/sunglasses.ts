@@ -31,7 +31,7 @@ export const SUNGLASSES: ProductType = {
   ],
   questions: [
     {
-      id: 'prescription',
+      id: 'ask-prescription',
       unless: UNUSED,
       fr: "Les verres sont-ils ceux d'origine, sans correction ?",
       en: 'Are the lenses the original ones, with no prescription?',

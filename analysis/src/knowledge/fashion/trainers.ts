@@ -25,7 +25,7 @@ export const TRAINERS: ProductType = {
   questions: [
     TIMES_WORN,
     {
-      id: 'box',
+      id: 'ask-box',
       fromEuros: 60,
       fr: "La boîte d'origine est-elle fournie ?",
       en: 'Is the original box included?',
@@ -127,7 +127,7 @@ export const TRAINERS: ProductType = {
         fr: 'Combien de kilomètres ont-elles parcourus ?',
         en: 'How many kilometres have they done?',
       },
-      answeredBy: /\b(?:\d ?(?:kms?|miles)\b|kilomet|jamais (?:couru|porte)|sorties?\b)/,
+      answeredBy: /\b(?:\d+ ?(?:kms?|miles)\b|kilomet|jamais (?:couru|porte)|sorties?\b)/,
     },
   ],
   samples: ['Nike Air Jordan 1 Mid taille 42', 'Baskets Adidas Samba OG 39', 'New Balance 550 sneakers', 'Nike Air Max 90 taille 44'],

@@ -45,14 +45,14 @@ export const WATCH: ProductType = {
   ],
   questions: [
     {
-      id: 'wrist',
+      id: 'ask-wrist',
       fr: 'Pour quel tour de poignet le bracelet convient-il, maillons en plus compris ?',
       en: 'What wrist size does the strap fit, counting any spare links?',
       answeredBy: /\b(?:maillon|poignet|full set|links?\b|wrist)/,
     },
     WEAR,
     {
-      id: 'original-parts',
+      id: 'ask-original-parts',
       fromEuros: 800,
       unless: UNUSED,
       fr: "Le cadran et les aiguilles sont-ils d'origine, et le boîtier a-t-il été poli ?",

@@ -31,7 +31,7 @@ export const BICYCLE: ProductType = {
     FRAME_SIZE,
     { ...MARKING, fromEuros: 150 },
     {
-      id: 'wear-parts',
+      id: 'ask-wear-parts',
       unless: UNUSED,
       fromEuros: 100,
       fr: 'De quand datent la chaîne, les pneus et les freins ?',
@@ -108,7 +108,7 @@ export const BICYCLE: ProductType = {
     {
       id: 'shimano-cranks',
       when: /\b(?:ultegra|dura.?ace)\b/,
-      unless: /\b(?:r8[1]\d\d|r92\d\d|(?:10|12) ?(?:v|vitesses|speed))\b/,
+      unless: /\b(?:r81\d\d|r92\d\d|(?:10|12) ?(?:v|vitesses|speed))\b/,
       years: [2012, 2020],
       text: {
         fr: 'Des pédaliers Ultegra et Dura-Ace 11 vitesses fabriqués avant juillet 2019 peuvent se décoller.',

@@ -32,14 +32,14 @@ export const BOOK: ProductType = {
   ],
   questions: [
     {
-      id: 'markings',
+      id: 'ask-markings',
       unless: UNUSED,
       fr: "Y a-t-il des annotations, des pages jaunies ou des traces d'humidité ?",
       en: 'Are there any notes, yellowed pages or signs of damp?',
       answeredBy: /\b(?:annot|surlign|jauni|humid|rousseur|comme neu[fv]|parfait etat|notes|highlight|yellow|damp|foxing|like new)/,
     },
     {
-      id: 'edition',
+      id: 'ask-edition',
       fr: "De quelle édition s'agit-il (année ou ISBN) ?",
       en: 'Which edition is it (year or ISBN)?',
       answeredBy: /\b(?:isbn|edition|97[89][\d-]{10}|(?:1[89]|20)\d\d\b)/,

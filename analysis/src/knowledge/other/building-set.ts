@@ -9,7 +9,6 @@ export const BUILDING_SET: ProductType = {
   keyFacts: [
     {
       topic: 'accessories',
-      blocksFromEuros: 150,
       unless: anyOf(UNUSED, named(/\b(?:vrac|kg|bulk)\b/)),
       checkableOnSite: true,
       ask: {
@@ -27,18 +26,18 @@ export const BUILDING_SET: ProductType = {
         en: "Are all the pieces the brand's own, with no compatible bricks?",
       },
     },
-    { ...INVOICE, fromEuros: 200 },
+    { ...INVOICE, fromEuros: 200, blocksFromEuros: 500 },
   ],
   questions: [
     {
-      id: 'storage',
+      id: 'ask-storage',
       unless: UNUSED,
       fr: 'A-t-il été exposé au soleil, à la fumée, ou collé ?',
       en: 'Has it been exposed to sunlight or smoke, or been glued?',
       answeredBy: /\b(?:soleil|fume|colle\b|jauni|vitrine|poussiere|sun|smok|glue|yellow|cabinet)/,
     },
     {
-      id: 'box',
+      id: 'ask-box',
       unless: SEALED,
       fr: "La boîte d'origine est-elle fournie, et dans quel état ?",
       en: 'Is the original box included, and in what condition?',

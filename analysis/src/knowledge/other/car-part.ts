@@ -29,13 +29,13 @@ export const CAR_PART: ProductType = {
   ],
   questions: [
     {
-      id: 'reference',
+      id: 'ask-reference',
       fr: 'Quelle est la référence exacte inscrite sur la pièce ?',
       en: 'What exact part number is marked on it?',
       answeredBy: /\b(?:ref(?:erence)?\b|oem|part (?:no|number))/,
     },
     {
-      id: 'donor',
+      id: 'ask-donor',
       unless: UNUSED,
       fr: 'De quel véhicule vient-elle, de quelle année et à quel kilométrage ?',
       en: 'Which vehicle did it come from, of what year and at what mileage?',

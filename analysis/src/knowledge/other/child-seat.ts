@@ -30,7 +30,7 @@ export const CHILD_SEAT: ProductType = {
   questions: [
     AGE,
     {
-      id: 'standard',
+      id: 'ask-standard',
       fr: "L'étiquette orange indique-t-elle la norme R129 (i-Size) ou R44 ?",
       en: 'Does the orange label say R129 (i-Size) or R44?',
       answeredBy: /\b(?:r ?129|r ?44|i-? ?size)/,

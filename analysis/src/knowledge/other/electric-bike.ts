@@ -37,7 +37,7 @@ export const ELECTRIC_BIKE: ProductType = {
   ],
   questions: [
     {
-      id: 'distance',
+      id: 'ask-distance',
       unless: UNUSED,
       fr: 'Combien de kilomètres le compteur affiche-t-il ?',
       en: 'How many kilometres does the display show?',
@@ -46,7 +46,7 @@ export const ELECTRIC_BIKE: ProductType = {
     MARKING,
     FRAME_SIZE,
     {
-      id: 'derestricted',
+      id: 'ask-derestricted',
       fr: 'Le vélo a-t-il déjà été débridé ?',
       en: 'Has the bike ever been derestricted?',
       answeredBy: /\b(?:(?:de)?brid|25 ?km|derestrict|dongle)/,

@@ -41,20 +41,20 @@ export const ELECTRIC_SCOOTER: ProductType = {
   ],
   questions: [
     {
-      id: 'distance',
+      id: 'ask-distance',
       unless: UNUSED,
       fr: "Quel kilométrage total l'écran ou l'application affiche-t-il ?",
       en: 'What total distance does the display or the app show?',
       answeredBy: /\b(?:\d{3,5} ?kms?\b|kilometrage|au compteur|mileage|odometer)/,
     },
     {
-      id: 'derestricted',
+      id: 'ask-derestricted',
       fr: 'A-t-elle été débridée ? Au-delà de 25 km/h, elle est interdite sur la voie publique.',
       en: 'Has it been derestricted? Above 25 km/h, it is banned from public roads.',
       answeredBy: /\b(?:(?:de)?brid|25 ?km|homologu|derestrict)/,
     },
     {
-      id: 'rain',
+      id: 'ask-rain',
       unless: UNUSED,
       fr: 'A-t-elle roulé sous la pluie ou dormi dehors ?',
       en: 'Has it been ridden in the rain or kept outside?',
@@ -114,7 +114,7 @@ export const ELECTRIC_SCOOTER: ProductType = {
   weakPoints: [
     {
       id: 'folding-latch',
-      when: named(/\b(?:m365|xiaomi (?:mi )?(?:pro ?2?|1s|essential))\b/),
+      when: named(/\b(?:m365|xiaomi (?:mi )?(?:pro ?2|pro(?! ?\d)|1s|essential))\b/),
       unless: UNUSED,
       text: {
         fr: "Le crochet de pliage de ces Xiaomi s'use et peut casser.",

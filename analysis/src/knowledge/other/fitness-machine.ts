@@ -32,7 +32,7 @@ export const FITNESS_MACHINE: ProductType = {
   questions: [
     AGE,
     {
-      id: 'access',
+      id: 'ask-access',
       fr: 'Le matériel se plie-t-il ou se démonte-t-il, et à quel étage est-il ?',
       en: 'Does it fold or come apart, and which floor is it on?',
       answeredBy: /\b(?:plia|demont|etage|rdc|rez.de|garage|fold|dismantl|floor)/,
@@ -125,8 +125,8 @@ export const FITNESS_MACHINE: ProductType = {
         en: "The seller's subscription does not pass to you.",
       },
       check: {
-        fr: 'Faites déconnecter le compte du vendeur, puis lancez une séance en mode manuel.',
-        en: "Have the seller's account signed out, then start a session in manual mode.",
+        fr: 'Lancez une séance en mode manuel, sans aucun compte connecté.',
+        en: 'Start a session in manual mode, with no account signed in.',
       },
       ask: {
         fr: "Que peut-on faire avec l'appareil sans abonnement ?",

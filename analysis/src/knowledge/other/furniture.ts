@@ -35,7 +35,7 @@ export const FURNITURE: ProductType = {
     WEAR,
     ACCESS,
     {
-      id: 'material',
+      id: 'ask-material',
       fr: 'En quoi est-il fait : bois massif, placage, panneaux, métal ?',
       en: 'What is it made of: solid wood, veneer, chipboard, metal?',
       answeredBy:
@@ -100,8 +100,8 @@ export const FURNITURE: ProductType = {
         en: 'A fitting torn out of a panel no longer tightens.',
       },
       check: {
-        fr: 'Regardez les trous des fixations et le panneau du fond, puis assistez au démontage en ensachant la visserie.',
-        en: 'Look at the fitting holes and the back panel, then be there for the dismantling and bag the fittings.',
+        fr: "Regardez les trous des fixations et le panneau du fond, puis comptez la visserie : rien d'éclaté ni de manquant.",
+        en: 'Look at the fitting holes and the back panel, then count the fittings: nothing burst or missing.',
       },
       ask: {
         fr: 'Combien de fois a-t-il déjà été démonté ?',

@@ -45,7 +45,7 @@ export const GARDEN_MACHINE: ProductType = {
   questions: [
     AGE,
     {
-      id: 'last-use',
+      id: 'ask-last-use',
       unless: UNUSED,
       fr: "Quand a-t-elle servi pour la dernière fois, et où passe-t-elle l'hiver ?",
       en: 'When was it last used, and where is it kept in winter?',

@@ -31,14 +31,14 @@ export const GUITAR: ProductType = {
   ],
   questions: [
     {
-      id: 'repairs',
+      id: 'ask-repairs',
       unless: UNUSED,
       fr: 'Y a-t-il eu une fente, un recollage ou des pièces changées ?',
       en: 'Has it had any cracks, reglued joints or replaced parts?',
       answeredBy: anyOf(REPAIRS_STATED, /\b(?:fente|fissur|recoll|modif|d'origine|crack|reglu|mods?\b)/),
     },
     {
-      id: 'frets',
+      id: 'ask-frets',
       unless: UNUSED,
       fr: 'Dans quel état sont les frettes, et de quand date le dernier réglage ?',
       en: 'What state are the frets in, and when was it last set up?',

@@ -21,14 +21,14 @@ export const MATTRESS: ProductType = {
   questions: [
     AGE,
     {
-      id: 'protector',
+      id: 'ask-protector',
       unless: UNUSED,
       fr: 'A-t-il toujours servi avec une alèse, et a-t-il des taches ?',
       en: 'Has it always been used with a protector, and does it have any stains?',
       answeredBy: /\b(?:alese|alaise|protege|tache|protector|stain)/,
     },
     {
-      id: 'bedbugs',
+      id: 'ask-bedbugs',
       unless: SEALED,
       fr: 'Y a-t-il déjà eu des punaises de lit dans le logement ?',
       en: 'Have there ever been bedbugs in the home?',

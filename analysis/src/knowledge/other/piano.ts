@@ -34,7 +34,7 @@ export const PIANO: ProductType = {
   ],
   questions: [
     {
-      id: 'tuning',
+      id: 'ask-tuning',
       unless: DIGITAL,
       fr: 'Quand a-t-il été accordé pour la dernière fois, et tient-il le la 440 ?',
       en: 'When was it last tuned, and does it hold concert pitch?',

@@ -2,7 +2,7 @@ import type { ProductType } from '../../types/productType.ts';
 import { ACCESSORIES, AGE, INVOICE, SAME_SERIAL, SERIAL_PHOTO } from '../common/goods.ts';
 import { SEALED, UNUSED, allOf, named } from '../common/patterns.ts';
 
-const CORDLESS = /\b(?:sans fil|batteries?|battery|cordless|(?:12|14|18|20|36|54) ?v|\d ?ah)\b/;
+const CORDLESS = /\b(?:sans fil|batteries?|battery|cordless|(?:12|14|18|20|36|54) ?v|\d+ ?ah)\b/;
 
 export const POWER_TOOL: ProductType = {
   id: 'power-tool',
@@ -34,7 +34,7 @@ export const POWER_TOOL: ProductType = {
   ],
   questions: [
     {
-      id: 'use',
+      id: 'ask-use',
       unless: UNUSED,
       fr: 'A-t-il servi sur des chantiers ou pour du bricolage occasionnel ?',
       en: 'Was it used on building sites or for occasional DIY?',

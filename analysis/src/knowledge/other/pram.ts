@@ -30,11 +30,11 @@ export const PRAM: ProductType = {
   questions: [
     AGE,
     {
-      id: 'fabric',
+      id: 'ask-fabric',
       unless: UNUSED,
       fr: 'Les tissus ont-ils des taches, des moisissures ou une décoloration ?',
       en: 'Does the fabric have any stains, mould or fading?',
-      answeredBy: /\b(?:tache|moisi|decolor|lave|nettoye|propre|stain|mould|fad(?:ed|ing)|washed|clean)/,
+      answeredBy: /\b(?:tache|moisi|decolor|lave|nettoye|(?<!mains? )propre|stain|mould|fad(?:ed|ing)|washed|clean)/,
     },
   ],
   onSite: [

@@ -21,7 +21,7 @@ export const SKI_GEAR: ProductType = {
   ],
   questions: [
     {
-      id: 'rental',
+      id: 'ask-rental',
       unless: UNUSED,
       fr: 'Est-ce du matériel de location, et combien de semaines a-t-il servi ?',
       en: 'Is it ex-rental equipment, and how many weeks has it been used?',

@@ -23,7 +23,7 @@ export const SOFA: ProductType = {
   ],
   questions: [
     {
-      id: 'condition',
+      id: 'ask-condition',
       unless: UNUSED,
       fr: "L'assise est-elle affaissée, et y a-t-il des taches ou des accrocs ?",
       en: 'Does the seat sag, and are there any stains or tears?',

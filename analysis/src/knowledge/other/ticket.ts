@@ -25,20 +25,20 @@ export const TICKET: ProductType = {
   ],
   questions: [
     {
-      id: 'transfer',
+      id: 'ask-transfer',
       fr: "Pouvez-vous passer par la revente ou le transfert officiel de l'organisateur ?",
       en: "Can you use the organiser's official resale or transfer service?",
       answeredBy:
         /\b(?:(?:revente|bourse|transfert|plateforme) (?:d'echange )?officiel|transfer\w* (?:via|par|sur|through)|official (?:resale|transfer))/,
     },
     {
-      id: 'named',
+      id: 'ask-named',
       fr: 'Les billets sont-ils nominatifs, et le nom peut-il être changé ?',
       en: 'Are the tickets in a name, and can the name be changed?',
       answeredBy: /\b(?:nominati|changement de nom|a votre nom|name change|named|in your name)/,
     },
     {
-      id: 'seats',
+      id: 'ask-seats',
       fr: "Quels sont la catégorie, l'emplacement et le prix imprimé sur le billet ?",
       en: 'What are the category, the seats and the price printed on the ticket?',
       answeredBy: /\b(?:cat(?:egorie)?\.? ?(?:\d|or)|fosse|pelouse|rang|tribune|carre or|row\b|standing|block)/,

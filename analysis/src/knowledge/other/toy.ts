@@ -35,7 +35,7 @@ export const TOY: ProductType = {
   questions: [
     WEAR,
     {
-      id: 'age-range',
+      id: 'ask-age-range',
       fr: 'À partir de quel âge est-il prévu ?',
       en: 'What age is it meant for?',
       answeredBy: /\b(?:\d{1,2} ?(?:ans|mois|years?|months?|\+)|age\b|collect|adulte)/,

@@ -26,14 +26,14 @@ export const TRADING_CARD: ProductType = {
   ],
   questions: [
     {
-      id: 'condition',
+      id: 'ask-condition',
       unless: anyOf(GRADED, UNOPENED),
       fr: 'Y a-t-il des bords blanchis, des rayures ou une pliure ?',
       en: 'Is there any edge whitening, scratching or creasing?',
       answeredBy: /\b(?:blanch|rayure|pli(?:ure|ee?)?\b|near mint|nm\b|mint|played|whitening|scratch|creas)/,
     },
     {
-      id: 'edition',
+      id: 'ask-edition',
       fr: "Quelles sont la langue et l'édition exactes ?",
       en: 'What are the exact language and edition?',
       answeredBy: /\b(?:fr\b|vf\b|francais|anglais|jap|edition|french|english|\d{1,3} ?\/ ?\d{2,3})/,

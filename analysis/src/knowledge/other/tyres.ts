@@ -20,20 +20,20 @@ export const TYRES: ProductType = {
   ],
   questions: [
     {
-      id: 'tread',
+      id: 'ask-tread',
       unless: UNUSED,
       fr: 'Quelle profondeur de gomme reste-t-il sur chaque pneu, en millimètres ?',
       en: 'How much tread is left on each tyre, in millimetres?',
-      answeredBy: /\b(?:\d ?mm\b|\d{1,3} ?%)/,
+      answeredBy: /\b(?:\d+ ?mm\b|\d{1,3} ?%)/,
     },
     {
-      id: 'date',
+      id: 'ask-date',
       fr: 'Quelle est la date de fabrication (les quatre derniers chiffres du DOT) ?',
       en: 'What is the date of manufacture (the last four digits of the DOT code)?',
       answeredBy: /\b(?:dot ?:? ?\d|fabri\w+ (?:en )?20|made in 20)/,
     },
     {
-      id: 'punctures',
+      id: 'ask-punctures',
       unless: UNUSED,
       fr: 'Ont-ils déjà été réparés après une crevaison ?',
       en: 'Have they ever had a puncture repaired?',

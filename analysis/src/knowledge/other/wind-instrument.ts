@@ -41,14 +41,14 @@ export const WIND_INSTRUMENT: ProductType = {
   ],
   questions: [
     {
-      id: 'pads',
+      id: 'ask-pads',
       unless: anyOf(BRASS, UNUSED),
       fr: 'De quand datent les tampons et les lièges ?',
       en: 'How old are the pads and corks?',
       answeredBy: /\b(?:(?:re)?tampon|liege|(?:re)?pad|cork)/,
     },
     {
-      id: 'damage',
+      id: 'ask-damage',
       unless: UNUSED,
       fr: 'A-t-il des bosses, des fentes ou des soudures refaites ?',
       en: 'Does it have any dents, cracks or resoldered joints?',

@@ -1,5 +1,6 @@
 import type { ProductType } from '../../types/productType.ts';
 import { BITDI_OIL, ECOBLUE_BELT } from '../common/dieselEngineFaults.ts';
+import { dated } from '../common/engines.ts';
 import { DAMP_ON_RECEIPT, DAMP_SEARCH, DAMP_TEST, LIVING_EQUIPMENT, ROOF_PHOTOS } from '../common/leisureVehicle.ts';
 import { named } from '../common/patterns.ts';
 import {
@@ -26,13 +27,13 @@ export const CAMPER: ProductType = {
   questions: [
     DAMP_TEST,
     {
-      id: 'payload',
+      id: 'ask-payload',
       fr: 'Combien de places la carte grise indique-t-elle, et quelle charge utile reste-t-il ?',
       en: 'How many seats does the carte grise show, and how much payload is left?',
       answeredBy: /\b(?:places? (?:carte grise|cg)|charge utile|ptac|payload|belted seats)/,
     },
     {
-      id: 'tyres',
+      id: 'ask-tyres',
       fr: 'De quand datent les pneus et la batterie de la cellule ?',
       en: 'How old are the tyres and the leisure battery?',
       answeredBy: /\b(?:pneu|batterie|tyres?|battery)/,
@@ -67,9 +68,8 @@ export const CAMPER: ProductType = {
     BITDI_OIL,
     {
       id: 'fifth-gear',
-      when: /\b(?:ducato|boxer|jumper)\b/,
+      when: dated(/\b(?:ducato|boxer|jumper)\b/),
       years: [1994, 2002],
-      fromAgeYears: 20,
       text: {
         fr: 'Le pignon de cinquième est fragile sur les anciens Ducato, Boxer et Jumper.',
         en: 'Fifth gear is fragile on older Ducato, Boxer and Jumper vans.',

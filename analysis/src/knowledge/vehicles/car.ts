@@ -69,7 +69,7 @@ export const CAR: ProductType = {
     HISTORY_REPORT,
     OWNERS,
     {
-      id: 'wear-parts',
+      id: 'ask-wear-parts',
       fr: 'De quand datent les pneus et les freins ?',
       en: 'How old are the tyres and brakes?',
       answeredBy: /\b(?:pneu|plaquette|freins?\b|aucuns? frais|tyres?|tires?|brake)/,
@@ -99,7 +99,7 @@ export const CAR: ProductType = {
     {
       id: 'proof-inspection',
       topic: 'inspection',
-      fromAgeYears: 4,
+      fromAgeYears: 5,
       fr: "Pouvez-vous m'envoyer le procès-verbal complet du dernier contrôle technique ?",
       en: 'Could you send the full report of the latest contrôle technique?',
     },

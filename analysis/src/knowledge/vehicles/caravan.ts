@@ -9,6 +9,7 @@ export const CARAVAN: ProductType = {
   keyFacts: [
     {
       topic: 'registration',
+      unless: /\b(?:moins de 500 ?kg|under 500 ?kg)\b/,
       blocksFromEuros: 2000,
       checkableOnSite: false,
       ask: {
@@ -30,13 +31,13 @@ export const CARAVAN: ProductType = {
   questions: [
     DAMP_TEST,
     {
-      id: 'weight',
+      id: 'ask-weight',
       fr: 'Quel est son PTAC, pour que je vérifie ma voiture et mon permis ?',
       en: 'What is its maximum laden weight, so that I can check my car and licence?',
       answeredBy: /\b(?:ptac|ptc\b|\d{3,4} ?kg|mtplm)/,
     },
     {
-      id: 'storage',
+      id: 'ask-storage',
       fr: "Où passe-t-elle l'hiver, et de quand datent les pneus ?",
       en: 'Where is it kept in winter, and how old are the tyres?',
       answeredBy: /\b(?:hivern|abri|hangar|garage|pneu|stored|tyres?)/,

@@ -37,13 +37,13 @@ export const ELECTRIC_CAR: ProductType = {
   ],
   questions: [
     {
-      id: 'range',
+      id: 'ask-range',
       fr: 'Quelle autonomie réelle obtenez-vous, en été et en hiver ?',
       en: 'What real range do you get, in summer and in winter?',
       answeredBy: /\b(?:autonomie|range\b)/,
     },
     {
-      id: 'charging',
+      id: 'ask-charging',
       fr: 'Quels câbles sont fournis, et accepte-t-elle la charge rapide ?',
       en: 'Which cables are included, and does it take rapid charging?',
       answeredBy: /\b(?:cables?\b|ccs|combo|chademo|charge rapide|(?:rapid|fast) charg)/,

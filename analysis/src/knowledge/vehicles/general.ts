@@ -30,7 +30,7 @@ export const GENERAL_VEHICLES: ProductType = {
   questions: [
     OWNERS,
     {
-      id: 'storage',
+      id: 'ask-storage',
       fr: 'Où le véhicule est-il stocké, et quand a-t-il servi pour la dernière fois ?',
       en: 'Where is the vehicle kept, and when was it last used?',
       answeredBy: /\b(?:garage|abri|hangar|hivern|stocke|dort|tous les jours|quotidien|stored|kept|daily)/,

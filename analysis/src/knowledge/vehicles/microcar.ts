@@ -37,7 +37,7 @@ export const MICROCAR: ProductType = {
   ],
   questions: [
     {
-      id: 'drive-belt',
+      id: 'ask-drive-belt',
       unless: ELECTRIC,
       fr: 'Quand la courroie du variateur a-t-elle été changée ?',
       en: 'When was the drive belt last changed?',

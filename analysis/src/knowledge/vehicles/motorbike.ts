@@ -29,7 +29,7 @@ export const MOTORBIKE: ProductType = {
   ],
   questions: [
     {
-      id: 'wear-parts',
+      id: 'ask-wear-parts',
       fr: "De quand datent les pneus, les plaquettes et, s'il y en a un, le kit chaîne ?",
       en: 'How old are the tyres, the brake pads and, if it has one, the chain kit?',
       answeredBy: /\b(?:pneu|plaquette|kit.chaine|consommable|aucuns? frais|tyres?|tires?|sprocket)/,

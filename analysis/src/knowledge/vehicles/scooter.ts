@@ -45,7 +45,7 @@ export const SCOOTER: ProductType = {
   ],
   questions: [
     {
-      id: 'drive-belt',
+      id: 'ask-drive-belt',
       unless: ELECTRIC,
       fromAgeYears: 2,
       fr: 'Quand la courroie et les galets ont-ils été changés ?',

@@ -9,6 +9,7 @@ import {
   MULTIJET_CHAIN,
   PARTICULATE_FILTER,
 } from '../common/dieselEngineFaults.ts';
+import { dated } from '../common/engines.ts';
 import { named } from '../common/patterns.ts';
 import { PURETECH_BELT, TCE_OIL } from '../common/petrolEngineFaults.ts';
 import {
@@ -37,13 +38,13 @@ export const VAN: ProductType = {
   keyFacts: [INSPECTION, { ...SERVICING, blocksFromEuros: 2500 }, REGISTRATION, TIMING_BELT, ACCIDENTS],
   questions: [
     {
-      id: 'use',
+      id: 'ask-use',
       fr: 'À quoi servait le véhicule : livraisons, chantiers, remorquage ?',
       en: 'What was the van used for: deliveries, building sites, towing?',
       answeredBy: /\b(?:chantier|artisan|usage|servi|utilise pour|demenagement|used for|courier)/,
     },
     {
-      id: 'vat',
+      id: 'ask-vat',
       fr: 'Le prix est-il TTC, et le véhicule appartient-il à une société ?',
       en: 'Does the price include VAT, and does the van belong to a company?',
       answeredBy: /\b(?:tva|ttc|ht\b|hors taxe|vat\b)/,
@@ -90,7 +91,7 @@ export const VAN: ProductType = {
     MULTIJET_CHAIN,
     {
       id: 'gearbox-bearings',
-      when: named(/\b(?:trafic|vivaro|primastar)\b/),
+      when: dated(named(/\b(?:trafic|vivaro|primastar)\b/)),
       years: [2001, 2014],
       text: {
         fr: "Les roulements de boîte de vitesses de ce fourgon s'usent tôt.",
