@@ -29,6 +29,8 @@ export interface VehicleModel {
   unmistakable: boolean;
   kind: VehicleKind;
   electric: boolean;
+  /** Holds its value better than others of its kind. Cars need no such mark, since theirs is fitted. */
+  prized: boolean;
   /** Oldest first. */
   generations: Generation[];
   /** Versions with a market of their own, such as a GTI. */
@@ -54,6 +56,8 @@ export interface Vehicle {
   mileageKm: number | null;
   powerHp: number | null;
   fiscalHp: number | null;
+  /** The power that a badge ("320d") or an older car's engine size suggests. */
+  impliedPowerHp: number | null;
   displacementCc: number | null;
   fuel: Fuel | null;
   gearbox: Gearbox | null;

@@ -1,6 +1,6 @@
 import { fold } from '../../text/fold.ts';
 
-const TOKEN = /\d[.,]\d{1,2}(?!\d)|\d+|[a-z]+|(?<=\d ?)\+(?! ?[a-z])|(?<=\d)\+/g;
+const TOKEN = /\d[.,]\d{1,2}(?!\d)|\d+|[a-z]+|\+/g;
 const LONGEST_PHRASE = 5;
 
 /** Runs of letters or of digits, so that "MT07", "MT-07" and "mt 07" agree. An engine size such as "1.5" stays whole. */

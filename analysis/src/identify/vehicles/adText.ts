@@ -22,6 +22,8 @@ const LABELS = {
   fiscalPower: /fiscal|^tax horsepower/,
   power: /^(puissance( din| moteur| reelle)?|(engine |horse)?power)$/,
   displacement: /^(cylindree|engine size|engine capacity|displacement)$/,
+  /** French law asks this notice of professional sellers only. */
+  sparePartsNotice: /disponibilite des pieces/,
 };
 
 type Field = keyof typeof LABELS;

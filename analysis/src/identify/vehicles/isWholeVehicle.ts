@@ -3,7 +3,7 @@ import { LEADING_PARTS, OTHER_GOODS, PARTS } from '../../knowledge/catalogue/veh
 import type { Vehicle } from '../../types/vehicle.ts';
 import type { AdText } from './adText.ts';
 import type { VehicleName } from './findName.ts';
-import { PhraseIndex, type PhraseMatch } from './PhraseIndex.ts';
+import { PhraseIndex, tokenise, type PhraseMatch } from './PhraseIndex.ts';
 import { ENGINE_BADGE } from './readEngine.ts';
 
 type Lookalike = 'goods' | 'part' | 'leading_part';
@@ -32,10 +32,11 @@ const ROAD_TALK =
 const PART_STATE = /^(?:hs|neufs?|neuves?|recente?s?|refaite?|changee?s?|cassee?|ok|faite?|a|blown)$/;
 const INCLUDED = /^(?:pour|for|avec|with|sans|et|\+)$/;
 const LOWEST_TELLING_KM = 100;
+const OPENING_LENGTH = 60;
 /** All that a title says before the vehicle that it sells. Any other word there is likelier the item: "Crémaillère Clio 4". */
 const LEAD_IN =
   /^(?:je|ma|mon|une?|a|vends?|vds?|vendre|vente|donne|echange|ou|loue|location|(?:re)?cherche|urgente?|tres|belle|beau|jolie?|superbe?|super|magnifique|sublime|petite?|grande?|rare|ancienne|nouvelle|nouveau|for|sale|selling|my|lovely|new|lhd|rhd|\d{2,4})$/;
-const VERSION_TOKEN = /^(?:[\d.,]+|[ivr]+|gt[id]?|rs|d|sw|cc|de|phase|essence|diesel|ch|cv)$/;
+const VERSION_TOKEN = /^(?:[\d.,]+|[ivr]+|gt[id]?|rs|line|d|sw|cc|de|phase|essence|diesel|ch|cv)$/;
 
 /** Sites ask these questions together only in their vehicle categories. */
 function hasVehicleForm({ fields }: AdText): boolean {
@@ -69,14 +70,14 @@ function sellsSomethingElse({ text, vehicle }: Candidate, subjectPosition: numbe
 function titleNamesModel({ text, name, vehicle }: Candidate): boolean {
   if (!name.model || name.titlePosition === null) return false;
   if (name.makeStated || name.model.unmistakable || ENGINE_BADGE.test(text.title)) return true;
-  const saysWhich = Boolean(vehicle.generation?.codes.length || vehicle.fuel || vehicle.registered);
+  const saysWhich = Boolean(vehicle.generation?.codes.length || vehicle.fuel || vehicle.registered || vehicle.impliedPowerHp);
   return saysWhich && name.following.length > 0 && name.following.every(token => VERSION_TOKEN.test(token));
 }
 
 /** "Scooter 50cc" or "Caravane", but not a bare "Voiture" or "Bateau", which is as often a toy. */
 function titleNamesKind({ name, kindPosition, vehicle }: Candidate): boolean {
   const { kind, displacementCc, fuel, registered } = vehicle;
-  const isDetailed = name.makeStated || displacementCc !== null || fuel === 'diesel' || registered !== null;
+  const isDetailed = name.makeStated || name.model !== null || displacementCc !== null || fuel === 'diesel' || registered !== null;
   return kindPosition !== null && (isDetailed || ['camper', 'caravan', 'microcar', 'van'].includes(kind));
 }
 
@@ -86,6 +87,11 @@ function isPresentedAsGoods({ text, name, siteCategory }: Candidate): boolean {
   return COLLECTOR_TALK.test(text.description);
 }
 
+/** Electric bicycles and scooters have a mileage too, and often a title with only their make. */
+function opensWithGoods({ description }: AdText): boolean {
+  return LOOKALIKES.findLongest(tokenise(description.slice(0, OPENING_LENGTH))).some(({ values }) => values.includes('goods'));
+}
+
 /** Tells a whole motor vehicle from its parts, its miniatures and the other things that its make builds. */
 export function isWholeVehicle(candidate: Candidate): boolean {
   const { text, name, kindPosition } = candidate;
@@ -93,6 +99,6 @@ export function isWholeVehicle(candidate: Candidate): boolean {
   const subjectPosition = Math.min(name.titlePosition ?? Infinity, kindPosition ?? Infinity);
   const roadSigns = countRoadSigns(candidate);
   if (sellsSomethingElse(candidate, subjectPosition, roadSigns)) return false;
-  if (roadSigns > 0) return roadSigns >= 2 || subjectPosition < Infinity || name.model !== null;
+  if (roadSigns > 0) return name.model !== null || ((roadSigns >= 2 || subjectPosition < Infinity) && !opensWithGoods(text));
   return !isPresentedAsGoods(candidate) && (titleNamesModel(candidate) || titleNamesKind(candidate));
 }

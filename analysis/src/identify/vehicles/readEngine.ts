@@ -36,7 +36,7 @@ const GEARBOXES: [Gearbox, RegExp][] = [
 
 const STATED_POWER = /(?<![\d.,])(\d{2,3}) ?(?:ch|cv|chevaux|b?hp|ps|din)(?![a-z]| fisc)/g;
 const POWER_BY_BADGE = new RegExp(
-  String.raw`(?:${DIESEL_BADGES}|${PETROL_BADGES}|hybride?|e-tech|turbo|16v|\b\d[.,]\d[a-z]?) ?(\d{2,3})h?\b(?![ .,]\d{3}\b| ?[mk]+\b)`,
+  String.raw`(?:${DIESEL_BADGES}|${PETROL_BADGES}|hybride?|e-tech|turbo|16v|\b\d[.,]\d[a-z]?) ?(\d{2,3})h?\b(?![ .,]\d{3}(?!\d| \d{3})| ?[mk]+\b)`,
   'g'
 );
 const KILOWATTS = /(?<![\d.,])(\d{2,3}) ?kw\b/;

@@ -1,13 +1,13 @@
 import { isAboutUpkeep } from './isAboutUpkeep.ts';
 
-const NUMBER = String.raw`(\d{1,3}[ .,']\d{3}|\d{1,3} ?xxx|\d{1,6})(?!\d)`;
+const NUMBER = String.raw`(\d{1,3}[ .,']\d{3}(?! ?(?:mk|k\b|mille))|\d{1,3} ?xxx|\d{1,6})(?!\d)`;
 const IN_ATTRIBUTE = new RegExp(String.raw`${NUMBER} ?(k\b)? ?(mi)?`);
 const WITH_UNIT = new RegExp(
-  String.raw`(?<!\d|\d[.,])${NUMBER} ?(k|m|mille|milles)? ?(?:kms?|klms?|kilometres?|kilometers?|bornes|(miles))\b(?! ?/ ?(?:h|an)| par | d'autonomie| de [a-z]| autour| from)`,
+  String.raw`(?<!\d|\d[.,])(?!(?:19|20)\d\d kms?[ :]+\d)${NUMBER} ?(k|m|mille|milles)? ?(?:kms?|klms?|kilometres?|kilometers?|bornes|(miles))\b(?! ?/ ?(?:h|an)| par | d'autonomie| de [a-z]| autour| from)`,
   'g'
 );
 const AFTER_LABEL = new RegExp(
-  String.raw`(?:kilometrage|mileage|compteur|(?<!\d ?)\bkms?(?= ?:))(?: actuel| reel| de)?[ :]{1,4}${NUMBER} ?(k\b)? ?(miles)?`
+  String.raw`(?:kilometrage|mileage|compteur|(?<=^|\D |\n|\b(?:19|20)\d\d )kms?(?=[ :]+\d{2,3} ?\d{3}))(?: actuel| reel| de)?[ :]{1,4}${NUMBER} ?(k\b)? ?(miles)?`
 );
 const KM_PER_MILE = 1.609;
 const HIGHEST_KM = 900_000;

@@ -1,4 +1,5 @@
-import { AGE_BANDS, MARKET_LEVELS, MILEAGE_BANDS } from '../../knowledge/catalogue/vehicles/carPriors.ts';
+import { AGE_BANDS, MILEAGE_BANDS, WET_BELT } from '../../knowledge/catalogue/vehicles/carPriors.ts';
+import { marketLevelsAt } from './marketLevels.ts';
 import type { Profile } from './profile.ts';
 
 /** Named variables of the price model and their values; one that is absent is zero. */
@@ -25,15 +26,7 @@ function scaled(prefix: string, terms: Terms, factor: number): Terms {
   return Object.fromEntries(Object.entries(terms).map(([name, value]) => [`${prefix}:${name}`, value * factor]));
 }
 
-function dateTerms(today: number): Terms {
-  const before = MARKET_LEVELS.findLast(({ year }) => year <= today);
-  const after = MARKET_LEVELS.find(({ year }) => year > today);
-  if (!before || !after) return { [`date:${(before ?? after)?.year}`]: 1 };
-  const progress = (today - before.year) / (after.year - before.year);
-  return { [`date:${before.year}`]: 1 - progress, [`date:${after.year}`]: progress };
-}
-
-function powerTerms({ vehicle: { powerHp, fiscalHp, fuel, kind }, reference }: Profile): Terms {
+function powerTerms({ vehicle: { powerHp, fiscalHp, impliedPowerHp, fuel, kind }, reference }: Profile): Terms {
   const gapOf = (hp: number): number => clamp(Math.log(hp / reference.powerHp), POWER_GAP.lowest, POWER_GAP.highest);
   if (powerHp) {
     const gap = gapOf(powerHp);
@@ -44,19 +37,27 @@ function powerTerms({ vehicle: { powerHp, fiscalHp, fuel, kind }, reference }: P
     };
   }
   // The fiscal rating leaves out most of an electric motor's power.
-  return fiscalHp && fuel !== 'electric' ? { fiscalPower: gapOf(powerOfFiscal(fiscalHp)) } : {};
+  if (fiscalHp && fuel !== 'electric') return { fiscalPower: gapOf(powerOfFiscal(fiscalHp)) };
+  return impliedPowerHp ? { impliedPower: gapOf(impliedPowerHp) } : {};
+}
+
+function hasWetBelt({ vehicle: { make, fuel, powerHp }, today, ageYears }: Profile): boolean {
+  const { makes, builtFrom, builtUntil, highestPowerHp, knownFrom } = WET_BELT;
+  const built = today - ageYears;
+  const isPureTech = makes.includes(make?.name ?? '') && fuel === 'petrol' && (powerHp ?? 0) <= highestPowerHp;
+  return isPureTech && built >= builtFrom && built < builtUntil && today >= knownFrom;
 }
 
 /** What sets both a car's price level and how fast it ages. */
-function groupTerms({ vehicle: { kind, make, model, fuel, professional }, reference }: Profile, onOurSites: boolean): Terms {
+function groupTerms({ vehicle: { kind, make, model, fuel, professional, registered }, reference }: Profile, onOurSites: boolean): Terms {
   return {
     [`kind:${kind}`]: 1,
     ...(make && { [`make:${make.name}`]: 1 }),
     ...(model && { [`model:${model.make} ${model.name}`]: 1 }),
     ...(fuel && { [`fuel:${fuel}`]: 1 }),
     listPrice: Math.log(reference.price / USUAL_NEW_PRICE),
-    // Ads from other sites are nearly all dealers' already.
-    ...(onOurSites ? { professional: Number(professional) } : { otherSite: 1 }),
+    // Ads from other sites are mostly dealers' stock, which is younger than an age guessed from its mileage.
+    ...(onOurSites ? { professional: Number(professional) } : { otherSite: 1, undatedStock: Number(registered === null) }),
   };
 }
 
@@ -70,21 +71,24 @@ function gearboxShare({ vehicle, reference }: Profile): number {
 /** The variables that explain the log of a car's price over its list price. */
 export function carTerms(profile: Profile, onOurSites: boolean): CarTerms {
   const { vehicle, reference, ageYears, mileageKm, today } = profile;
-  const { model, fuel, trims, registered } = vehicle;
+  const { model, fuel, trims } = vehicle;
   const power = powerTerms(profile);
-  const groups = { ...groupTerms(profile, onOurSites), automatic: gearboxShare(profile), noYear: Number(registered === null) };
-  const dates = dateTerms(today);
+  const dates = Object.fromEntries(marketLevelsAt(today).map(({ year, share }) => [`date:${year}`, share]));
+  // Each of the other sites was captured at one date. Its own price level must not pass for that of the French market then.
+  const elsewhere = onOurSites ? {} : scaled('otherSite', dates, 1);
+  const groups = { ...groupTerms(profile, onOurSites), ...elsewhere, automatic: gearboxShare(profile) };
   const level = {
     base: 1,
     ...groups,
     ...dates,
     ...power,
+    wetBelt: Number(hasWetBelt(profile)),
     // Electric cars follow a market of their own, moved by subsidies and cuts in list prices.
     ...(fuel === 'electric' && { ...scaled('electric', dates, 1), electricVersion: Number(!model?.electric) }),
     ...(model && reference.generation && { [`generation:${model.make} ${model.name} ${reference.generation.fromYear}`]: 1 }),
     ...Object.fromEntries(trims.map(trim => [`trim:${trim}`, 1])),
   };
-  const ageing = { ...groups, power: power.power ?? power.fiscalPower ?? 0 };
+  const ageing = { ...groups, power: power.power ?? power.fiscalPower ?? power.impliedPower ?? 0 };
   const usage = { [`kind:${vehicle.kind}`]: 1, diesel: Number(fuel === 'diesel') };
   const years = AGE_BANDS.filter(({ from }) => ageYears > from).map(({ from, to }) => {
     const span = Math.min(ageYears, to) - from;

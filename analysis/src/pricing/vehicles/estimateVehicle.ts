@@ -1,5 +1,6 @@
 import type { Confidence } from '@analyser/contract/schemas/enums';
 import CALIBRATION from '../../knowledge/catalogue/vehicles/calibration.json' with { type: 'json' };
+import { isCarKind } from '../../knowledge/catalogue/vehicles/kinds.ts';
 import { VEHICLE_REFERENCE_DATE } from '../../knowledge/catalogue/vehicles/makes.ts';
 import type { Estimate, EstimateBasis, PricingInput } from '../../types/estimate.ts';
 import type { Fact } from '../../types/passage.ts';
@@ -11,6 +12,7 @@ import { valueVehicle, type Calibration, type Valuation } from './valueVehicle.t
 /** The site knows the exact version and this week's ads, so its estimate outweighs ours. */
 const SITE_ESTIMATE_WEIGHT = 0.65;
 const LOWEST_EUROS = 100;
+const CLASSIC_AGE_YEARS = 40;
 const WIDEST_SPREAD = { high: 0.2, medium: 0.36 };
 /** A price is implausible under this share of the range's low end. Cheap vehicles do get sold for next to nothing. */
 const FLOOR = { shareOfLow: 0.62, fromEuros: 2500, widestSpread: 0.4 };
@@ -52,18 +54,21 @@ function basisOf({ vehicle, reference, ageYears, mileageKm, mileageKnown }: Prof
   };
 }
 
-/** Null when the ad gives neither a model nor any figure to go on. */
+/** Null when the ad gives neither a model nor any figure to go on, or sells a classic car that the tables lack. */
 export function estimateVehicle(input: PricingInput, vehicle: Vehicle, calibration: Calibration = CALIBRATION): Estimate | null {
   const { ad, evidence, marketplace, asOf } = input;
   const mileageKm = latestMileage(vehicle.mileageKm, evidence.facts);
   if ([vehicle.model, vehicle.registered, mileageKm, vehicle.displacementCc, ad.siteEstimate].every(fact => fact === null)) return null;
 
   const profile = profileOf({ ...vehicle, mileageKm }, asOf);
+  if (profile.ageYears > CLASSIC_AGE_YEARS && profile.reference.level !== 'model' && isCarKind(vehicle.kind)) return null;
+
   const sound = blendSiteEstimate(valueVehicle(profile, marketplace !== null, calibration), ad.siteEstimate);
   const { euros, spread } = applyState(sound, evidence);
   const middle = Math.max(euros, LOWEST_EUROS);
   const low = middle / Math.exp(spread);
-  const hasFloor = middle >= FLOOR.fromEuros && spread <= FLOOR.widestSpread && !profile.reference.generation?.collectable;
+  const isDated = profile.vehicle.registered !== null || Boolean(vehicle.generation?.codes.length);
+  const hasFloor = isDated && middle >= FLOOR.fromEuros && spread <= FLOOR.widestSpread && !profile.reference.generation?.collectable;
   return {
     lowCents: roundedCents(low),
     highCents: roundedCents(middle * Math.exp(spread)),

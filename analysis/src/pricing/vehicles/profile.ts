@@ -27,6 +27,9 @@ export interface Profile {
 
 const MS_PER_YEAR = 365.25 * 24 * 3600 * 1000;
 const USUAL_CAR_POWER_HP = 115;
+const CAMPER_OVER_VAN = 1.35;
+/** Further than this from every known generation, a vehicle only shares its name with the model. */
+const FURTHEST_GENERATION_YEARS = 3;
 /** Under 1,000 km on a car of this age, the seller meant thousands or did not want to say. */
 const DOUBTFUL_MILEAGE = { belowKm: 1000, fromAgeYears: 4 };
 
@@ -39,18 +42,23 @@ function priceIn(year: number, generation: Generation): number {
 
 function nearestGeneration({ generations }: VehicleModel, year: number): Generation | undefined {
   const distance = (each: Generation): number => Math.max(each.fromYear + 0.5 - year, year - lastYearOf(each) - 0.5);
-  return generations.toSorted((a, b) => distance(a) - distance(b))[0];
+  return generations.filter(each => distance(each) <= FURTHEST_GENERATION_YEARS).toSorted((a, b) => distance(a) - distance(b))[0];
 }
 
 function modelReference({ model, generation: known, kind }: Vehicle, year: number): Reference | null {
-  // The price of a van says little of the camper that was built on it.
-  const generation = model?.kind === kind ? (known ?? nearestGeneration(model, year)) : undefined;
-  return generation ? { level: 'model', price: priceIn(year, generation), powerHp: generation.powerHp, generation } : null;
+  const generation = known ?? (model && nearestGeneration(model, year));
+  if (!generation) return null;
+  const { powerHp } = generation;
+  const price = priceIn(year, generation);
+  const isConvertedVan = model?.kind !== kind;
+  return isConvertedVan
+    ? { level: 'brand', price: price * CAMPER_OVER_VAN, powerHp, generation: null }
+    : { level: 'model', price, powerHp, generation };
 }
 
 /** The middle of the make's range of cars in that year. */
 function makeReference({ make, kind }: Vehicle, year: number): Reference | null {
-  if (!make || kind !== 'car') return null;
+  if (!make || kind === 'van' || !isCarKind(kind)) return null;
   const range = make.models
     .filter(model => isCarKind(model.kind))
     .flatMap(model => generationsOnSale(model, year))

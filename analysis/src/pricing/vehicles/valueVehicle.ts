@@ -3,6 +3,7 @@ import { isCarKind, OTHER_KINDS } from '../../knowledge/catalogue/vehicles/kinds
 import type { OtherKind } from '../../types/vehicle.ts';
 import { carTerms, spreadTerms, type Terms } from './carTerms.ts';
 import { usualMileage } from './guessRegistration.ts';
+import { runningValue } from './marketLevels.ts';
 import type { Profile } from './profile.ts';
 
 /** What the fit adds to the priors. */
@@ -18,14 +19,15 @@ export interface Valuation {
 }
 
 /** About three prices in four lie within this many mean errors of the estimate. */
-export const SPREAD_PER_MEAN_ERROR = 1.35;
+const SPREAD_PER_MEAN_ERROR = 1.35;
 
 const COLLECTABLE = { spread: 0.38, usualAgeYears: 25, mileageEffect: 0.25 };
-const CURVE_SPREAD = { base: 0.13, perYear: 0.007, noModel: 0.17, noYear: 0.12, noMileage: 0.04 };
+const CURVE_SPREAD = { base: 0.13, perYear: 0.006, noModel: 0.13, noYear: 0.12, noMileage: 0.04 };
 /** Boats of one name differ more than any other vehicle, by length and engine. */
 const BOAT_SPREAD = 0.4;
 /** The yearly loss that an ageing battery adds. */
 const BATTERY_AGEING = 0.05;
+const PRIZED_SHARE_OF_LOSS = 0.6;
 
 function weigh(terms: Terms, priors: Terms, corrections: Terms): number {
   return Object.entries(terms).reduce((sum, [name, value]) => sum + value * ((priors[name] ?? 0) + (corrections[name] ?? 0)), 0);
@@ -37,7 +39,7 @@ function valueCar(profile: Profile, onOurSites: boolean, calibration: Calibratio
   // Whatever the fit found, no band of age or mileage may add value.
   const loss = wear.reduce((sum, band) => sum + Math.min(0, effectOf(band)), 0);
   return {
-    euros: profile.reference.price * Math.exp(effectOf(level) + loss),
+    euros: runningValue(profile.today) + profile.reference.price * Math.exp(effectOf(level) + loss),
     spread: SPREAD_PER_MEAN_ERROR * weigh(spreadTerms(profile, onOurSites), SPREAD_PRIORS, calibration.spread),
   };
 }
@@ -57,7 +59,7 @@ function valueByCurve({ vehicle, reference, ageYears, mileageKm, mileageKnown }:
     (vehicle.registered === null ? CURVE_SPREAD.noYear : 0) +
     (mileageKnown ? 0 : CURVE_SPREAD.noMileage) +
     (kind === 'boat' ? BOAT_SPREAD : 0);
-  return { euros: reference.price * start * Math.exp(-loss), spread };
+  return { euros: reference.price * start * Math.exp(-loss * (vehicle.model?.prized ? PRIZED_SHARE_OF_LOSS : 1)), spread };
 }
 
 export function valueVehicle(profile: Profile, onOurSites: boolean, calibration: Calibration): Valuation {

@@ -25,27 +25,33 @@ export const MILEAGE_BANDS = [
 /**
  * The level of used car prices by date: straight lines between these points, flat outside them.
  * Prices rose by about a fifth during the shortage of new cars of 2021 to 2023, and have eased since.
+ * `runningValue` is what any car that still runs is worth, in euros, however old and worn.
  */
 export const MARKET_LEVELS = [
-  { year: 2020.5, prior: -0.13 },
-  { year: 2022.2, prior: 0.02 },
-  { year: 2023.2, prior: 0.08 },
-  { year: 2025, prior: 0.02 },
-  { year: 2026, prior: 0 },
+  { year: 2020.5, prior: -0.13, runningValue: 500 },
+  { year: 2022.2, prior: 0.02, runningValue: 600 },
+  { year: 2023.2, prior: 0.08, runningValue: 800 },
+  { year: 2025, prior: 0.02, runningValue: 900 },
+  { year: 2026, prior: 0, runningValue: 1100 },
 ];
+
+/** The 1.0 and 1.2 PureTech engines, whose timing belt decays in its oil, sell at a discount since the fault became widely known. */
+export const WET_BELT = { makes: ['Peugeot', 'Citroën', 'DS'], builtFrom: 2014, builtUntil: 2023, highestPowerHp: 131, knownFrom: 2024 };
 
 /** Model-labelled effects on the log of a car's price. The fit adds its corrections to them, so they stand where listings are few. */
 export const PRICE_PRIORS: Record<string, number> = {
-  base: -0.12,
+  base: -0.13,
   power: 0.45,
   fiscalPower: 0.35,
+  impliedPower: 0.3,
+  wetBelt: -0.1,
   automatic: 0.06,
   'fuel:hybrid': 0.04,
   'ageing:fuel:electric': -0.06,
   professional: 0.08,
   'ageing:professional': 0.008,
-  otherSite: 0.08,
-  'ageing:otherSite': 0.008,
+  otherSite: 0.07,
+  'ageing:otherSite': 0.002,
   ...Object.fromEntries(AGE_BANDS.map(({ from, prior }) => [`age:${from}`, prior])),
   ...Object.fromEntries(MILEAGE_BANDS.map(({ from, prior }) => [`mileage:${from}`, prior])),
   ...Object.fromEntries(MARKET_LEVELS.map(({ year, prior }) => [`date:${year}`, prior])),
@@ -58,7 +64,7 @@ export const SPREAD_PRIORS: Record<string, number> = {
   age: 0.003,
   oldAge: 0.015,
   highMileage: 0.003,
-  ourSites: 0.03,
+  ourSites: 0.035,
   noYear: 0.05,
   noMileage: 0.06,
   noYearNorMileage: 0.15,

@@ -49,7 +49,7 @@ export const OTHER_KINDS: Record<OtherKind, KindFacts & { curve: ValueCurve }> =
     label: { fr: 'Scooter', en: 'Scooter' },
     newPrice: 2800,
     yearlyKm: 3200,
-    curve: { start: 0.85, perYear: 0.045, per10000Km: 0.11 },
+    curve: { start: 0.86, perYear: 0.04, per10000Km: 0.095 },
   },
   quad: { ...MOTORBIKE, label: { fr: 'Quad', en: 'Quad bike' }, yearlyKm: 1000, curve: { start: 0.88, perYear: 0.04, per10000Km: 0.14 } },
   camper: {
@@ -95,7 +95,7 @@ export const PRICE_BY_DISPLACEMENT: Partial<Record<VehicleKind, { at125Cc: numbe
 
 /** What sellers call each kind. An earlier kind wins, so that a "fourgon aménagé" is not a van. */
 export const KIND_WORDS: [VehicleKind, string][] = [
-  ['camper', 'camping car, fourgon amenage, van amenage, camion amenage, motorhome, campervan, capucine'],
+  ['camper', 'camping car, amenage, motorhome, campervan, capucine'],
   ['caravan', 'caravane, caravan'],
   ['jetski', 'jet ski, scooter des mers, scooter de mer, motomarine'],
   ['boat', 'bateau, voilier, semi rigide, peche promenade, catamaran, boat, sailboat'],

@@ -26,6 +26,7 @@ function parseGeneration(cell: string): Generation {
 
 function parseModel(line: string, make: string): VehicleModel {
   const [names = '', kind = '', ...cells] = split(line, '|');
+  const kindWords = kind.split(' ');
   const aliases = split(names.replace('*', ''), ',');
   const generations = cells.map(parseGeneration);
   if (generations.length === 0) throw new Error(`No generation for vehicle "${names}"`);
@@ -34,8 +35,9 @@ function parseModel(line: string, make: string): VehicleModel {
     name: aliases[0] ?? '',
     aliases,
     unmistakable: names.includes('*'),
-    kind: parseKind(kind.replace('electric ', '')),
-    electric: kind.startsWith('electric '),
+    kind: parseKind(kindWords.at(-1) ?? ''),
+    electric: kindWords.includes('electric'),
+    prized: kindWords.includes('prized'),
     generations: generations.map((each, index) => ({ ...each, toYear: each.toYear ?? generations[index + 1]?.fromYear ?? null })),
     versions: [],
   };
@@ -60,7 +62,7 @@ function parseMake(block: string): VehicleMake {
  * Reads a table of makes, parted by blank lines:
  *
  *     # Make, alias | usual kind, when not car
- *     Model*, alias | [electric] kind | [code/code] from[-to] 90hp price | next generation…
+ *     Model*, alias | [electric] [prized] kind | [code/code] from[-to] 90hp price | next generation…
  *     + Version of the model above, alias | kind | generations…
  *
  * A star marks a name that needs no make. A generation with no end runs until the next one, or is still on sale.

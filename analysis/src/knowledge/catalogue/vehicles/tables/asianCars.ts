@@ -170,6 +170,12 @@ Seal U | suv | 2024 230hp 40000
 # Lynk & Co, lynk
 01 | suv | 2021 261hp 43000
 
+# Omoda
+Omoda 5 | suv | 2024 170hp 29000
+
+# Jaecoo
+Jaecoo 7, j7 | suv | 2024 220hp 36000
+
 # Leapmotor
 T03 | electric city | 2024 95hp 19000
 `;

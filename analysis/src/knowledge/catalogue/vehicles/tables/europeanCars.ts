@@ -2,7 +2,7 @@
 export const EUROPEAN_CARS = `
 # Fiat
 500, 500c | city | 1957-1975 18hp =9000 | II 2007-2024 70hp 15800 | III 2025 65hp 20000
-500e, 500 electrique | electric city | 2020 110hp 31000
++ e | electric city | 2020 110hp 31000
 500X | suv | 2015-2024 122hp 24500
 500L | mpv | 2012-2022 100hp 20500
 600, 600e | suv | 2023 115hp 28000

@@ -8,7 +8,7 @@ Clio* | city | I 1990 60hp 10000 | II 1998 70hp 13000 | III 2005 80hp 16000 | IV
 + Williams | sports | 1993-1996 150hp =32000
 Mégane* | compact | I 1995 90hp 15500 | II 2002 105hp 20500 | III 2008 110hp 24500 | IV 2016-2024 125hp 28000
 + RS | sports | II 2004 225hp 28000 | III 2009-2016 265hp 32000 | IV 2018-2023 290hp 42000
-Mégane E-Tech*, megane v, megane electrique | electric compact | 2022 218hp 41000
++ E-Tech, ev60, ev40 | electric compact | 2022 218hp 41000
 Scénic*, megane scenic | mpv | I 1996 100hp 19000 | II 2003 110hp 23500 | III 2009 115hp 26500 | IV 2016-2023 130hp 31000 | V 2024 218hp 45000
 Grand Scénic* | mpv | II 2004 120hp 26000 | III 2009 125hp 29000 | IV 2016-2023 135hp 34000
 Captur* | suv | I 2013 100hp 21500 | II 2020 120hp 27500
@@ -30,12 +30,13 @@ Modus, grand modus | city | 2004-2012 80hp 16000
 Wind | sports | 2010-2013 110hp 19000
 Zoe | electric city | I 2013 88hp 24500 | II 2019-2024 115hp 33000
 Twizy* | electric microcar | 2012-2023 13hp 8000
-5 E-Tech*, r5 e tech, 5 electrique, r5 electrique | electric city | 2024 140hp 32000
-4 E-Tech*, r4 e tech | electric suv | 2025 150hp 34500
 Super 5*, supercinq | city | 1984-1996 55hp =2300
 + GT Turbo | sports | 1985-1991 120hp =18000
-R5 | city | 1972-1985 45hp =4500 | 2024 140hp 32000
-4L, r4 | city | 1961-1993 34hp =5000
+R5, renault 5 | city | 1972-1996 45hp =4000
++ E-Tech | electric city | 2024 140hp 32000
++ Alpine, gt turbo | sports | 1976-1991 110hp =18000
+R4, 4l, renault 4 | city | 1961-1993 34hp =5000
++ E-Tech | electric suv | 2025 150hp 34500
 R19, 19 | compact | 1988-1996 80hp =1900
 R21, 21 nevada | family | 1986-1995 90hp =2400
 R25 | family | 1984-1992 120hp =3800
@@ -120,7 +121,7 @@ C8 | mpv | 2002-2014 135hp 32500
 C-Crosser* | suv | 2007-2012 156hp 35000
 C-Elysée | compact | 2013-2020 95hp 16500
 C-Zéro | electric city | 2010-2020 64hp 26000
-Ami | electric microcar | 2020 8hp 7600
+Ami | electric prized microcar | 2020 8hp 7600
 C15 | van | 1984-2005 60hp =2500
 Berlingo* | combi | I 1996 75hp 14500 | II 2008 92hp 20500 | III 2018 110hp 27000
 Nemo | van | 2008-2017 75hp 15000

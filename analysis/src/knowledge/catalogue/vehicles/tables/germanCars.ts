@@ -175,6 +175,6 @@ Countryman*, paceman | suv | R60 2010 130hp 28500 | F60 2017 155hp 38500 | U25 2
 
 # Smart
 Fortwo* | city | 450 1998 58hp 10500 | 451 2007 72hp 13000 | 453 2014-2024 80hp 17000
-#1, smart 3 | electric suv | 2023 290hp 43000
+Smart #1, smart 3 | electric suv | 2023 290hp 43000
 Forfour* | city | I 2004-2006 90hp 15000 | II 2014-2021 80hp 16500
 `;

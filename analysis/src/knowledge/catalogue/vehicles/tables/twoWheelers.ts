@@ -4,7 +4,7 @@ export const TWO_WHEELERS = `
 MT-125* | motorbike | 2014 15hp 5200
 MT-03* | motorbike | 2006 42hp 6000
 MT-07* | motorbike | 2014 75hp 6700 | 2021 73hp 7800
-MT-09* | motorbike | 2013 115hp 9200 | 2021 119hp 10800
+MT-09* | prized motorbike | 2013 115hp 9200 | 2021 119hp 10800
 MT-10* | motorbike | 2016 162hp 15500
 Tracer 700*, tracer 7, mt07 tracer | motorbike | 2016 74hp 9200
 Tracer 900*, tracer 9, tracer, mt09 tracer | motorbike | 2015 115hp 11000 | 2021 119hp 13800
@@ -30,8 +30,13 @@ XT 600, xt 660 | motorbike | 1984-2016 46hp 6300
 YZ 125*, yz, yz 250 | motorbike | 1995 36hp 7000
 YZF 250*, yzf 450, wr 250, wr 450, wrf | motorbike | 2001 48hp 8300
 Virago, dragstar, xvs | cruiser | 1988-2012 40hp 5200
+TDM 900*, tdm 850, tdm | motorbike | 1991-2013 84hp 9300
+WR 125*, xt 125 | motorbike | 2005-2017 14hp 4100
+TZR 50*, tzr | motorbike | 1997-2016 5hp 3200
+XV 950, midnight star | cruiser | 2009-2020 52hp 8500
+Banshee, blaster | quad | 1988-2007 30hp =3800
 PW 50*, piwi | motorbike | 1985 3hp 1800
-TMAX*, tmax 500, tmax 530, tmax 560 | scooter | 500 2001 44hp 10500 | 530 2012 46hp 12800 | 560 2020 48hp 15000
+TMAX*, tmax 500, tmax 530, tmax 560 | prized scooter | 500 2001 44hp 10500 | 530 2012 46hp 12800 | 560 2020 48hp 15000
 XMAX 125*, xmax | scooter | 2006 14hp 4400 | 2018 12hp 5400
 XMAX 300*, xmax 250, xmax 400 | scooter | 2005 28hp 6300
 NMAX* | scooter | 2015 12hp 3500
@@ -66,6 +71,12 @@ CRF 250*, crf 300, crf 450, crf | motorbike | 2002 40hp 7500
 VFR 800*, vfr | motorbike | 1990-2020 106hp 11500
 Deauville, ntv | motorbike | 1998-2013 60hp 8300
 NT1100*, pan european | motorbike | 1990 105hp 14000
+CB1300*, cb 1100 | motorbike | 2003-2020 100hp 11500
+Crossrunner*, crosstourer | motorbike | 2011-2020 115hp 13000
+CL500 | motorbike | 2023 46hp 6800
+Dominator, fmx 650 | motorbike | 1988-2008 42hp 5800
+Rebel 1100*, cmx 1100 | motorbike | 2021 87hp 11500
+TRX | quad | 1999 35hp 8500
 Goldwing*, gl 1800 | cruiser | 1988 110hp 20000 | 2018 126hp 34000
 Rebel 500, cmx 500, rebel | motorbike | 2017 46hp 6900
 Shadow | cruiser | 1988-2016 35hp 5000
@@ -73,7 +84,7 @@ PCX* | scooter | 2010 12hp 3400
 Forza 125*, forza | scooter | 2015 15hp 5400
 Forza 350*, forza 300, adv 350 | scooter | 2013 29hp 6500
 Forza 750*, integra | scooter | 2012 58hp 11500
-X-ADV* | scooter | 2017 58hp 14000
+X-ADV* | prized scooter | 2017 58hp 14000
 SH 125, sh, swing | scooter | 2001 13hp 3800
 Vision | scooter | 2011 8hp 2400
 
@@ -95,6 +106,11 @@ ER-6*, er6n, er6f | motorbike | 2006-2016 72hp 6400
 ER-5 | motorbike | 1997-2006 50hp 5000
 Versys 650*, versys | motorbike | 2007 66hp 8400
 Versys 1000* | motorbike | 2012 120hp 14000
+ZZR 1400*, zzr, gtr 1400 | motorbike | 2006-2020 190hp 15500
+Z H2 | motorbike | 2020 200hp 19000
+ZR-7, zephyr | motorbike | 1991-2004 74hp 6300
+KLE 500, klr 650 | motorbike | 1991-2007 46hp 5300
+KFX, kvf | quad | 2003 42hp 8500
 Vulcan, vn | cruiser | 1995 60hp 7000
 W800, w650 | cruiser | 1999 48hp 8500
 KX 250, kx, kxf | motorbike | 1995 42hp 7500
@@ -115,6 +131,11 @@ GSX-R 1000* | motorbike | 2001 185hp 14500
 Hayabusa* | motorbike | 1999 190hp 15500
 V-Strom 650*, v strom, dl 650 | motorbike | 2004 69hp 8400
 V-Strom 1000*, v strom 1050, v strom 800 | motorbike | 2002 100hp 12500
+GS 500, gse 500 | motorbike | 1989-2008 47hp 4500
+GSX-F, gsx 750 | motorbike | 1990-2012 85hp 7000
+DR 650, dr 350, freewind | motorbike | 1990-2003 42hp 5500
+Address | scooter | 2015 9hp 2300
+LTZ 400*, ltz, ltr 450, kingquad | quad | 2003 38hp 7800
 Van Van, gn 125 | motorbike | 1992-2017 12hp 3600
 Intruder, marauder | cruiser | 1990-2016 50hp 5500
 RM-Z, rm 125, drz | motorbike | 1995 42hp 7000
@@ -148,6 +169,8 @@ Scrambler | motorbike | 2015 73hp 10200
 Multistrada* | motorbike | 2003 90hp 12500 | 2010 155hp 20500
 Panigale* | motorbike | 2012 190hp 23500
 Streetfighter | motorbike | 2009 180hp 20500
+DesertX* | motorbike | 2022 110hp 17000
+SuperSport | motorbike | 2017 110hp 14000
 Hypermotard* | motorbike | 2007 110hp 13500
 Diavel*, xdiavel | motorbike | 2011 160hp 22000
 848, 1098, 1198, 749, 999 | motorbike | 2003-2013 140hp 16000
@@ -165,7 +188,7 @@ EXC, excf | motorbike | 2000 45hp 9500
 SX, sxf | motorbike | 2000 45hp 8300
 
 # Triumph | motorbike
-Street Triple* | motorbike | 2007 106hp 8600 | 2017 120hp 11500
+Street Triple* | prized motorbike | 2007 106hp 8600 | 2017 120hp 11500
 Speed Triple* | motorbike | 1997 130hp 11800 | 2016 160hp 16500
 Trident | motorbike | 2021 81hp 8600
 Bonneville, t100, t120, bobber | cruiser | 2001 65hp 8500 | 2016 75hp 12500
@@ -174,6 +197,7 @@ Speed 400, scrambler 400 | motorbike | 2024 40hp 6200
 Tiger 800, tiger 900, tiger | motorbike | 2010 95hp 13000
 Tiger 1200, tiger explorer | motorbike | 2012 140hp 19500
 Tiger Sport, tiger 660, tiger 1050 | motorbike | 2007 95hp 10300
+Rocket 3, rocket iii | motorbike | 2004 142hp 18500 | 2020 167hp 24500
 Daytona | motorbike | 1997 120hp 11000
 
 # Harley-Davidson, harley | cruiser
@@ -239,14 +263,25 @@ Senda*, drd | motorbike | 1995-2022 5hp 3000
 MRT | motorbike | 2009 5hp 3400
 
 # Fantic | motorbike
+Caballero | motorbike | 2018 40hp 6800
+XM 50, xe 50 | motorbike | 2018 5hp 3900
 
 # GasGas | motorbike
+EC | motorbike | 2000 45hp 8500
+TXT | motorbike | 2000 20hp 6500
 
 # Voge | motorbike
+525 DSX, 500 ds, 500 r | motorbike | 2020 47hp 6200
+900 DSX | motorbike | 2024 95hp 9900
 
 # Zontes | motorbike
 
 # Orcal | motorbike
+Astor, sirio | motorbike | 2015 11hp 2700
+
+# Skyteam | motorbike
+
+# YCF | motorbike
 
 # Vespa, piaggio vespa | scooter
 Vespa* | scooter | 1996 8hp 4200
