@@ -1,4 +1,4 @@
-import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { answerError, errors } from './plugins/errors.ts';
 import { localMode } from './plugins/localMode.ts';
@@ -21,7 +21,7 @@ const REQUEST_TIMEOUT_MS = 120_000;
 export async function buildApp({ config, logger, services }: Backend, webDir: string | null): Promise<FastifyInstance> {
   const app = Fastify({
     loggerInstance: logger as FastifyBaseLogger,
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     trustProxy: config.TRUST_PROXY ?? false,
     requestTimeout: REQUEST_TIMEOUT_MS,
     frameworkErrors: answerError,

@@ -1,3 +1,4 @@
+import { isNativeError } from 'node:util/types';
 import { pino, type DestinationStream, type Logger } from 'pino';
 
 interface ErrorTrace {
@@ -24,7 +25,7 @@ export function createLogger(level: string, destination?: DestinationStream): Lo
         // Pino and Fastify both fall back on an error's message as the line's own.
         logMethod(args, write) {
           const [fields, text] = args;
-          const { err } = Object(fields) as { err?: Error };
+          const err = isNativeError(fields) ? fields : (Object(fields) as { err?: Error }).err;
           if (err && (text === undefined || text === err.message)) write.call(this, { err }, 'error');
           else write.apply(this, args);
         },

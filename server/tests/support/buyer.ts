@@ -32,8 +32,11 @@ export const outcomesOf = calls =>
   );
 
 /** A signed-in user, with shortcuts for the steps that most tests start from. */
-export async function signIn(baseUrl, { deviceKey = randomBytes(32).toString('hex'), locale = 'en' } = {}) {
-  const { token, account } = await connect(baseUrl, null).signIn({ proof: { method: 'device_key', deviceKey }, locale });
+export async function signIn(
+  baseUrl,
+  { deviceKey = randomBytes(32).toString('hex'), proof = { method: 'device_key', deviceKey }, locale = 'en' } = {}
+) {
+  const { token, account } = await connect(baseUrl, null).signIn({ proof, locale });
   const api = connect(baseUrl, token);
 
   const settled = adId =>

@@ -2,22 +2,21 @@ import { sql } from 'drizzle-orm';
 import { createLogger } from '../../src/logger.ts';
 import { listen } from '../../src/main.ts';
 import { wire } from '../../src/wiring.ts';
-import { connect, signIn } from './buyer.ts';
+import { connect, eventually, signIn } from './buyer.ts';
 import { newStorage } from './storage.ts';
 
 /**
  * The real server, in this process, on a free loopback port and a database of its own.
  * Give it a `storage` to restart it, or to run two on one database.
  */
-export async function startServer(env = {}, { storage = undefined, webDir = null } = {}) {
+export async function startServer(env = {}, { storage = undefined, clockAheadMs = 0 } = {}) {
   const ownStorage = storage ? null : await newStorage();
   const logs = [];
-  let skewMs = 0;
   const backend = await wire(
     { ...(storage ?? ownStorage).env, ...env },
-    { clock: () => new Date(Date.now() + skewMs), logger: createLogger('info', { write: line => logs.push(line) }) }
+    { clock: () => new Date(Date.now() + clockAheadMs), logger: createLogger('info', { write: line => logs.push(line) }) }
   );
-  const running = await listen(backend, webDir);
+  const running = await listen(backend, null);
   const url = `http://localhost:${running.port}`;
   return {
     url,
@@ -28,7 +27,10 @@ export async function startServer(env = {}, { storage = undefined, webDir = null
     signIn: options => signIn(url, options),
     /** Runs SQL with no row-level security, as a template tag. */
     query: async (strings, ...values) => (await backend.database.systemStatement(tx => tx.execute(sql(strings, ...values)))).rows,
-    advanceClock: ms => (skewMs += ms),
+    jobsDone() {
+      return eventually(async () => !(await this.query`select from pgboss.job where state < 'completed'`).length);
+    },
+    advanceClock: ms => (clockAheadMs += ms),
     async stop() {
       await running.stop();
       await ownStorage?.remove();
