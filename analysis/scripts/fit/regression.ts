@@ -28,7 +28,7 @@ export function quantile(values: number[], share: number): number {
   return values.toSorted((a, b) => a - b)[Math.floor(share * (values.length - 1))] ?? NaN;
 }
 
-function frequentTerms(observations: Observation[], minRows: number): string[] {
+export function frequentTerms(observations: Observation[], minRows: number): string[] {
   const counts = new Map<string, number>();
   for (const [term, value] of observations.flatMap(({ terms }) => Object.entries(terms))) {
     if (value !== 0) counts.set(term, (counts.get(term) ?? 0) + 1);

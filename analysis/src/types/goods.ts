@@ -92,6 +92,12 @@ export interface Goods {
   forChild: boolean;
   /** Ids of the materials and styles named. */
   features: string[];
+  /** The title's words, for the calibration of fashion. */
+  words: string[];
+  /** The ad states a brand that the catalogue lacks. */
+  unlistedBrand: boolean;
+  /** For a part: the used price of what it belongs to. */
+  hostPrice: number | null;
   parts: ComputerParts | null;
   /** What the title sells along with the item. */
   extras: { usedPrice: number; quantity: number }[];

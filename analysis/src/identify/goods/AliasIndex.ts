@@ -25,6 +25,8 @@ export interface Mention<Entry> extends Span, Naming<Entry> {
 }
 
 const LONGEST_PHRASE = 7;
+/** Shorter names turn up by chance across two words, as "Lego" in "le go". */
+const SHORTEST_SPLIT_NAME = 6;
 
 /** Every short run of words, but for those that cut a capacity from its unit: "16 Go" names no 16-inch model. */
 export function phrasesOf(words: string[]): Phrase[] {
@@ -60,6 +62,7 @@ export class AliasIndex<Entry> {
     const mentions: Mention<Entry>[] = [];
     for (const { key, start, end } of phrases) {
       for (const naming of this.byKey.get(key) ?? []) {
+        if (end - start > naming.words.length && /^\D+$/.test(key) && key.length < SHORTEST_SPLIT_NAME) continue;
         const found = naming.qualifiers.map(spellings => spellings.findLast(spelling => keys.has(spelling)));
         if (!found.includes(undefined)) mentions.push({ ...naming, start, end, weight: key.length + found.join('').length });
       }

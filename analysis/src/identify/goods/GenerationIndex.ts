@@ -51,8 +51,8 @@ export class GenerationIndex {
 
   /** The known model that the text goes beyond: by a higher number ("iPhone 19") or by a sequel ("Steam Deck 2"). */
   findOutdated(words: string[], phrases: Phrase[], brands: Brand[], named: Mention<Model> | undefined): Model | null {
-    if (named && !named.entry.broad) {
-      const sequel = hasGenerations(named.entry) ? (generationAt(words, named.end) ?? 0) : 0;
+    if (named) {
+      const sequel = hasGenerations(named.entry) && !named.entry.broad ? (generationAt(words, named.end) ?? 0) : 0;
       const isQualifier = named.qualifiers.flat().some(qualifier => parseInt(qualifier) === sequel);
       if (sequel >= 2 && sequel <= LAST_SEQUEL && !isQualifier) return named.entry;
       if (named.words.some(isNumber) || named.qualifiers.length > 0) return null;

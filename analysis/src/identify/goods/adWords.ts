@@ -15,13 +15,14 @@ export interface AdWords {
   fit: string[];
   /** Capacities, dimensions and materials. */
   specifications: string[];
-  /** The site asks for a genre only for books, films and records. */
+  /** It has a genre as books, films and records do. */
   hasGenre: boolean;
 }
 
 const TITLE_LENGTH = 200;
 const DESCRIPTION_LENGTH = 600;
 const OPENING_WORDS = 20;
+const WEARERS = ['homme', 'femme', 'mixte', 'unisexe', 'fille', 'garcon', 'enfant'];
 
 export function readAdWords({ title, description, attributes }: AdFields): AdWords {
   const labelled = Object.entries(attributes).map(([label, value]) => ({ label: fold(label).trim(), value }));
@@ -39,6 +40,6 @@ export function readAdWords({ title, description, attributes }: AdFields): AdWor
     kind: attribute(/^(?:produit|product|type|categorie|category)\b/),
     fit: attribute(/^(?:taille|size|pointure)$/),
     specifications: attribute(/capacit|stockage|storage|ecran|screen|matiere|material|process/),
-    hasGenre: attribute(/^genre$/).length > 0,
+    hasGenre: attribute(/^genre$/).some(word => !WEARERS.includes(word)),
   };
 }

@@ -10,6 +10,7 @@ import { readSize } from './readSize.ts';
 import type { Recognition } from './recognise.ts';
 import { scan, type Scan } from './scan.ts';
 import { extrasOf, subjectLength } from './splitTitle.ts';
+import { isNumber } from './words.ts';
 
 const CHILD =
   /\b(?:enfants?|bebe|fille|garcon|junior|kids?|baby|girls|boys|nin[oa]|bambin[oa]|bimb[oa]|kinder|(?<!garantie? |a |de )(?:1[0-4]|\d) (?:ans|years|anos|anni)|(?<!garantie? |a )\d\d? (?:mois|months))\b/;
@@ -68,6 +69,9 @@ export function describeGoods(item: Item, { title, brands, newerThanKnown }: Rec
     quantity: readQuantity(item, ad.title),
     forChild: isForChild(kind, ad),
     features: features.map(({ id }) => id),
+    words: ad.title.filter(word => word.length > 2 && !isNumber(word)),
+    unlistedBrand: !brand && ad.brand.length > 0,
+    hostPrice: item.host?.usedPrice ?? null,
     parts: isPricedByParts ? readParts([...headline, ',', ...ad.description]) : null,
     extras: kind.sector.category === 'fashion' ? [] : readExtras(title, brands),
   };

@@ -1,4 +1,5 @@
 import { brandFactor } from '../../knowledge/catalogue/brands.ts';
+import { KINDS_BY_ID } from '../../knowledge/catalogue/kinds.ts';
 import type { Brand, Kind, KindTrait, Model } from '../../types/goods.ts';
 import { overlap, type Mention, type Span } from './AliasIndex.ts';
 import { readSize } from './readSize.ts';
@@ -10,10 +11,15 @@ import { isNumber } from './words.ts';
 export interface Item extends Span {
   kind: Kind;
   model: Model | null;
+  /** For a part: what it belongs to. */
+  host?: { kind: Kind; usedPrice: number };
 }
 
 /** After these, a part is being described and not sold: "iPhone 12 battery health". */
 const DESCRIBING = new Set('health life replaced cracked broken new included inclus incluse offert offerte'.split(' '));
+
+const HOUSEHOLD_SECTOR_IDS = ['home', 'tool', 'garden'];
+const SPARE_PART = KINDS_BY_ID.get('spare-part');
 
 const is = (kind: Kind, trait: KindTrait): boolean => kind.traits.includes(trait);
 
@@ -68,8 +74,10 @@ function leadingModel(models: Mention<Model>[], named: Kind | undefined): Mentio
 }
 
 /** English puts the thing sold last: "iPhone 13 case", "bike helmet". */
-function englishHead(item: Item, { words, englishKinds }: Scan, kinds: Mention<Kind>[]): Item | undefined {
-  const head = kinds.find(kind => englishKinds.includes(kind) && kind.start >= item.end && kind.start <= item.end + 1);
+function englishHead(item: Item, { words, englishKinds, nativeKinds }: Scan, kinds: Mention<Kind>[]): Item | undefined {
+  if (!item.model && !englishKinds.some(({ end }) => end === item.end)) return undefined;
+  const isOnlyEnglish = (kind: Span): boolean => !nativeKinds.some(({ start, end }) => start === kind.start && end === kind.end);
+  const head = kinds.find(kind => kind.start >= item.end && kind.start <= item.end + 1 && isOnlyEnglish(kind));
   if (!head || is(head.entry, 'vague') || is(head.entry, 'general')) return undefined;
   const isDescribed =
     words[item.end] === ',' || isNumber(words[head.end]) || [head.start - 1, head.end].some(at => DESCRIBING.has(words[at] ?? ''));
@@ -77,10 +85,24 @@ function englishHead(item: Item, { words, englishKinds }: Scan, kinds: Mention<K
   return isAnotherThing && !isDescribed ? { kind: head.entry, model: null, start: item.start, end: head.end } : undefined;
 }
 
+/** A household word right before a machine names one of its parts: "bol Thermomix", "pompe lave-vaisselle". */
+function withHost(item: Item, { models }: Scan, kinds: Mention<Kind>[]): Item {
+  const model = models.find(({ end }) => end !== item.end);
+  const kind = kinds.find(({ entry, end }) => end !== item.end && !is(entry, 'part') && !is(entry, 'vague'));
+  const host = model?.entry ?? (kind && { kind: kind.entry, usedPrice: kind.entry.usedPrice });
+  if (item.model || !host) return item;
+  if (is(item.kind, 'part')) return { ...item, host };
+  const isHousehold = HOUSEHOLD_SECTOR_IDS.includes(item.kind.sector.id) && !item.kind.typeId;
+  const isMachine = ['electronics', 'appliances'].includes(host.kind.sector.category) && host.kind.typeId !== null;
+  const follows = [model, kind].some(mention => mention && mention.start >= item.end && mention.start <= item.end + 1);
+  return SPARE_PART && isHousehold && isMachine && follows ? { ...item, kind: SPARE_PART, host } : item;
+}
+
 /** Tells the item from its accessory, part, game or toy by the order of the words. */
 export function findItem(text: Scan, brands: Brand[]): Item | null {
   const length = subjectLength(text.words);
-  const kinds = settleMeanings(text, brands).filter(({ start }) => start < length);
+  const allKinds = settleMeanings(text, brands);
+  const kinds = allKinds.filter(({ start }) => start < length);
   const kind = leadingKind(kinds);
   const leads = ({ start, end }: Span): boolean =>
     !kind || (!is(kind.entry, 'dominant') && (start < kind.start || (start === kind.start && end >= kind.end)));
@@ -89,5 +111,5 @@ export function findItem(text: Scan, brands: Brand[]): Item | null {
   const item = model
     ? { kind: model.entry.kind, model: model.entry, start: Math.min(model.start, kind?.start ?? length), end: model.end }
     : kind && { kind: kind.entry, model: null, start: kind.start, end: kind.end };
-  return item ? (englishHead(item, text, kinds) ?? item) : null;
+  return item ? withHost(englishHead(item, text, kinds) ?? item, text, allKinds) : null;
 }

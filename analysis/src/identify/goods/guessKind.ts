@@ -3,14 +3,16 @@ import { SECTORS } from '../../knowledge/catalogue/sectors.ts';
 import type { Brand, Kind } from '../../types/goods.ts';
 import type { AdWords } from './adWords.ts';
 
+const SHOE_SIZE = /\b(?:3[6-9]|4[0-7])\b/;
+const PHONE_SPECIFICATION = /\b(?:(?:8|16|32|64|128|256|512) go|[45] g|(?:dual|double) sim)\b/;
+
 /** Vinted writes a shoe size as a bare number, and a clothing size as "M / 38 / 10". */
 export function shoeSize({ fit }: AdWords): number | null {
   const size = fit.length === 1 ? Number(fit[0]) : NaN;
   return size >= 16 && size <= 49 ? size : null;
 }
 
-function kindIdOfBrand({ factors }: Brand, { title, specifications }: AdWords): string | undefined {
-  if (factors.has('phone') && [...title, ...specifications].includes('go')) return 'smartphone';
+function kindIdOfBrand({ factors }: Brand): string | undefined {
   const [mainSectorId = ''] = factors.keys();
   return factors.size <= 2 ? SECTORS.get(mainSectorId)?.usualKindId : undefined;
 }
@@ -18,7 +20,9 @@ function kindIdOfBrand({ factors }: Brand, { title, specifications }: AdWords): 
 function guessKindId(ad: AdWords, brand: Brand | undefined): string | undefined {
   if (ad.fit.length > 0 && !brand?.factors.has('cycle')) return shoeSize(ad) ? 'shoes' : 'clothes';
   if (ad.hasGenre) return 'book';
-  return brand && kindIdOfBrand(brand, ad);
+  const title = ad.title.join(' ');
+  if (brand?.factors.has('clothing') && SHOE_SIZE.test(title)) return 'shoes';
+  return (brand && kindIdOfBrand(brand)) ?? (PHONE_SPECIFICATION.test(title) ? 'smartphone' : undefined);
 }
 
 /** For an ad that names no kind: what its attributes or its brand imply. */

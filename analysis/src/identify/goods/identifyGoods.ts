@@ -26,8 +26,8 @@ function nameOf({ kind, brand, model }: Goods, locale: Locale): string {
 /** A part or an unknown thing is filed with what it is for: "Batterie Makita", "Varoma pour Thermomix". */
 function categoryOf({ item, title, clearBrand }: Recognition): Category | undefined {
   if (item && !item.kind.traits.includes('part')) return item.kind.sector.category;
-  const named = title.kinds.find(({ entry, ambiguous }) => !ambiguous && !entry.traits.includes('part'));
-  const host = title.models[0]?.entry.kind ?? named?.entry;
+  const host =
+    item?.host?.kind ?? title.models[0]?.entry.kind ?? (item ? undefined : title.kinds.find(({ ambiguous }) => !ambiguous)?.entry);
   const [brandSectorId = ''] = clearBrand?.factors.keys() ?? [];
   return (host?.sector ?? SECTORS.get(brandSectorId) ?? item?.kind.sector)?.category;
 }

@@ -1,8 +1,6 @@
 import type { Item } from './findItem.ts';
 
-const NUMBER_WORDS = new Map(
-  Object.entries({ deux: 2, trois: 3, quatre: 4, cinq: 5, six: 6, huit: 8, dix: 10, douze: 12, two: 2, three: 3, four: 4 })
-);
+const NUMBER_WORDS = new Map(Object.entries({ deux: 2, trois: 3, quatre: 4, cinq: 5, six: 6, huit: 8, dix: 10, douze: 12 }));
 const LOT_OF = /\b(?:lot|lote|lotto|ensemble|set|pack|bundle|serie de) (?:de |of |di )?(\d{1,3})\b(?! (?:ans|mois|pieces|cm))/;
 const TIMES = /(?<!\d )\bx (\d\d?)$/;
 const VOLUMES = /\b(?:tomes?|t|vol|volumes?) 1 (?:a |au |to )(\d{1,3})\b/;
@@ -20,7 +18,8 @@ export function countBefore(words: string[], position: number): number | null {
 /** How many items the title sells, when it says. */
 export function readQuantity({ kind, model, start }: Item, words: string[]): number | null {
   const title = words.join(' ');
-  const stated = LOT_OF.exec(title) ?? VOLUMES.exec(title) ?? (model || kind.sector.category !== 'other' ? null : TIMES.exec(title));
-  const count = Number(stated?.[1]) || (start <= 2 && !model ? (countBefore(words, 1) ?? countBefore(words, start)) : null);
-  return count ?? (UNCOUNTED_LOT.test(title) && !model ? Math.max(ITEMS_IN_UNCOUNTED_LOT, kind.usualQuantity) : null);
+  if (model) return Number(/^lot de (\d\d?) /.exec(title)?.[1]) || (kind.id === 'chair' ? countBefore(words, 1) : null);
+  const stated = LOT_OF.exec(title) ?? VOLUMES.exec(title) ?? (kind.sector.category === 'other' ? TIMES.exec(title) : null);
+  const count = Number(stated?.[1]) || (start <= 2 ? (countBefore(words, 1) ?? countBefore(words, start)) : null);
+  return count ?? (UNCOUNTED_LOT.test(title) ? Math.max(ITEMS_IN_UNCOUNTED_LOT, kind.usualQuantity) : null);
 }

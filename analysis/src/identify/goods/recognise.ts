@@ -1,7 +1,9 @@
-import type { Brand, Model } from '../../types/goods.ts';
+import type { Brand, Kind, Model } from '../../types/goods.ts';
 import type { AdWords } from './adWords.ts';
+import type { Mention } from './AliasIndex.ts';
 import { findItem, isAccessory, type Item } from './findItem.ts';
 import { guessKind } from './guessKind.ts';
+import { mendTypos } from './mendTypos.ts';
 import { scan, type Scan } from './scan.ts';
 import { subjectLength } from './splitTitle.ts';
 
@@ -17,20 +19,22 @@ export interface Recognition {
 
 /** Outside fashion, only these sectors have a size such as "M". */
 const FITTED_SECTOR_IDS = ['cycle', 'sport', 'motor', 'baby', 'wearable', 'music', 'tv', 'furniture'];
+/** A description names what it sells within its first words. */
+const LAST_NAMING_POSITION = 9;
 
 const NOT_IN_TITLE = { start: 0, end: 0 };
 
 const brandsIn = ({ brands, words }: Scan): Scan['brands'] => brands.filter(({ start }) => start < subjectLength(words));
 
-/** A garment's size outweighs a title such as "Peluche rose". */
-function agreesWithFit({ kind, model }: Item, { fit }: AdWords): boolean {
-  return (
-    fit.length === 0 ||
-    Boolean(model) ||
-    kind.sector.category === 'fashion' ||
-    FITTED_SECTOR_IDS.includes(kind.sector.id) ||
-    fit.includes('cm')
-  );
+/** A garment's size or a book's genre outweighs a title such as "Peluche rose" or "La Table du roi". */
+function agreesWithAttributes({ entry: { sector }, start }: Mention<Kind>, { fit, hasGenre }: AdWords): boolean {
+  if (hasGenre) return ['media', 'gaming', 'toy'].includes(sector.id);
+  if (fit.length === 0 || fit.includes('cm') || fit.includes('pouces')) return true;
+  return sector.category === 'fashion' || (start === 0 && FITTED_SECTOR_IDS.includes(sector.id));
+}
+
+function itemIn(text: Scan, ad: AdWords, brands: Brand[]): Item | null {
+  return findItem({ ...text, kinds: text.kinds.filter(kind => agreesWithAttributes(kind, ad)) }, brands);
 }
 
 /** A model from the attributes or the description counts only when it narrows down what the title names. */
@@ -39,35 +43,46 @@ function narrows(model: Model, item: Item, brands: Brand[]): boolean {
   return isSameThing && isAccessory(model.kind) === isAccessory(item.kind) && (brands.length === 0 || brands.includes(model.brand));
 }
 
-/** Completes the title's item from the attributes, then from the description. */
-function complete(titled: Item | null, ad: AdWords, brands: Brand[]): Item | null {
+/** Completes the title's item from the attributes, then from the description, then from what the brand usually sells. */
+function complete(titled: Item | null, guessed: Kind | undefined, ad: AdWords, brands: Brand[]): Item | null {
   if (titled?.model && !titled.model.broad) return titled;
   const others = [ad.model, ad.kind, ad.opening]
-    .flatMap(words => findItem(scan(words, brands), brands) ?? [])
+    .flatMap(words => itemIn(scan(words, brands), ad, brands) ?? [])
+    .filter(({ start }) => start <= LAST_NAMING_POSITION)
     .map(item => ({ ...item, ...NOT_IN_TITLE }));
-  const item = [titled ?? [], others].flat().find(candidate => agreesWithFit(candidate, ad));
-  if (!item) return null;
-  const model = others.find(other => other.model && narrows(other.model, item, brands))?.model;
-  return model ? { ...item, kind: model.kind, model } : item;
+  const named = titled ?? others.find(({ kind }) => !guessed || (kind.sector.category === guessed.sector.category && kind.typeId !== null));
+  if (!named) return guessed ? { kind: guessed, model: null, ...NOT_IN_TITLE } : null;
+  const model = others.find(other => other.model && narrows(other.model, named, brands))?.model;
+  return model ? { ...named, kind: model.kind, model } : named;
+}
+
+function readTitle(words: string[], ad: AdWords): Omit<Recognition, 'newerThanKnown'> {
+  const stated = scan(ad.brand).brands.map(({ entry }) => entry);
+  const title = scan(words, stated);
+  const brands = [...stated, ...brandsIn(title).map(({ entry }) => entry)];
+  const clearBrand = stated[0] ?? title.brands.find(({ ambiguous }) => !ambiguous)?.entry;
+  return { title, brands, clearBrand, item: itemIn(title, ad, brands) };
+}
+
+/** Typos are mended only where that finds something new, since a rare word can look like a slip. */
+function readTitleLeniently(ad: AdWords): Omit<Recognition, 'newerThanKnown'> {
+  const typed = readTitle(ad.title, ad);
+  const words = mendTypos(ad.title);
+  if (words.every((word, at) => word === ad.title[at])) return typed;
+  const mended = readTitle(words, ad);
+  return !typed.item || mended.item?.kind.sector === typed.item.kind.sector ? mended : typed;
 }
 
 /** Finds the item and its brand, trusting the title first. */
 export function recognise(ad: AdWords): Recognition {
-  const stated = scan(ad.brand).brands.map(({ entry }) => entry);
-  const title = scan(ad.title, stated);
-  const brands = [...stated, ...brandsIn(title).map(({ entry }) => entry)];
-  const clearBrand = stated[0] ?? title.brands.find(({ ambiguous }) => !ambiguous)?.entry;
-  const titled = findItem(title, brands);
+  const { title, brands, clearBrand, item: titled } = readTitleLeniently(ad);
   const { outdated } = title;
   if (outdated && (!titled || (titled.kind.sector === outdated.kind.sector && !isAccessory(titled.kind)))) {
     const item = { kind: outdated.kind, model: null, ...NOT_IN_TITLE };
     return { title, item, brands: [outdated.brand], clearBrand, newerThanKnown: true };
   }
-  const guessed = guessKind(
-    ad,
-    brands.find(brand => brand === clearBrand)
-  );
-  const item = complete(titled, ad, brands) ?? (guessed ? { kind: guessed, model: null, ...NOT_IN_TITLE } : null);
+  const subjectBrand = brands.find(brand => brand === clearBrand);
+  const item = complete(titled, guessKind(ad, subjectBrand), ad, brands);
   const isUnbranded = brands.length === 0 && ad.brand.length === 0;
   const described = isUnbranded ? brandsIn(scan(ad.opening)).filter(({ ambiguous }) => !ambiguous) : [];
   return { title, item, brands: [...brands, ...described.map(({ entry }) => entry)], clearBrand, newerThanKnown: false };

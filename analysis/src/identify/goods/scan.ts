@@ -9,19 +9,25 @@ import { endsOnCount, GenerationIndex, hasUnknownSuffix } from './GenerationInde
 export interface Scan {
   words: string[];
   kinds: Mention<Kind>[];
-  /** The kinds named by a word that only English has. */
+  /** Those of `kinds` that are named in English, and those that are named in another language; a word may be both. */
   englishKinds: Mention<Kind>[];
+  nativeKinds: Mention<Kind>[];
   brands: Mention<Brand>[];
   models: Mention<Model>[];
   /** The latest known model of a series whose later generation the text names. */
   outdated: Model | null;
 }
 
-const kindIndex = new AliasIndex(KINDS, ({ aliases }) => [...aliases.fr, ...aliases.other]);
+/** Sellers drop or swap the small words of a French name: "vélo route", "casque pour vélo". */
+const withLooseLinks = (alias: string): string => alias.replace(/ (?:de |à |en |d')(?![^[{]*[\]}])/g, ' [de/d/à/en/pour] ');
+
+const kindIndex = new AliasIndex(KINDS, ({ aliases }) => [...aliases.fr.map(withLooseLinks), ...aliases.other]);
 const englishKindIndex = new AliasIndex(KINDS, ({ aliases }) => aliases.en);
 const brandIndex = new AliasIndex(BRANDS.values(), ({ aliases }) => aliases);
 const modelIndex = new AliasIndex(MODELS, ({ aliases }) => aliases);
 const generations = new GenerationIndex(modelIndex.namings);
+
+export const VOCABULARY = new Set([kindIndex, brandIndex].flatMap(index => index.namings.flatMap(({ words }) => words)));
 
 /** Drops what is only a piece of a fuller name: the "table" of "table de mixage". */
 function fullest<Entry>(mentions: Mention<Entry>[]): Mention<Entry>[] {
@@ -44,15 +50,23 @@ export function scan(words: string[], statedBrands: Brand[] = []): Scan {
   const phrases = phrasesOf(words);
   const brands = brandIndex.find(phrases);
   const allBrands = [...statedBrands, ...brands.map(({ entry }) => entry)];
-  const native = kindIndex.find(phrases);
-  const kinds = fullest([...native, ...englishKindIndex.find(phrases)]);
+  const nativeKinds = kindIndex.find(phrases);
+  const englishKinds = englishKindIndex.find(phrases);
+  // The "balance" of "New Balance" is no pair of scales.
+  const isInBrand = (kind: Mention<Kind>): boolean =>
+    brands.some(
+      brand =>
+        overlap(brand, kind) && brand.weight > kind.weight && kind.start > brand.start && !brand.entry.factors.has(kind.entry.sector.id)
+    );
+  const kinds = fullest([...nativeKinds, ...englishKinds].filter(kind => !isInBrand(kind)));
   const named = modelIndex.find(phrases).filter(mention => isCredible(mention, allBrands));
   const models = named.filter(mention => !endsOnCount(mention, words, named));
   const unknownVariants = fullest(models).filter(mention => hasUnknownSuffix(mention, words));
   return {
     words,
     kinds,
-    englishKinds: kinds.filter(kind => !native.some(({ start, end }) => start === kind.start && end === kind.end)),
+    englishKinds,
+    nativeKinds,
     brands: fullest(brands),
     models: models.filter(mention => !unknownVariants.some(variant => overlap(variant, mention))),
     outdated: generations.findOutdated(words, phrases, allBrands, fullest(models)[0]),

@@ -6,6 +6,8 @@ const REWRITES: [RegExp, string][] = [
   [/\ba (?:vendre|saisir|debattre|reparer)\b/g, ' , '],
   [/'s\b/g, ''],
   [/œ/g, 'oe'],
+  // First names are not trousers.
+  [/\bjean[- ](?=pierre|paul|luc|marie|claude|jacques|francois|louis|michel|marc|baptiste|christophe|de la )/g, 'jean'],
   [/''|[”″]/g, '"'],
   [/(\d|pro)\+(?![\da-z])/g, '$1 plus'],
   [/\b(\d\d?) ?[/+] ?(64|128|256|512)(?: ?g[ob]|\b)/g, '$1 go $2 go'],
@@ -33,6 +35,7 @@ const SPELLINGS = new Map(
     inches: 'pouces',
     pulgadas: 'pouces',
     iphon: 'iphone',
+    ihone: 'iphone',
     ifone: 'iphone',
     ipone: 'iphone',
     iphne: 'iphone',
@@ -46,20 +49,9 @@ const SPELLINGS = new Map(
 );
 
 /** Their singular is another word. */
-const INVARIABLE = new Set([
-  'vans',
-  'places',
-  'entrees',
-  'pieces',
-  'sous',
-  'babies',
-  'flats',
-  'pumps',
-  'jumelles',
-  'baskets',
-  'recettes',
-  'cartouches',
-]);
+const INVARIABLE = new Set(
+  'vans lens bras places entrees pieces sous flats pumps jumelles baskets recettes cartouches medias tires roues'.split(' ')
+);
 
 /** Folded words and numbers, split where letters meet digits, with `,` for any break and `+` kept. */
 export function wordsOf(text: string): string[] {

@@ -9,6 +9,7 @@ const TITLE_YEAR = /\b20[0-3]\d\b(?! ?(?:€|eur|w\b))/;
 /** Sellers mostly state an age that flatters, and a model's used price already reflects its generation. */
 const AGE_WEIGHT = 0.75;
 const AGE_WEIGHT_WITH_MODEL = 0.5;
+const USED_SHARE_AT_LAUNCH = 0.85;
 
 /** An ISO year, month or day as a fractional year. */
 export function yearOf(date: string): number {
@@ -33,7 +34,12 @@ export function dateFactor(goods: Goods, asOf: string): number {
   const { kind, model } = goods;
   if (!model || !agesFromRelease(goods)) return 1;
   const { curve } = kind.sector;
-  return retention(curve, yearOf(asOf) - model.released) / retention(curve, REFERENCE_YEAR - model.released);
+  const onDay = retention(curve, yearOf(asOf) - model.released);
+  const onReference = retention(curve, REFERENCE_YEAR - model.released);
+  if (onDay <= onReference) return onDay / onReference;
+  // Looking back, a model that has held its value well only climbs to what it fetched at launch.
+  const atLaunch = Math.max(1, (USED_SHARE_AT_LAUNCH * model.newPrice) / model.usedPrice);
+  return Math.min(onDay / onReference, 1 + ((atLaunch - 1) * (onDay - onReference)) / (1 - onReference));
 }
 
 /** How long ago the seller says that the item was bought or made. */

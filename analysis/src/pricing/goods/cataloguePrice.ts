@@ -7,7 +7,12 @@ import { computerPrice } from './computerPrice.ts';
 const SIZE_POWER: Record<SizeUnit, number> = { gb: 0.4, in: 1.7, kg: 0.7, l: 0.5, cm: 0.9, seat: 0.6 };
 /** Within one model, more storage does not also mean a newer device. */
 const MODEL_STORAGE_POWER = 0.14;
-const LOT_POWER = 0.8;
+/** Matching chairs or tyres keep their price in a set; anything else is bundled to clear it. */
+const SET_POWER = 0.9;
+const LOT_POWER = 0.62;
+/** A part costs more when it belongs to something dear. */
+const USUAL_HOST_PRICE = 200;
+const HOST_POWER = 0.4;
 const CHILD_FACTOR = 0.55;
 const BRAND_POWER_WITH_PARTS = 0.15;
 /** Extras fetch less than they would alone, and never more than a share of the item. */
@@ -15,7 +20,7 @@ const EXTRA_SHARE = 0.6;
 const MOST_FROM_EXTRAS = 0.6;
 
 export function brandPremium({ brand, kind, model }: Goods): number {
-  return (brand && !model ? brandFactor(brand, kind.sector) : null) ?? 1;
+  return (brand && !model && !kind.traits.includes('part') ? brandFactor(brand, kind.sector) : null) ?? 1;
 }
 
 export function sizeFactor({ kind: { usualSize }, model, size }: Goods): number {
@@ -37,11 +42,14 @@ export function bundleFactor({ extras }: Goods, price: number): number {
 
 /** The item's price in euros on the reference date, at the usual age and in the usual condition. */
 export function cataloguePrice(goods: Goods): number {
-  const { kind, model, parts, quantity, forChild, features } = goods;
+  const { kind, model, parts, quantity, forChild, features, hostPrice } = goods;
   const base = parts
     ? computerPrice(kind, parts) * brandPremium(goods) ** BRAND_POWER_WITH_PARTS
     : (model ?? kind).usedPrice * brandPremium(goods);
   const materials = FEATURES.filter(({ id }) => features.includes(id)).reduce((product, { factor }) => product * factor, 1);
-  const lot = ((quantity ?? kind.usualQuantity) / kind.usualQuantity) ** LOT_POWER;
-  return base * sizeFactor(goods) * materials ** featureWeight(goods) * lot * (forChild ? CHILD_FACTOR : 1);
+  const lot =
+    ((quantity ?? kind.usualQuantity) / kind.usualQuantity) **
+    (['furniture', 'motor', 'misc'].includes(kind.sector.id) || model ? SET_POWER : LOT_POWER);
+  const host = ((hostPrice ?? USUAL_HOST_PRICE) / USUAL_HOST_PRICE) ** HOST_POWER;
+  return base * sizeFactor(goods) * materials ** featureWeight(goods) * lot * host * (forChild ? CHILD_FACTOR : 1);
 }

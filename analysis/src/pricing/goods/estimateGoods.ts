@@ -4,7 +4,7 @@ import fitted from '../../knowledge/catalogue/calibration.json' with { type: 'js
 import type { Estimate, EstimateBasis, PricingInput } from '../../types/estimate.ts';
 import type { Goods } from '../../types/goods.ts';
 import { itemTerms, marketTerms, type Terms } from './terms.ts';
-import { valueGoods } from './valueGoods.ts';
+import { valueGoods, type Valuation } from './valueGoods.ts';
 
 export interface Calibration {
   coefficients: Terms;
@@ -13,9 +13,10 @@ export interface Calibration {
 }
 
 /** Model-labelled, for the groups that no listings cover. */
-export const USUAL_SPREADS: Record<EstimateBasis['level'], number> = { model: 0.22, brand: 0.45, kind: 0.62, language_model: 0.62 };
+export const USUAL_SPREADS: Record<EstimateBasis['level'], number> = { model: 0.24, brand: 0.48, kind: 0.62, language_model: 0.62 };
+const DEAR_FROM_EUROS = { model: 250, other: 60 };
 const DEFECT_SPREAD = 0.1;
-const SPREAD_FOR_HIGH_CONFIDENCE = 0.3;
+const SPREAD_FOR_HIGH_CONFIDENCE = 0.33;
 const SPREAD_FOR_MEDIUM_CONFIDENCE = 0.56;
 
 /** The share of the estimate below which a price is bait rather than a bargain, and the estimate from which it is worth saying. */
@@ -25,8 +26,9 @@ const FLOORS: Record<Confidence, { share: number; fromEuros: number } | null> = 
   low: null,
 };
 
-export function spreadGroup({ kind }: Goods, { level }: EstimateBasis): string {
-  return `${kind.sector.curve.id}:${level}`;
+/** Sellers of something dear look up its price, so they agree more. */
+export function spreadGroup({ kind }: Goods, { euros, basis }: Valuation): string {
+  return `${kind.sector.curve.id}:${basis.level}:${euros >= DEAR_FROM_EUROS[basis.level === 'model' ? 'model' : 'other'] ? 'dear' : 'cheap'}`;
 }
 
 function confidenceOf(spread: number, { level }: EstimateBasis): Confidence {
@@ -51,9 +53,9 @@ export function estimateGoods(input: PricingInput, { coefficients, spreads }: Ca
   const { goods } = input.identity;
   if (!goods || goods.newerThanKnown) return null;
   const { euros, basis } = valueGoods(input, goods);
-  const terms = Object.entries({ ...marketTerms(input, goods, euros), ...itemTerms(input, goods) });
+  const terms = Object.entries({ ...marketTerms(input, goods, euros), ...itemTerms(input, goods, euros) });
   const middle = euros * Math.exp(terms.reduce((sum, [term, value]) => sum + value * (coefficients[term] ?? 0), 0));
-  const spread = spreads[spreadGroup(goods, basis)] ?? USUAL_SPREADS[basis.level];
+  const spread = spreads[spreadGroup(goods, { euros, basis })] ?? USUAL_SPREADS[basis.level];
   const width = Math.exp(spread + (basis.defects ? DEFECT_SPREAD : 0));
   const confidence = confidenceOf(spread, basis);
   return {

@@ -6,22 +6,23 @@ type Evidence = PricingInput['evidence'];
 
 /** For a phone, against the usual ad; a curve's `conditionWeight` stretches them. Parts-only items are priced as dead. */
 const CONDITION_FACTORS: Record<Condition, number> = {
-  sealed: 1.2,
-  like_new: 1.09,
+  sealed: 1.19,
+  like_new: 1.08,
   refurbished: 1.03,
   very_good: 1.02,
   good: 0.94,
   fair: 0.84,
   for_parts: 0.84,
 };
-const DEAD_FACTOR = 0.33;
+const DEAD_FACTOR = 0.38;
 const DEFECT_FACTORS: Record<string, number> = { cosmetic: 0.9, minor: 0.82, major: 0.6, dead: DEAD_FACTOR };
 
 const USUAL_BATTERY_PERCENT = 90;
 const LOSS_PER_BATTERY_POINT = 0.005;
 
-export function conditionFactor({ kind }: Goods, { condition }: Evidence): number {
-  return condition ? CONDITION_FACTORS[condition.grade] ** kind.sector.curve.conditionWeight : 1;
+export function conditionFactor({ kind, model }: Goods, { condition }: Evidence): number {
+  const weight = model?.collectable ? 1 : kind.sector.curve.conditionWeight;
+  return condition ? CONDITION_FACTORS[condition.grade] ** weight : 1;
 }
 
 /** The worst defect sets the price: sellers often describe one fault in several sentences. */

@@ -35,6 +35,9 @@ Hoover
 Zanussi
 Arthur Martin
 Gorenje
+Daewoo
+Sharp
+Fagor
 Scholtès
 Thomson
 
@@ -63,6 +66,9 @@ La Cornue
 # kitchen care | 0.7
 Silvercrest
 Severin
+Techwood
+Proline
+Listo
 Tristar
 Cecotec
 Klarstein
@@ -135,6 +141,7 @@ Miele
 Roborock
 Dreame
 Tineco
+Kärcher
 Janome
 Pfaff
 Elna

@@ -20,8 +20,8 @@ Fairphone
 Xiaomi, xaomi, xiami, redmi, ~poco
 Oppo
 Realme
-~Vivo
-Motorola
+Vivo
+Motorola, moto {g/e}
 Huawei
 Crosscall
 Sony, xperia, playstation
@@ -29,6 +29,12 @@ Asus
 
 # phone | 0.65
 Wiko
+Altice
+Archos
+BQ
+Danew
+Gigaset
+Meizu
 Alcatel
 Nokia
 ZTE
@@ -226,6 +232,7 @@ Canon, eos
 Nikon, nikkor
 Olympus, om system
 Pentax
+Sony
 Minolta
 Panasonic, lumix
 Samyang
@@ -248,7 +255,6 @@ Fujifilm, fuji, fujinon
 Sigma
 Tamron
 Manfrotto
-Sony
 
 # photo | 3.5
 DJI

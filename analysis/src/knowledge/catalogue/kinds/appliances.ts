@@ -15,14 +15,15 @@ lave-vaisselle | dishwasher | lavavajillas | 125
 
 # white | fridge
 réfrigérateur, frigo, frigidaire | fridge, refrigerator | frigorifico, nevera | 110 | 220l
-réfrigérateur combiné, {réfrigérateur/frigo} {congélateur/congélo/combiné}, combiné {frigo/réfrigérateur} | fridge-freezer | | 165 | 290l
+réfrigérateur combiné, {réfrigérateur/frigo} {congélateur/congélo/combiné}, combiné {frigo/réfrigérateur}, {frigo/réfrigérateur/frigidaire} + {congélateur/combiné} | fridge-freezer | | 165 | 290l
 réfrigérateur américain, {frigo/réfrigérateur} {américain/multi portes} | American fridge [freezer] | | 380
-petit réfrigérateur, {mini/petit} frigo, {frigo/réfrigérateur} [table] top, mini bar | mini fridge, under counter fridge | | 60
+petit réfrigérateur, {mini/petit} frigo, {frigo/réfrigérateur} [table] top, mini bar | mini fridge, under counter fridge | | 55
 congélateur, congélo | freezer | congelador | 105 | 180l
 cave à vin | wine cooler, wine fridge | | 130
 
 # white | oven
-four [encastrable/pyrolyse] | oven | horno | 110
+four [encastrable/pyrolyse] | oven | horno | 75
+four encastrable, four + {encastrable/pyrolyse/catalyse} | built-in oven | | 120
 cuisinière, gazinière | cooker, stove | | 115
 piano de cuisson | range cooker | | 480
 
@@ -35,7 +36,7 @@ micro-ondes, four [à] micro ondes | microwave [oven] | microondas | 33
 
 # white
 hotte [aspirante] | cooker hood, extractor hood | | 50
-mini-four, four {posable/électrique}, petit four | mini oven | | 35
+mini-four, petit four, four posable | mini oven | | 35
 
 # kitchen | kitchen-robot
 robot cuiseur | cooking robot | robot de cocina | 140
@@ -50,7 +51,7 @@ cafetière, percolateur | coffee maker | | 18
 machine à capsules, nespresso, dolce gusto, senseo, tassimo | pod coffee machine | | 28
 
 # kitchen | air-fryer
-friteuse sans huile, friteuse à air | air fryer | freidora [de aire] | 45
+friteuse sans huile, friteuse à air | air fryer | freidora [de aire] | 50
 
 # kitchen
 friteuse | deep fryer | | 22
@@ -61,7 +62,7 @@ batteur [électrique], hachoir | hand mixer, mincer | | 14
 extracteur de jus, centrifugeuse | juicer | licuadora | 40
 presse-agrumes | citrus press | | 10
 appareil à raclette, raclette, pierrade, [appareil à] fondue | raclette grill | | 16
-gaufrier, crêpière, [appareil à] croque monsieur | waffle maker | | 18
+gaufrier, crêpière, [appareil à] croque monsieur, appareil à {gaufre/croque/panini/crêpe} | waffle maker | | 18
 machine à pain | bread maker | | 28
 yaourtière | yoghurt maker | | 20
 sorbetière, machine à {glace/glaçons} | ice cream maker | | 28
@@ -71,6 +72,8 @@ machine à soda, sodastream | soda maker | | 28
 tireuse à bière, pompe à bière, beertender | beer dispenser | | 80
 trancheuse, machine {sous vide/à pâtes} | food slicer, vacuum sealer | | 28
 moulin à café | coffee grinder | | 20
+appareil à pop-corn, {appareil/machine} à {pop corn/barbe à papa/hot dog}, fontaine à chocolat, couteau électrique, mousseur à lait, chauffe plat | popcorn maker, milk frother | | 14
+déshydratateur | food dehydrator | | 35
 
 # care | vacuum-cleaner
 aspirateur [traîneau/sans sac] | vacuum cleaner, vacuum | aspirador, aspiradora, staubsauger | 40
@@ -88,7 +91,7 @@ lisseur, fer à {lisser/boucler/friser}, boucleur, brosse {soufflante/lissante/c
 climatiseur [mobile], clim, climatisation | air conditioner, air con | aire acondicionado | 160
 
 # care
-nettoyeur vapeur, balai vapeur, nettoyeur [de] vitres | steam cleaner, steam mop | | 40
+nettoyeur vapeur, balai vapeur, nettoyeur [de] vitres | steam cleaner, steam mop | | 45
 fer à repasser, défroisseur, fer vapeur | steam iron, clothes steamer | | 14
 centrale vapeur | steam generator iron | | 42
 machine à coudre, surjeteuse, brodeuse | sewing machine, overlocker | maquina de coser | 70
@@ -99,4 +102,6 @@ chauffe-eau, ballon d eau chaude, cumulus | water heater | | 100
 rasoir [électrique], tondeuse [à] {barbe/cheveux}, épilateur, ~tondeuse | shaver, epilator, hair clippers | afeitadora | 22
 brosse à dents électrique | electric toothbrush | | 22
 pèse-personne, balance [de cuisine] | bathroom scales | bascula | 12
+appareil de massage, pistolet de massage, électrostimulateur, tensiomètre | massager, massage gun | | 35
+poêle à pétrole | paraffin heater | | 65
 `;

@@ -14,7 +14,7 @@ téléphone à touches, téléphone {senior/à clapet} | feature phone, flip pho
 
 # tablet | tablet
 tablette [tactile/android], galaxy tab, matepad | tablet | tableta | 60 | 64gb
-iPad | iPad | | 170 | 64gb
+iPad, i pad | iPad | | 170 | 64gb
 
 # tablet | e-reader
 liseuse | e-reader, ebook [reader] | libro electronico | 55
@@ -40,7 +40,7 @@ carte graphique, gpu, geforce, radeon, rtx, gtx | graphics card, video card | [t
 # component | computer-part
 processeur, cpu | processor | procesador | 70
 carte mère | motherboard | placa base, scheda madre, mainboard | 60
-mémoire vive, barrette [de] {ram/mémoire}, [kit/mémoire] ram, ddr {3/4/5} | memory kit | memoria [ram] | 40
+mémoire vive, barrette [de] {ram/mémoire}, {kit/mémoire} ram, ~ram, ddr {3/4/5} | memory kit | memoria [ram] | 40
 SSD, nvme, disque [dur] ssd | SSD | | 45 | 500gb
 disque dur [externe], hdd | hard drive, hard disk | disco duro, festplatte | 30 | 1000gb
 alimentation PC, alimentation {atx/modulaire/corsair} | PC power supply, psu | fuente de alimentacion | 40
@@ -52,7 +52,7 @@ ventirad, watercooling | CPU cooler | refrigeracion liquida | 30
 
 # peripheral | printer
 imprimante [multifonction/jet d encre/photo], photocopieur | printer | impresora, stampante, drucker | 35
-imprimante laser | laser printer | | 70
+imprimante laser, imprimante + laser | laser printer | | 70
 scanner | scanner | escaner | 35
 
 # peripheral
@@ -60,7 +60,7 @@ clavier [gamer/mécanique/sans fil] | keyboard | teclado, tastiera, tastatur | 2
 souris [gamer/sans fil] | mouse | raton, maus | 15
 tapis de souris | mouse mat, mouse pad | | 7
 webcam | webcam | | 20
-routeur, modem, répéteur [wifi], box {internet/4g}, cpl, switch {ethernet/réseau} | router, wifi extender, network switch | repetidor | 25
+routeur, modem, répéteur [wifi], box {internet/4g}, cpl, switch {ethernet/réseau} | router, wifi extender, network switch | repetidor, amplificador wifi | 25
 NAS, serveur | NAS, server | | 170
 tablette graphique | graphics tablet, drawing tablet | | 50
 station d'accueil, dock, hub usb | docking station | | 35 | accessory
@@ -83,13 +83,13 @@ téléviseur, tv, télé, télévision, smart tv, écran plat | television, tv, 
 vidéoprojecteur, rétroprojecteur, projecteur {vidéo/4k/home cinéma}, ~projecteur | projector | proyector, proiettore, beamer | 120
 
 # tv
-box TV, décodeur, chromecast, fire [tv] stick, boîtier {tv/android}, récepteur tnt | streaming box, tv {box/stick} | decodificador | 25
-lecteur DVD, lecteur blu ray, magnétoscope | DVD player, blu ray player, vcr | reproductor [dvd] | 25
+box TV, décodeur, chromecast, fire [tv] stick, boîtier {tv/android}, récepteur tnt | streaming box, tv {box/stick}, smart tv stick | decodificador | 25
+lecteur DVD, lecteur blu ray, magnétoscope, lecteur de disque, graveur dvd | DVD player, blu ray player, vcr | reproductor [dvd] | 25
 support TV, support mural | TV mount, tv bracket | soporte tv | 15 | accessory
 antenne, parabole | aerial | antena | 20
 
 # gaming | home-console
-console de jeux, console, playstation, xbox | games console, console | consola, konsole | 110 | general
+console de jeux, console, playstation, xbox, x box | games console, console | consola, konsole | 110 | general
 
 # gaming | handheld-console
 console portable | handheld console | consola portatil | 70
@@ -103,7 +103,7 @@ manette, joystick, stick arcade | controller, gamepad | mando | 28 | supplied
 volant de jeu, volant {gaming/ps4/ps5/pc/xbox/logitech/thrustmaster/fanatec}, ~volant | racing wheel | | 120
 
 # gaming | video-game | accessory
-jeu vidéo, jeu [de/pour/sur] [nintendo/sony] {switch/ps5/ps4/xbox/playstation/3ds/ds/game boy/gamecube/n64/snes/nes/megadrive/gba}, jeu nintendo, ~jeu | video game, ~game | juego, videojuego, gioco, videogioco | 18 | general
+jeu vidéo, jeu [de/pour/sur] [nintendo/sony] {switch/ps5/ps4/xbox/playstation/3ds/ds/game boy/gamecube/n64/snes/nes/megadrive/gba}, jeu nintendo, ~jeu, jeu + {switch/ps5/ps4/xbox/playstation/nintendo/gamecube/sega} | video game, ~game | juego, videojuego, gioco, videogioco | 18 | general
 jeu vidéo ancien, jeu [de/pour] {ps3/ps2/ps1/psp/wii/pc/xbox 360} | older video game | | 8
 jeu Nintendo, zelda, [super] mario [kart/party/bros/odyssey], animal crossing, smash bros, splatoon, luigi, kirby, metroid, donkey kong, pikmin, ring fit, pokemon {épée/bouclier/écarlate/violet/arceus/légendes} | Nintendo game | | 32
 jeu de console, fifa, [ea] fc {24/25/26/27}, call of duty, gta, assassin creed, god of war, elden ring, gran turismo, red dead, last of us, hogwarts legacy, final fantasy, resident evil, nba 2k, just dance, far cry, cyberpunk, battlefield, forza, astro bot, ghost of, spider man 2, uncharted | console game | | 20
@@ -120,7 +120,7 @@ appareil photo instantané, polaroid, instax | instant camera | | 45
 caméscope | camcorder | videocamara | 70
 
 # photo | camera-lens | accessory
-objectif, téléobjectif | camera lens, lens | objetivo, obiettivo, objektiv | 140
+objectif, téléobjectif, {optique/zoom} + {canon/nikon/sigma/tamron/sony} | camera lens, lens | objetivo, obiettivo, objektiv | 140
 
 # photo | action-camera
 caméra sport, caméra {d action/embarquée/360} | action camera, action cam | | 50
@@ -178,13 +178,18 @@ talkie-walkie | walkie-talkie | | 25
 assistant vocal, echo {dot/show}, google {home/nest}, alexa | smart speaker | | 25
 ampoule connectée, philips hue, prise connectée, thermostat [connecté] | smart bulb | | 35
 traceur, airtag, smart tag | tracker tag | | 18
+nano-ordinateur, raspberry [pi], arduino | single-board computer | | 45
+amiibo, skylanders | amiibo | | 14
+dictaphone, cadre photo numérique, station météo, minitel, fax | voice recorder | | 20
+onduleur | UPS battery backup | | 45
+station électrique, ecoflow, bluetti | portable power station | | 380
 batterie externe | power bank | | 15 | accessory
 coque, verre trempé, {film/protection} [d] écran | phone case, screen protector | funda, carcasa, protector [de] [pantalla], cristal templado, custodia, hulle, hoesje | 6 | accessory
 
 # gadget | | part
-chargeur, alimentation, adaptateur, station de {charge/recharge} | charger, adapter, charging {dock/station/case} | cargador, adaptador, caricatore, ladegerat, estacion [de] carga | 13
-câble, cordon | cable | | 6
+chargeur, alimentation, adaptateur, station de {charge/recharge} | charger, adapter, charging {dock/station/case} | cargador, adaptador, caricatore, ladegerat, estacion [de] carga, adattatore, conector | 13
+câble, cordon | cable | cavo | 6
 batterie | battery | bateria, akku | 25
-télécommande | remote [control] | mando a distancia | 10
+télécommande | remote [control] | mando a distancia, control remoto, mando + tv | 10
 écran, dalle, vitre | screen, lcd | pantalla | 45
 `;

@@ -7,7 +7,7 @@ export const FASHION_KINDS = `
 manteau, caban, trench, pardessus, duffle coat | coat, overcoat | abrigo, cappotto, mantel, gabardina, casaco | 18
 doudoune, parka, anorak | puffer jacket, puffer, down jacket | plumifero, piumino, daunenjacke, winterjacke, winterjas | 18
 veste, blouson, bomber, coupe vent, imperméable, ciré, softshell | jacket, windbreaker, raincoat | chaqueta, cazadora, giacca, giubbotto, giubbino, jacke, jas, jasje | 12
-veste en cuir, {blouson/manteau} [en] cuir, perfecto | leather jacket | lederjacke, giacca [di/in] pelle | 26
+veste en cuir, {blouson/manteau} [en] cuir, perfecto, {veste/blouson} + cuir | leather jacket | lederjacke, giacca [di/in] pelle | 26
 veste de ski, {combinaison/pantalon/manteau/blouson} de ski | ski jacket, ski suit | | 22
 
 # clothing | formal-wear
@@ -17,7 +17,7 @@ robe de mariée | wedding dress | vestido de novia, abito da sposa, brautkleid, 
 robe de soirée, robe de {cocktail/cérémonie/bal} | evening dress, prom dress | vestido [de] {fiesta/noche}, abendkleid, galajurk | 20
 
 # clothing | sports-jersey
-maillot de sport, maillot [de foot/de football/de rugby/de basket] | football shirt, {football/soccer/nba} jersey, {home/away} {shirt/kit} | camiseta [de] futbol, maglia [da] calcio, trikot, voetbalshirt | 15
+maillot de sport, maillot [de foot/de football/de rugby/de basket] | football shirt, {football/soccer/nba} jersey, {home/away} {shirt/kit} | camiseta [de] futbol, maglia [da] calcio, trikot, voetbalshirt | 19
 
 # clothing | clothing
 robe | dress | vestido, vestito, abito, kleid, sommerkleid, jurk, jurkje | 8
@@ -43,11 +43,11 @@ maillot de bain, bikini, {short/slip} de bain | swimsuit, swim shorts | banador,
 soutien-gorge, brassière, lingerie | bra | sujetador, reggiseno, bh | 6.5
 sous-vêtement, culotte, caleçon, boxer, slip, string | underwear, briefs | calzoncillos, bragas, mutande, unterhose | 5
 chaussettes | socks | calcetines, calze, calzini, socken, sokken | 4
-body, grenouillère, barboteuse, dors bien | bodysuit, babygrow | strampler | 4
+body, grenouillère, barboteuse, dors bien, bodies | bodysuit, babygrow | strampler | 4
 kimono, poncho, cape, caftan, abaya, djellaba | kimono, kaftan | | 13
 déguisement | fancy dress | disfraz, kostum, costume [di] carnevale, cosplay | 11
 vêtements, habits, fringues | clothes, clothing | ropa, vestiti, kleidung, kleding | 9 | vague
-lot de vêtements | clothes bundle | lote [de] ropa, kleiderpaket | 28 | x15
+lot de vêtements, lot de {habits/fringues} | clothes bundle | lote [de] ropa, kleiderpaket | 28 | x15
 
 # shoes | trainers
 baskets, sneakers, tennis, chaussures de {sport/running/course/trail} | trainers, running shoes | zapatillas, deportivas, bambas, scarpe [da] ginnastica, turnschuhe, sportschuhe, laufschuhe, sapatilhas, tenis | 14

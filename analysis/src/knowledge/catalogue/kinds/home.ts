@@ -4,12 +4,12 @@
  */
 export const HOME_KINDS = `
 # furniture | sofa
-canapé, divan | sofa, couch, settee | | 170 | 3seat
+canapé, divan, salon {cuir/marocain/oriental/complet} | sofa, couch, settee | | 170 | 3seat
 canapé d'angle, canapé panoramique, canapé [convertible] + angle | corner sofa | | 320
 canapé convertible, canapé lit, convertible, canapé + convertible | sofa bed | | 200
 clic-clac, bz, banquette, futon, canapé [lit] {bz/clic clac} | futon | | 80
 méridienne | chaise longue sofa | | 110
-fauteuil, chauffeuse, bergère | armchair, rocking chair | sillon | 60
+fauteuil, chauffeuse, bergère | armchair, rocking chair | sillon, butaca | 60
 fauteuil relax, fauteuil {releveur/électrique/massant} | recliner | | 160
 
 # furniture | mattress
@@ -24,7 +24,7 @@ table basse, table de salon | coffee table | | 42
 table de chevet, chevet, table de nuit | bedside table, nightstand | | 22
 table d'appoint, guéridon, bout de canapé, sellette, tables gigognes, desserte | side table | | 27
 table haute, mange debout, bar | bar table | | 60 | vague
-console d'entrée, meuble console, console {bois/en bois/extensible/ancienne}, ~console | console table | | 60
+console d'entrée, meuble console, console {bois/en bois/extensible/ancienne}, ~console, console + {art déco/style/marbre/chêne/tiroir/verre/fer forgé/louis} | console table | | 60
 chaise | chair | silla | 20
 chaise de bureau, {fauteuil/siège} {de bureau/ergonomique}, {chaise/fauteuil/siège} {gamer/gaming} | office chair, {desk/gaming} chair | | 50
 tabouret [de bar], chaise de bar | stool | | 17
@@ -39,7 +39,7 @@ bibliothèque | bookcase, bookshelf | | 50
 étagère, rayonnage | shelf, shelves, shelving unit | estanteria | 22
 vitrine | display cabinet | | 75
 meuble TV, {meuble/banc} {télé/tv/hifi/de télévision} | TV unit, tv {stand/cabinet}, tv bench | | 50
-meuble à chaussures, range chaussures | shoe cabinet, shoe rack | | 25
+meuble à chaussures, range chaussures, {rangement/étagère/armoire} à chaussures | shoe cabinet, shoe rack | | 25
 meuble de rangement, caisson, colonne [de rangement], casier, placard | storage unit, cupboard | | 32
 meuble de salle de bain, meuble [sous] {vasque/lavabo} | bathroom cabinet | | 60
 meuble de cuisine, îlot [central] | kitchen unit | | 55
@@ -59,17 +59,17 @@ lampe [de chevet/de bureau/à poser] | lamp | lampara | 18
 lampadaire | floor lamp | | 30
 lustre, suspension, plafonnier, luminaire | ceiling light, chandelier | | 25
 applique, spot, abat jour, projecteur, lanterne | wall light, lampshade | | 14
-ampoule, guirlande, ruban led | light bulb, fairy lights | bombilla | 7
+ampoule, guirlande, ruban led, néon, réglette | light bulb, fairy lights | bombilla | 7
 miroir | mirror | espejo | 27
 tapis | rug, carpet | alfombra | 40
 tapis de bain, tapis de douche, paillasson | bath mat, doormat | | 6
-tableau, peinture, huile sur toile, aquarelle, lithographie, gravure, toile | painting | cuadro | 35
+tableau, peinture, huile sur toile, aquarelle, lithographie, gravure, toile | painting | cuadro, oleo, lienzo | 35
 affiche, poster, sticker | poster | | 10
 cadre [photo] | picture frame | | 8
 horloge, pendule, réveil, carillon, comtoise | clock | | 25
 vase, soliflore, jarre | vase | | 15
 statue, statuette, sculpture, buste | statue | | 30
-bibelot, décoration, déco, bonbonnière, cendrier, tirelire | ornament | | 10 | vague
+bibelot, décoration, déco, bonbonnière, cendrier, tirelire, masque, bronze, étain, cuivre, porcelaine, faïence, céramique, cristal, laiton | ornament | | 14 | vague
 bougeoir, chandelier, photophore, bougie | candle holder, candle | | 10
 sapin de Noël, sapin artificiel, crèche, santons | Christmas tree | | 22
 rideau, voilage, store | curtain, blind | cortina | 14 | x2
@@ -83,7 +83,7 @@ nappe, {chemin/set} de table, napperon, torchon | tablecloth | | 10
 serviette, drap de {bain/plage} | towel | | 8
 tissu, coupon, pelote, mercerie, canevas, point de croix, broderie | fabric, yarn | | 10 | vague
 service de table, service [de] vaisselle, vaisselle, ménagère | dinner set, crockery | | 40
-service à café, service à thé | tea set | | 20
+service à café, service à thé, service à {liqueur/punch/dessert/gâteau/bière/orangeade} | tea set | | 15
 assiette | plate | | 15 | x6
 verre, flûte à champagne, coupe, chope | drinking glass, wine glasses | | 12 | x6 vague
 tasse, mug, bol, mazagran, ramequin, coquetier | mug, cup, bowl | taza | 7 | x3
@@ -94,7 +94,7 @@ casserole, poêle, faitout, marmite, wok, sauteuse, batterie de cuisine | saucep
 cocotte [minute/en fonte], autocuiseur | casserole dish, pressure cooker, dutch oven | | 30
 boîte, bocal, bocaux, pot, caisse, bac, panier, corbeille, coffret | box, jar, storage basket | caja | 9 | vague x2
 poubelle | bin | | 15
-étendoir, séchoir, tancarville, {table/planche} à repasser | ironing board, clothes airer | | 14
+étendoir, séchoir, tancarville, {table/planche} à repasser, cintres | ironing board, clothes airer | | 14
 coffre-fort | safe box | | 60
 parfum, eau de {toilette/parfum} | perfume | | 30
 maquillage, palette, vernis, cosmétique | make-up | | 10
@@ -122,18 +122,22 @@ outil, outillage, marteau, pince, tournevis, clé, scie, serre joint, truelle, l
 caisse à outils, {boîte/mallette/coffret} [à/d] outils | toolbox | | 30
 servante [d atelier], établi | workbench, tool chest | | 110
 étau, enclume, palan, treuil, cric | vice, winch | | 42
-échelle, escabeau | ladder | | 45
+multimètre, testeur, wattmètre, fer à souder, chalumeau | multimeter, soldering iron | | 22
+aspirateur de chantier, aspirateur + {chantier/eau et poussière} | workshop vacuum | | 50
+lève-plaque, étais, malaxeur, tarière | drywall lift | | 70
+détecteur de métaux | metal detector | | 160
+échelle, escabeau | ladder | | 55
 échafaudage | scaffold tower | | 230
 carrelette, coupe carrelage | tile cutter | | 30
 diable, transpalette, tréteaux, chariot | sack truck | | 30
 porte [d entrée/de garage], fenêtre, volet, velux, baie vitrée | door, window | | 70
-portail, portillon, clôture, grillage, barrière, garde corps | gate, fence | | 90
+portail, portillon, clôture, grillage, barrière, garde corps | gate, fence | | 140
 carrelage, parquet, tuiles, pavés, parpaings, briques, lambris, placo, isolant, laine de {verre/roche}, planches, plan de travail, poutre | building materials, tiles, flooring | | 40 | x20
 robinet, mitigeur, {colonne/pommeau} de douche | tap | | 25
 lavabo, vasque, évier, wc, lave mains | sink, basin | | 38
 baignoire, {paroi/cabine/receveur/porte} de douche, receveur | bathtub, shower screen | | 75
-quincaillerie, vis, serrure, poignée, raccord, charnière, collier de serrage, verrou, cadenas, boulons, tuyau, joint | hardware, screws, padlock | | 9 | x4 vague
-disjoncteur, interrupteur, prise, tableau électrique, rallonge, câble électrique, transformateur | circuit breaker, socket | | 14 | x2
+quincaillerie, vis, serrure, poignée, raccord, charnière, collier de serrage, verrou, cadenas, boulons, tuyau, joint, poignée de porte, visserie | hardware, screws, padlock | | 12 | x4 vague
+disjoncteur, interrupteur, prise, tableau électrique, rallonge, câble électrique, transformateur, contacteur, gaine, différentiel | circuit breaker, socket | | 14 | x2
 poêle à bois, insert, cheminée | wood burner, wood stove | | 260
 poêle à granulés, poêle à pellets, chaudière, pompe à chaleur | pellet stove, boiler | | 600
 panneau solaire | solar panel | | 90
@@ -159,12 +163,12 @@ parasol, voile d ombrage | parasol | | 35
 tonnelle, barnum, pergola, serre, store banne | gazebo, greenhouse | | 95
 abri de jardin, cabane, poulailler | garden shed, shed, playhouse | | 120
 barbecue, plancha, brasero, four à pizza | barbecue, bbq, pizza oven | | 60
-spa [gonflable], jacuzzi | hot tub | | 230
+spa [gonflable], jacuzzi | hot tub | | 250
 piscine | swimming pool | | 100
 pompe, filtre à sable, pulvérisateur | pump | | 40
 brouette, composteur, récupérateur d eau, cuve | wheelbarrow, water butt | | 35
 pot de fleurs, jardinière, cache pot | planter, plant pot | | 12 | x2
-plante, arbuste, cactus, bouture, palmier, plants, bonsaï, monstera | plant | | 12
+plante, arbuste, cactus, bouture, palmier, plants, bonsaï, monstera, graines | plant | | 12
 pelle, râteau, bêche, fourche, pioche, sécateur, arrosoir | spade, rake | | 11
 
 # baby | pram
@@ -190,22 +194,22 @@ chauffe-biberon, biberon, stérilisateur, baignoire bébé, tire lait, {matelas 
 tapis d'éveil, trotteur, youpala, mobile musical, veilleuse | play mat, baby walker | | 15
 
 # misc
-aquarium, terrarium | aquarium, fish tank | | 55 | 80l
+aquarium, terrarium | aquarium, fish tank | pecera, acuario | 55 | 80l
 cage, clapier, niche, volière, {caisse/cage/sac} de transport | pet cage, kennel, dog crate | | 30
 arbre à chat, litière, {panier/harnais/collier/manteau} [pour] {chien/chat}, gamelle | cat tree, dog bed | | 20
 fauteuil roulant | wheelchair | | 130
 déambulateur, béquilles | walking frame | | 30
 stylo [plume], trousse, agenda, classeur, cahier | pen, stationery | | 9
 briquet, porte clés, pin, magnet, fève, médaille | keyring, lighter | | 8 | x2
-pièce de monnaie, monnaie, timbre, carte postale | coin, stamp, postcard | | 10 | x3
+pièce de monnaie, monnaie, timbre, carte postale | stamp, postcard | | 10 | x3
 machine à écrire | typewriter | | 40
 parapluie | umbrella | | 8
 
 # misc | | part
-housse, étui, protection, bâche, façade, sacoche [pour] {ordinateur/pc/appareil photo} | case, cover, sleeve, skin | | 11
+housse, étui, protection, bâche, façade, sacoche [pour] {ordinateur/pc/appareil photo}, pochette [pour] {tablette/ordinateur/pc/ipad/macbook/switch} | case, cover, sleeve, skin | estuche | 11
 support, socle, fixation, pied | stand, mount, holder | soporte | 13
-pièce détachée, pièces, moteur, filtre, lame, courroie, carte électronique, carte imprimante, résistance, châssis, brosse, buse, hélices, embout, tiroir, boîtier de charge, sac aspirateur, capsules | spare part, filter, motor, blade, brush | repuesto, piezas, chasis, tapa, guardabarros, placa | 20
+pièce détachée, pièces, moteur, filtre, lame, courroie, carte électronique, carte imprimante, résistance, châssis, brosse, buse, hélices, embout, tiroir, boîtier de charge, sac aspirateur, capsules, nappe de charge, connecteur de charge, hublot, sonde | spare part, filter, motor, blade, brush | repuesto, piezas, chasis, tapa, guardabarros, placa, cubierta, cepillo, filtro, maneta, freno, recambio | 20
 accessoire | accessory, accessories, attachment | accesorios | 16
 bracelet de montre, bracelet [pour] apple watch, sangle | strap, watch {strap/band} | correa | 11
-boîte vide, boîte seule, carton vide | empty box, box only | caja vacia | 10
+boîte vide, boîte seule, carton vide, {boîte/caja} + {vide/vacia} | empty box, box only | caja vacia | 10
 `;

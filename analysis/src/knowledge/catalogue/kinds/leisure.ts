@@ -31,10 +31,11 @@ skateboard, skate, longboard | skateboard | | 35
 rollers, patins [à roulettes/à glace] | roller skates, ice skates | | 20
 
 # cycle | | accessory
+tenue de cyclisme, cuissard, {maillot/chaussures} de {vélo/cyclisme/vtt} | cycling kit | | 25
 remorque vélo | bike trailer | | 90
 porte-vélos | bike rack, bike carrier | | 80
-siège vélo, {siège/porte} {bébé/enfant} [pour] vélo | child bike seat | | 25
-pièce de vélo, {selle/roue/pneu/sacoche/panier/cadre/fourche/pompe/compteur} [de/pour/à] {vélo/vtt}, pédales, pédalier, dérailleur, guidon, antivol, porte bagage, garde boue | bike part, bike {lock/saddle/wheel} | | 22 | x2
+siège vélo, {siège/porte} {bébé/enfant} [pour] vélo, siège enfant | child bike seat | | 25
+pièce de vélo, {selle/roue/pneu/sacoche/panier/cadre/fourche/pompe/compteur} [de/pour/à] {vélo/vtt}, pédales, pédalier, dérailleur, guidon, antivol, porte bagage, garde boue, selle, potence, cassette shimano, roues + {vélo/vtt}, pneu + {vélo/vtt} | bike part, bike {lock/saddle/wheel} | | 22 | x2
 
 # sport | fitness-machine
 tapis de course, tapis de marche | treadmill, walking pad | cinta de correr | 180
@@ -68,11 +69,11 @@ sac de couchage, duvet, matelas gonflable, réchaud, glacière, lit de camp | sl
 paddle, stand up paddle | paddle board | | 160
 kayak, canoë | kayak | | 200
 planche de surf, surf, planche à voile, kitesurf, aile de kite, wingfoil | surfboard | | 210
-combinaison de plongée, combinaison {néoprène/de surf} | wetsuit | | 40
-palmes, masque de {ski/plongée}, bâtons, tapis de {yoga/sol}, gants de boxe, ballon | fins, goggles, yoga mat, ball | | 12
+combinaison de plongée, combinaison {néoprène/de surf}, détendeur, gilet de sauvetage | wetsuit | | 40
+palmes, masque de {ski/plongée}, bâtons, tapis de {yoga/sol}, gants de boxe, ballon | fins, goggles, yoga mat | | 12
 sac de frappe, panier de basket | punch bag, basketball hoop | | 45
 canne à pêche, moulinet, canne | fishing rod | | 32
-selle d'équitation, selle | saddle | | 220
+selle d'équitation, selle + {cheval/poney/mixte/dressage/obstacle} | saddle | | 220
 boules de pétanque | petanque balls | | 45 | x3
 arc de tir, arc | archery bow | | 70
 
@@ -102,7 +103,7 @@ blouson de moto, {veste/pantalon/bottes/combinaison/gants} [de] moto | motorcycl
 guitare [acoustique/folk/électro acoustique] | guitar, acoustic guitar | guitarra, chitarra | 90
 guitare classique | classical guitar | | 55
 guitare électrique, guitare + électrique | electric guitar | | 170
-guitare basse, basse [électrique] | bass guitar | | 180
+guitare basse, basse électrique, ~basse | bass guitar | | 180
 ukulélé, banjo, mandoline | ukulele | | 35
 
 # music | piano
@@ -135,12 +136,12 @@ coffret de cartes, etb, coffret {pokemon/dresseur} | elite trainer box | | 70
 display de cartes, display {pokemon/one piece/scellé} | booster box | | 200
 
 # toy | toy | dominant
-Playmobil, sylvanian | Playmobil | | 18
+Playmobil, sylvanian | Playmobil | | 22
 jouet | toy | juguete, giocattolo, spielzeug | 10
 miniature, maquette, hot wheels, majorette, dinky toys, norev, solido, burago | scale model, diecast, model car | | 17
 
 # toy | toy
-figurine, funko [pop], amiibo | figurine, action figure | figura | 13
+figurine, funko [pop] | figurine, action figure | figura | 13
 peluche, doudou | soft toy, plush, teddy bear | | 8
 poupée, poupon, barbie, {poussette/landau/lit/vêtements} [de/pour] {poupée/poupon} | doll | muneca | 13
 maison de poupée, cuisine {enfant/en bois}, cuisinière enfant, dînette, établi enfant, cheval à bascule | doll's house, play kitchen | | 28
@@ -159,7 +160,7 @@ manga, tome | manga | | 5
 revue, magazine, journal, partition, catalogue | magazine | | 4
 
 # media
-vinyle, disque [vinyle], {33/45} tours, lp | vinyl record, vinyl | vinilo | 11
+vinyle, {33/45} tours, lp, disque vinyle, ~disque | vinyl record, vinyl | vinilo | 13
 CD, album, cassette, k7 | CD | | 4
 DVD, blu ray, vhs, coffret dvd | DVD | | 4
 

@@ -47,7 +47,7 @@ Magnifica [S] | 2015 | 349 | 160
 Magnifica {Evo/Start} | 2021 | 449 | 225
 Dinamica [Plus] | 2017 | 599 | 280
 Eletta | 2019 | 849 | 400
-PrimaDonna | 2018 | 1199 | 480
+De'Longhi + PrimaDonna | 2018 | 1199 | 480
 Rivelia | 2023 | 799 | 480
 La Specialista | 2020 | 549 | 290
 

@@ -78,6 +78,7 @@ PartyBox 710 | 2021 | 799 | 500
 # Bose | speaker
 SoundLink Mini [II/2] | 2015 | 199 | 80
 SoundLink Flex | 2021 | 169 | 85
+SoundLink Color [II] | 2016 | 139 | 55
 SoundLink Revolve [Plus] | 2017 | 229 | 115
 SoundTouch 10 | 2015 | 199 | 85
 SoundTouch 20 | 2013 | 399 | 140

@@ -231,6 +231,7 @@ Ender 3 V2 | 2020 | 269 | 100
 Ender 3 S1 [Pro/Plus] | 2022 | 399 | 145
 Ender 3 V3 [SE/KE/Plus] | 2023 | 229 | 135
 Ender 5 [Pro/Plus] | 2019 | 399 | 160
+Ender 7 | 2021 | 699 | 190
 CR-10[S] [Pro/Max] | 2018 | 499 | 150
 Creality K1[C] | 2023 | 549 | 270
 Creality K1 Max | 2023 | 899 | 450

@@ -385,7 +385,7 @@ Gentleman | 2019 | 875 | 450
 
 # Seiko | watch
 Seiko 5 | 1963 | 180 | 110
-5 Sports, srpd | 2019 | 310 | 175
+[Seiko] 5 Sports, srpd | 2019 | 310 | 175
 *Prospex | 2016 | 600 | 340
 *Presage | 2016 | 480 | 280
 *SKX | 1996 | 250 | 250
