@@ -28,7 +28,7 @@ export const DSG7_CLUTCH: WeakPoint = {
 
 export const POWERSHIFT_CLUTCH: WeakPoint = {
   id: 'powershift',
-  when: POWERSHIFT,
+  when: dated(POWERSHIFT),
   unless: MANUAL_GEARBOX,
   years: [2010, 2018],
   text: {
