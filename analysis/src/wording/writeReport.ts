@@ -24,6 +24,17 @@ function usesProposals({ evidence, estimate, photoRemarks }: Situation): boolean
   return quoted.some(({ proposed }) => proposed) || photoRemarks.length > 0 || estimate?.basis.level === 'language_model';
 }
 
+/** Two findings of one kind share their explanation, which is given with the first. */
+function withoutRepeats(findings: Finding[]): Finding[] {
+  const said = new Set<string | null>();
+  const once = (sentence: string | null): string | null => {
+    if (said.has(sentence)) return null;
+    said.add(sentence);
+    return sentence;
+  };
+  return findings.map(finding => ({ ...finding, why: once(finding.why), advice: once(finding.advice) }));
+}
+
 function conflictOf({ contradicted, topic }: PlannedStep, voice: Voice): string | null {
   if (!contradicted || !topic) return null;
   const { name } = TOPIC_ADVICE[topic];
@@ -49,12 +60,12 @@ export function writeReport(
     verdict: decision.verdict,
     summary: summarise(situation, decision, voice),
     price: priceAdvice(situation, decision, voice),
-    findings: [
+    findings: withoutRepeats([
       ...section('strengths', strengths(situation, decision, voice)),
       ...section('pointsToCheck', pointsToCheck(situation, decision, voice)),
       ...section('risks', risks(situation)),
       ...section('unconfirmed', unconfirmed(situation)),
-    ],
+    ]),
     topics: Object.fromEntries(Object.entries(topics).map(([topic, { state }]) => [topic, state])),
     sellerMessage: sellerMessage(situation, decision, steps),
   };
