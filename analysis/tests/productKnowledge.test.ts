@@ -1,6 +1,8 @@
+import { identify } from '../src/identify/identify.ts';
 import { PRODUCT_TYPES } from '../src/knowledge/productTypes.ts';
 import { tailorProduct } from '../src/situation/tailorProduct.ts';
 import { fold } from '../src/text/fold.ts';
+import { BLANK_AD } from '../src/types/ad.ts';
 
 /** `text` is the title, then any attribute and description lines. */
 function tailor(typeId, text, { year = null, stakeEuros = 400, buyingMethod = 'delivery' } = {}) {
@@ -106,5 +108,14 @@ describe('facts that hold the verdict', () => {
   ])('for the %s "%s" with %j are %j', (typeId, text, circumstances, topics) => {
     const essential = tailor(typeId, text, circumstances).keyFacts.filter(fact => fact.essential);
     expect(essential.map(({ topic }) => topic)).toEqual(topics);
+  });
+});
+
+describe('sample titles', () => {
+  const KNOWN_MISSES = ['Switch Pro Controller'];
+
+  it.each(PRODUCT_TYPES.filter(({ id }) => id !== 'general'))('are recognised as $id', ({ id, samples }) => {
+    const missed = samples.filter(title => identify({ ...BLANK_AD, title }, null).typeId !== id);
+    expect(missed.filter(title => !KNOWN_MISSES.includes(title))).toEqual([]);
   });
 });
