@@ -20,7 +20,7 @@ export const dealStep = (name: DealStep): Step => ({ key: `deal:${name}`, text: 
 
 function onReceipt({ key, text, topic }: Step): Step {
   const lower = (sentence: string): string => sentence.charAt(0).toLowerCase() + sentence.slice(1);
-  return { key: `receipt:${key}`, topic, text: { fr: `À réception : ${lower(text.fr)}`, en: `On receipt: ${lower(text.en)}` } };
+  return { key: `receipt:${key}`, topic, text: { fr: `À réception, ${lower(text.fr)}`, en: `On receipt, ${lower(text.en)}` } };
 }
 
 /** The model's known weak points take at most half the room, ahead of the type's own checks. */

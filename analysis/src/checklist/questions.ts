@@ -45,9 +45,10 @@ export function questionsFor(situation: Situation): Step[] {
     ...wishes,
     ...unknownFacts(true),
     ...proofs,
+    ...others.slice(0, 1),
     ...unknownFacts(false),
     ...weakPoints.slice(1),
-    ...others,
+    ...others.slice(1),
   ];
   return ranked.filter((step, index) => !step.topic || ranked.findIndex(({ topic }) => topic === step.topic) === index);
 }
