@@ -3,14 +3,14 @@ import type { SignalVariant } from '../types/evidence.ts';
 import type { Deal } from './deal.ts';
 import { isAssertion, type Statement, wordingOf } from './parsing/statement.ts';
 
-export type Fault = SignalVariant<'defect'> | 'light_wear' | 'repaired';
+type Fault = SignalVariant<'defect'> | 'light_wear' | 'repaired';
 
+const PARTS: Concept[] = ['vitalPart', 'smallPart', 'accessory', 'battery'];
 /** Things that can be "blocked", "missing" or "not working" without the item being faulty. */
 const NOT_THE_GOODS: Concept[] = [
   'bypass',
   'leavesSite',
   'link',
-  'pay',
   'protectedPayment',
   'transfer',
   'ultimatum',
@@ -20,22 +20,50 @@ const NOT_THE_GOODS: Concept[] = [
   'flatRefusal',
   'sellersLife',
   'ownCamera',
+  'hypothetical',
+  'asDesigned',
+  'blacklisted',
+  'siteAccount',
+  'dummy',
+  'wanted',
 ];
-const PAPERWORK: Concept[] = ['invoice', 'registration', 'inspection', 'servicing', 'timingBelt', 'warranty'];
-
+const PAPERWORK: Concept[] = [
+  'invoice',
+  'registration',
+  'inspection',
+  'servicing',
+  'timingBelt',
+  'warranty',
+  'routineCare',
+  'pay',
+  'identityPaper',
+  'secretCode',
+  'cardData',
+];
 /** "À rayures" is a pattern and "a des rayures" is damage: only the article differs, and phrases pass over articles. */
 const STRIPED = /\ba (?:fines |grosses )?rayures/;
+const SUBJECT_REACH = 3;
 
-export function failsToWork({ clause, sentence }: Statement, deal: Deal): boolean {
-  if (clause.says('staysCool')) return deal.identity.category === 'appliances' || deal.identity.category === 'other';
+/** "Ma fille ne roule plus", "my knees are shot". */
+function isSaidOfPerson({ clause }: Statement): boolean {
+  const ailment = clause.mentions.find(({ concept }) => ['malfunction', 'needsRepair', 'symptom', 'works', 'dead'].includes(concept));
+  const isSubject = (end: number): boolean => ailment !== undefined && end <= ailment.from && ailment.from - end <= SUBJECT_REACH;
+  return !clause.names(...PARTS) && clause.mentions.some(({ concept, to }) => concept === 'person' && isSubject(to));
+}
+
+export function failsToWork(statement: Statement, { identity }: Deal): boolean {
+  const { clause, sentence } = statement;
+  if (clause.says('staysCool')) return identity.category === 'appliances' || identity.category === 'other';
+  const misbehaves = clause.says('symptom') && !clause.says('firstPerson') && sentence.says('fitful', 'workaround');
+  const isAiling = clause.says('ailing') && clause.names(...PARTS);
+  const isIdle = clause.denies('works') && !clause.says('works', 'untested', 'unsure') && !clause.names('trial', 'picture');
   return (
-    clause.says('dead', 'malfunction') ||
-    (clause.denies('works') && !clause.says('works', 'untested', 'unsure') && !clause.names('trial', 'picture'))
+    (misbehaves || isAiling || isIdle || clause.says('dead', 'malfunction')) && !clause.names('littleUse') && !isSaidOfPerson(statement)
   );
 }
 
 export function hasWeakBattery({ clause, before, asked, turn }: Statement): boolean {
-  const isAboutOther = clause.names('vitalPart', 'smallPart', 'accessory');
+  const isAboutOther = clause.names('vitalPart', 'smallPart');
   const isImplied = !isAboutOther && (before.says('battery') || (asked.names('battery') && !turn.names('battery')));
   return (clause.names('battery') || isImplied) && clause.says('weak');
 }
@@ -48,50 +76,59 @@ function wearOf(statement: Statement): Fault | null {
   return !clause.names('faint') && (clause.says('severe') || (clause.says('scratch') && !isLight)) ? 'cosmetic' : 'light_wear';
 }
 
+/** "Tout marche sauf le Bluetooth." */
+function isExceptedFromWorking({ clause, before, asked }: Statement): boolean {
+  const followsClaim = before.says('works') || (before.says('yes') && asked.says('works'));
+  return clause.says('exception') && followsClaim && !clause.names('scratch', 'wear', 'blemish');
+}
+
+function needsWork(statement: Statement): boolean {
+  const { clause } = statement;
+  if (clause.says('hasTrouble') && clause.says('trouble')) return clause.names(...PARTS);
+  return clause.says('missingPart', 'needsRepair') && (clause.names(...PARTS) || !clause.names(...PAPERWORK)) && !isSaidOfPerson(statement);
+}
+
 function gravityOf(statement: Statement, deal: Deal): Fault | null {
   const { clause } = statement;
-  const namesPart = clause.names('vitalPart', 'smallPart', 'accessory', 'battery');
-  const isSmall = clause.names('smallPart', 'accessory', 'battery') && !clause.names('vitalPart');
-  if (clause.says('forParts') || (clause.says('dead') && !namesPart)) return 'dead';
-  if (failsToWork(statement, deal)) return isSmall ? 'minor' : 'major';
-  if (clause.says('breakage') && (deal.identity.typeId !== 'book' || namesPart)) return clause.names('vitalPart') ? 'major' : 'minor';
-  if (hasWeakBattery(statement)) return 'minor';
-  if (clause.says('hasTrouble') && clause.says('trouble') && namesPart) return isSmall ? 'minor' : 'major';
-  if (
-    clause.says('exception') &&
-    (statement.before.says('works') || (statement.before.says('yes') && statement.asked.says('works'))) &&
-    !clause.names('scratch', 'wear', 'blemish')
-  )
-    return 'minor';
-  if (clause.says('missingPart', 'needsRepair') && (namesPart || !clause.names(...PAPERWORK, 'routineCare'))) {
-    return clause.says('needsRepair') && clause.names('vitalPart') ? 'major' : 'minor';
-  }
+  const namesPart = clause.names(...PARTS);
+  const isVital = clause.names('vitalPart');
+  if (clause.says('forParts')) return 'dead';
+  if (failsToWork(statement, deal)) return namesPart ? (isVital ? 'major' : 'minor') : clause.says('dead') ? 'dead' : 'major';
+  // A book's title may hold any word.
+  if (clause.says('breakage') && (deal.identity.typeId !== 'book' || namesPart)) return isVital ? 'major' : 'minor';
+  if (hasWeakBattery(statement) || isExceptedFromWorking(statement)) return 'minor';
+  if (needsWork(statement)) return isVital && !clause.says('missingPart') ? 'major' : 'minor';
   return wearOf(statement);
 }
 
-function isRepaired({ clause, sentence, after, turn }: Statement): boolean {
-  if (sentence.says('persists') || after.says('persists') || (clause.says('needsRepair') && !clause.says('past'))) return false;
-  if (clause.says('repaired')) return true;
-  if (clause.says('past')) return turn.says('repaired');
-  return after.mentions.some(({ concept, negated }) => concept === 'repaired' && !negated) && !namesOtherPart(after.mentions);
+/** "Pare-brise fissuré, remplacé" is mended. "Écran fissuré, batterie changée" mends something else. */
+function isRepairedNext({ clause, after, tokens }: Statement): boolean {
+  const repair = after.mentions.findIndex(({ concept, negated }) => concept === 'repaired' && !negated);
+  const isOtherPart = after.mentions
+    .slice(0, repair)
+    .some(({ concept, stem }) => [...PARTS, 'timingBelt', 'routineCare'].includes(concept) && !tokens.some(token => token.stem === stem));
+  return repair >= 0 && !isOtherPart && !clause.says('missingPart');
 }
 
-/** "Écran fissuré, batterie changée" repairs something else. */
-function namesOtherPart(mentions: { concept: Concept }[]): boolean {
-  const repair = mentions.findIndex(({ concept }) => concept === 'repaired');
-  return mentions
-    .slice(0, repair)
-    .some(({ concept }) => ['vitalPart', 'smallPart', 'battery', 'timingBelt', 'routineCare'].includes(concept));
+function isRepaired(statement: Statement): boolean {
+  const { clause, sentence, after, turn } = statement;
+  if (sentence.says('persists') || after.says('persists')) return false;
+  if (clause.says('past')) return turn.says('repaired');
+  return !clause.says('needsRepair') && (clause.says('repaired') || isRepairedNext(statement));
+}
+
+function concernsTheItem(statement: Statement, deal: Deal): boolean {
+  const { clause, sentence, after, isEcho } = statement;
+  if (clause.names(...NOT_THE_GOODS)) return false;
+  if (failsToWork(statement, deal)) return clause.names(...PARTS) || !clause.names('pay');
+  const isWrapping = clause.says('wrapping') || (isEcho && after.says('wrapping'));
+  return !isWrapping && !sentence.says('onlyWrapping', 'byDesign');
 }
 
 /** What a statement admits about the item's state. */
 export function readFault(statement: Statement, deal: Deal): Fault | null {
-  const { clause, sentence, after, isEcho } = statement;
   const gravity = isAssertion(statement) ? gravityOf(statement, deal) : null;
-  if (!gravity || clause.names(...NOT_THE_GOODS, 'hypothetical')) return null;
-  if (gravity === 'cosmetic' && sentence.says('byDesign')) return null;
-  const isWrapping = clause.says('wrapping') || (isEcho && after.says('wrapping')) || sentence.says('onlyWrapping');
-  if (isWrapping && !failsToWork(statement, deal)) return null;
+  if (!gravity || !concernsTheItem(statement, deal)) return null;
   return gravity !== 'light_wear' && isRepaired(statement) ? 'repaired' : gravity;
 }
 

@@ -1,6 +1,7 @@
 import type { Quoted, Signal, SignalVariant, Topic } from '../../types/evidence.ts';
 
+const wordsOf = ({ quote, source, question }: Quoted): Quoted => ({ quote, source, question });
+
 export function contradiction(variant: SignalVariant<'contradiction'>, earlier: Quoted, later: Quoted, topic?: Topic): Signal {
-  const against = { quote: earlier.quote, source: earlier.source };
-  return { code: 'contradiction', variant, firm: true, topic, against, quote: later.quote, source: later.source };
+  return { code: 'contradiction', variant, firm: true, topic, against: wordsOf(earlier), ...wordsOf(later) };
 }

@@ -3,6 +3,8 @@ import type { Match } from './tokens.ts';
 
 export interface Mention extends Match {
   negated: boolean;
+  /** The stem of its first word. */
+  stem: string;
 }
 
 /** A clause, a sentence, a turn or a whole conversation, seen as the concepts that it affirms and denies. */

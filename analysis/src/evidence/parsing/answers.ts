@@ -1,6 +1,6 @@
 import { type Concept, WORRIES } from '../../knowledge/language/lexicon.ts';
 import { SILENCE } from './parsePassage.ts';
-import type { Statement } from './statement.ts';
+import { quoteSentence, type Statement } from './statement.ts';
 import { type Mention, TextSpan } from './TextSpan.ts';
 
 const ANSWERS: Concept[] = ['yes', 'no', 'reassurance'];
@@ -14,7 +14,7 @@ export interface Answer {
 }
 
 /** The yes or no that opens a reply, after any greeting. */
-export function findAnswer(reply: Statement[]): Answer | null {
+function openingAnswer(reply: Statement[]): Answer | null {
   for (const statement of reply) {
     const { clause, tokens } = statement;
     const longestAt = (at: number, concepts: Concept[]): Mention | undefined =>
@@ -32,8 +32,16 @@ export function findAnswer(reply: Statement[]): Answer | null {
   return null;
 }
 
+/** The opening answer, or one that closes the first sentence: "après trois déménagements, hélas non". */
+export function findAnswer(reply: Statement[]): Answer | null {
+  const closing = openingAnswer(reply.filter(({ sentence }) => sentence === reply[0]?.sentence).slice(-1));
+  const isPlain = ['oui', 'non', 'no'].includes(closing?.statement.tokens.at(-1)?.word ?? '');
+  return openingAnswer(reply) ?? (isPlain ? closing : null);
+}
+
 /** "No" to "is the screen cracked?" denies the crack and leaves the screen; "no" to "do you have the receipt?" denies the receipt. */
-function answered({ clause, tokens }: Statement, answer: Concept): TextSpan {
+function answered({ clause, sentence, tokens }: Statement, answer: Concept): TextSpan {
+  if (sentence.names('objection')) return answer === 'yes' ? SILENCE : clause;
   const isPrivative = tokens.some(({ word }) => word === 'sans' || word === 'without');
   const isWorry = ({ concept }: Mention): boolean => WORRIES.includes(concept);
   const isWorried = clause.mentions.some(isWorry);
@@ -62,6 +70,7 @@ export function echoesOf(buyerTurn: Statement[], reply: Statement[]): Statement[
   const echoes = questionsAnswered(buyerTurn, answer, reply).map(question => ({
     tokens: answer.concept === 'no' ? [] : question.tokens,
     clause: answered(question, answer.concept),
+    question: quoteSentence(question),
   }));
   const sentence = TextSpan.over(echoes.map(({ clause }) => clause));
   const after = TextSpan.over([answer.statement.clause, answer.statement.after]);

@@ -105,5 +105,6 @@ export function findNegation(tokens: Token[], matches: Match[], wasOpen: boolean
     ...matches.filter(match => isInScope(match) || isSpokenNegation(words, match)),
     ...lateNegators.flatMap(({ from }) => reachBack(words, from)),
   ].filter(isDeniable);
-  return { denied: new Set(denied), staysOpen: scopes.some(({ from, to }) => from < to && to >= tokens.length) };
+  const startsList = denied.some(({ concept }) => concept !== 'transparent' && LISTED.includes(concept));
+  return { denied: new Set(denied), staysOpen: startsList && scopes.some(({ to }) => to >= tokens.length) };
 }

@@ -5,7 +5,7 @@ import { isCondition, segment, type SentenceTokens } from './segment.ts';
 import type { Statement } from './statement.ts';
 import { TextSpan } from './TextSpan.ts';
 import { tokenise } from './tokenise.ts';
-import { covers, type Match, type Token } from './tokens.ts';
+import type { Match, Token } from './tokens.ts';
 
 const SHORT_SENTENCE = 140;
 export const SILENCE = new TextSpan([]);
@@ -17,7 +17,8 @@ interface Clause {
 
 function withoutHarmless(matches: Match[]): Match[] {
   const harmless = matches.filter(({ concept }) => concept === 'harmless');
-  const isMasked = (match: Match): boolean => harmless.some(idiom => covers(idiom, { ...match, from: match.to - 1 }));
+  const isMasked = (match: Match): boolean =>
+    harmless.some(idiom => idiom.from < match.to && (match.to <= idiom.to || (match.concept === 'negator' && match.from < idiom.to)));
   return matches.filter(match => match.concept === 'no' || !isMasked(match));
 }
 
@@ -29,7 +30,10 @@ function readClauses(sentence: SentenceTokens, opensReply: boolean): Clause[] {
     const matches = withoutHarmless(findPhrases(tokens)).filter(match => !(opensReply && index === 0 && isAnswer(match)));
     const { denied, staysOpen } = findNegation(tokens, matches, negationOpen);
     negationOpen = staysOpen;
-    return { tokens, span: new TextSpan(matches.map(match => ({ ...match, negated: denied.has(match) }))) };
+    return {
+      tokens,
+      span: new TextSpan(matches.map(match => ({ ...match, negated: denied.has(match), stem: tokens[match.from]?.stem ?? '' }))),
+    };
   });
 }
 

@@ -19,17 +19,19 @@ export interface Statement {
   asked: TextSpan;
   /** The words are the buyer's question, which the seller took on with a yes or a no. The quotes are of the answer. */
   isEcho: boolean;
+  /** An echo's question, as the buyer wrote it. */
+  question?: Quoted;
   clauseQuote: string;
   /** The whole sentence when it is short, else the clause. */
   sentenceQuote: string;
 }
 
-export function quoteClause({ clauseQuote, passage }: Statement): Quoted {
-  return { quote: clauseQuote, source: passage.source };
+export function quoteClause({ clauseQuote, passage, question }: Statement): Quoted {
+  return { quote: clauseQuote, source: passage.source, question };
 }
 
-export function quoteSentence({ sentenceQuote, passage }: Statement): Quoted {
-  return { quote: sentenceQuote, source: passage.source };
+export function quoteSentence({ sentenceQuote, passage, question }: Statement): Quoted {
+  return { quote: sentenceQuote, source: passage.source, question };
 }
 
 export const isAssertion = ({ mood }: Statement): boolean => mood === 'assertion';

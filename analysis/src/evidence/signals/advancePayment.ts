@@ -47,6 +47,6 @@ function variantOf(statement: Statement, deal: Deal): SignalVariant<'advance_pay
 }
 
 export const advancePayment = demandRule('advance_payment', (statement, deal) => {
-  const variant = variantOf(statement, deal);
+  const variant = statement.isEcho && statement.turn.denies('pay', 'deposit') ? null : variantOf(statement, deal);
   return variant && { variant, firm: !statement.clause.says('optional') && !deal.ad.professional };
 });

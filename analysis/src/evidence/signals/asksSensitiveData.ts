@@ -13,7 +13,7 @@ function asksForSecret(statement: Statement): boolean {
 function asksForIdentityCopy({ clause, sentence }: Statement): boolean {
   if (!clause.says('identityPaper') || (sentence.says('sellersOwn') && !sentence.says('handOver'))) return false;
   const isAtHandover = sentence.says('inPerson', 'bring') && !sentence.says('beforeSeeing', 'beforehand', 'sendMe');
-  return sentence.says('documentCopy') && sentence.says('request', 'handOver') && !isAtHandover;
+  return sentence.says('documentCopy', 'beforeSeeing') && sentence.says('request', 'handOver') && !isAtHandover;
 }
 
 export const asksSensitiveData = demandRule('asks_sensitive_data', statement => {

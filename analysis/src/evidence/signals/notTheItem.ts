@@ -1,3 +1,4 @@
+import { FAULTS } from '../../knowledge/language/lexicon.ts';
 import { fold } from '../../text/fold.ts';
 import type { SignalVariant } from '../../types/evidence.ts';
 import type { Deal } from '../deal.ts';
@@ -23,6 +24,7 @@ function isOnlyPackaging({ clause, sentence, turn, passage }: Statement): boolea
   if (!clause.says('emptyBox') || clause.names('wear', 'blemish', 'breakage', 'missingPart')) return false;
   return (
     passage.field === 'title' ||
+    (passage.field === 'message' && clause.says('itIsA') && !turn.names(...FAULTS)) ||
     turn.says('withoutItem') ||
     sentence.says('whatIsSold') ||
     (passage.field === 'description' &&
@@ -33,6 +35,7 @@ function isOnlyPackaging({ clause, sentence, turn, passage }: Statement): boolea
 
 function variantOf(statement: Statement, deal: Deal): SignalVariant<'not_the_item'> | undefined {
   if (isOnlyPackaging(statement)) return 'empty_box';
+  if (statement.clause.says('notItself') && statement.sentence.says('whatIsSold')) return 'other';
   return opensAsWanted(statement, deal) ? 'wanted' : statement.clause.choose(VARIANTS);
 }
 

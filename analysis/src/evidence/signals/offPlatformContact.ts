@@ -4,7 +4,7 @@ import { demandRule } from './rule.ts';
 function movesToApp(statement: Statement): boolean {
   const { clause, sentence } = statement;
   const isInvited = isMessage(statement) || clause.says('contact', 'only') || sentence.says('phoneNumber', 'leavesSite');
-  return clause.says('messagingApp') && isInvited && (clause.says('contact') || !sentence.says('feature'));
+  return clause.says('messagingApp') && isInvited && (clause.says('contact') || !sentence.says('feature', 'works'));
 }
 
 function movesToMailOrText(statement: Statement): boolean {

@@ -7,7 +7,7 @@ const COMMITMENTS = ['pay', 'decide', 'deposit', ...UNPROTECTED_MEANS] as const;
 function setsDeadline(statement: Statement): boolean {
   const { clause, sentence, turn, mood } = statement;
   if (!clause.says('atOnce', 'deadline') || statement.isEcho) return false;
-  if (turn.says('rivals', 'ultimatum')) return sentence.says(...COMMITMENTS, 'ultimatum');
+  if (turn.says('rivals', 'ultimatum')) return sentence.names(...COMMITMENTS, 'ultimatum');
   // "If you pay today I post tomorrow" and "paiement rapide" promise speed and demand none.
   const isOrder = mood !== 'condition' && !sentence.says('shipping', 'inPerson', 'optional') && !clause.says('sellersOwn');
   return isOrder && (clause.says('orderToPay') || (isMessage(statement) && clause.says('deadline') && clause.says(...COMMITMENTS)));

@@ -20,7 +20,7 @@ const CHECKS: Concept[] = ['trial', 'visit', 'picture', ...DOCUMENTS];
 /** Sellers are advised not to send a copy of the registration, and may set fair terms for a test ride. */
 function isExcused({ sentence, turn, asked }: Statement): boolean {
   const isRegistrationCopy = [sentence, asked].some(span => span.names('registrationCopy')) && !turn.denies('record');
-  const isPutOff = turn.says('postponed') && turn.says('invitation', 'sellersOwn');
+  const isPutOff = turn.names('postponed') && (turn.says('invitation', 'sellersOwn') || asked.names('postponed'));
   return isRegistrationCopy || isPutOff || sentence.names('safeguard') || sentence.says('untested') || turn.says('offersInstead');
 }
 
@@ -68,17 +68,20 @@ function unansweredRequests({ exchanges }: Deal): Signal[] {
     const reply = exchange.reply.filter(({ isEcho }) => !isEcho);
     const [opening] = reply;
     if (!checks.length || !opening || isExcused(opening)) return [];
+    const request = exchange.buyerTurn.findLast(({ clause }) => clause.names(...checks));
     const signal = (variant: SignalVariant<'refuses_verification'>, statement: Statement): Signal => ({
       code: 'refuses_verification',
       variant,
       firm: variant === 'refused',
       topic: topicOf(opening.asked),
       ...quoteSentence(statement),
+      question: request && quoteSentence(request),
     });
 
     const answer = findAnswer(reply)?.concept;
     const { turn } = opening;
     if (answer === 'yes' || answer === 'reassurance' || turn.says('sellersOwn')) return [];
+
     const refusal = reply.find(({ clause }) => clause.says('refusal') && !clause.names('deposit', 'pay', 'negotiable'));
     if (refusal && !turn.says('notOwned')) return signal('refused', refusal);
     const evasion = reply.find(({ clause }) => clause.says('evasion'));

@@ -1,14 +1,17 @@
 import { UNPROTECTED_MEANS } from '../../knowledge/language/lexicon.ts';
+import { isMessage } from '../parsing/statement.ts';
 import { admissionRule } from './rule.ts';
 
 /** An absence alone is ordinary. It is a sign when something is offered in place of the meeting. */
-export const sellerAway = admissionRule('seller_away', ({ clause, turn }, { seller, buyingMethod }) => {
+export const sellerAway = admissionRule('seller_away', (statement, { seller, buyingMethod }) => {
+  const { clause, turn } = statement;
   if (!clause.says('away', 'cannotMeet')) return null;
   const hasGoBetween = seller.says('intermediary');
   if (turn.says('comesBack') && !hasGoBetween) return null;
 
   const leavesSite = seller.says('bypass', 'deposit', 'fee', 'webAddress', ...UNPROTECTED_MEANS);
-  const replacesPickup = buyingMethod === 'pickup' && seller.says('cannotMeet') && !seller.says('protectedPayment');
+  const replacesPickup =
+    buyingMethod === 'pickup' && isMessage(statement) && turn.says('shipping') && !seller.says('protectedPayment', 'inPerson');
   const shipsInstead = clause.says('away') && seller.says('shipping') && (replacesPickup || (leavesSite && !seller.says('inPerson')));
   return hasGoBetween || shipsInstead ? { variant: 'other', firm: true } : null;
 });

@@ -19,7 +19,18 @@ const DOCUMENTED: Concept[] = [
   'timingBelt',
   'account',
 ];
-const SUBJECTS: Concept[] = [...DOCUMENTED, 'vitalPart', 'smallPart', 'routineCare'];
+const SUBJECTS: Concept[] = [
+  ...DOCUMENTED,
+  'vitalPart',
+  'smallPart',
+  'routineCare',
+  'accident',
+  'trouble',
+  'malfunction',
+  'picture',
+  'pay',
+  'sellersLife',
+];
 
 const RUN_ON_TOKENS = 12;
 const FOCUS = { before: 4, after: 10 };

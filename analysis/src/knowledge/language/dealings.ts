@@ -18,8 +18,12 @@ export const DEALINGS = {
     green app, another app`,
   mailOrText: 'mail, e mail, adresse electronique|perso|personnelle, sms, text me, by|via text, text <phone>, imessage',
   emailAddress: '<email>, arobase, at .. dot com|fr|example|net',
-  phoneNumber: '<phone>, zero six|sept, mon|ton|votre numero|portable|=06, my|your phone|mobile|cell? number',
+  phoneNumber: `
+    as|avez un =06,
+    <phone>, zero six|sept, mon|ton|votre numero|portable|=06, my|your phone|mobile|cell? number`,
   contact: `
+    se fera|fait|passera par,
+    appelle moi, appelez moi,
     conclure, converser, correspond* par, a le aise,
     contact*, recontact*, ecri*, joindre, joignable, repond*, reponse, continu*, poursuiv*, discut*, echange*, parle*, communiqu*, ajoute, rajoute, passe|passons|viens|venez|va|allons sur|par,
     laisse|donne|envoye|envoie|file|indique|transmet* moi|votre|ton|vos|un|le, mon|ton|votre whatsapp|snap|insta|telegram|mail|adresse, plus simple|pratique|rapide|facile, commande, la suite, infos, dm, mp,
@@ -29,8 +33,9 @@ export const DEALINGS = {
   /** An app or a message named as something that the item does. */
   feature: `notification, application, appli, installe, compatible, fonctionne, ideal, parfait pour, vu sur, apps, installed, works, seen on`,
   leavesSite: `
+    sais pas .. ${HERE}, tout se fera|fait|passe|passera par,
     ${HERE} .. pas pratique|terrible|fiable, ailleurs que ici, loin des regards|oreilles, plus discret|tranquille|librement,
-    consulte|regarde|lis|viens|vais|connecte|suis|reponds|utilise|recois|ecrivez|repondez pas|plus|jamais|rarement|peu .. ${HERE}, rarement|peu|pas_souvent sur? ${HERE}, pas ici, pas sur|par|via ${HERE},
+    consulte|regarde|lis|viens|vais|connecte|suis|reponds|utilise|recois|ecrivez|repondez pas|plus|jamais|rarement|peu .. ${HERE}, rarement|peu|pas_souvent sur? ${HERE}, pas ici, reponds pas .. ici, pas sur|par|via ${HERE},
     messagerie .. bug*|beug*|bloque|lente|plante|deconne|mal|surveille|censure, plutot que ${HERE}, hors|dehors ${HERE}, quitte ${HERE}, desormais, directement, en prive,
     not|never|rarely|hardly .. check|use|on|message .. ${HERE}, not here, off|outside ${HERE}, directly, instead, from now on, privately,
     somewhere else|more_private, away from ${HERE}`,
@@ -39,7 +44,9 @@ export const DEALINGS = {
     retard, empechement, imprevu, au cas ou, pour le rdv|rendez|retrait|jour, jour je, interphone, digicode, portail, sonnez, je descends, vous|te ouvrir|ouvre,
     when|once|if .. arrive|outside|here|close|near|nearby|lost|way|downstairs|leave|set_off|parked|there, find|spot me|us|each|the_house|the_place, running late, on the day, in case, buzzer, come down,
     not find|spot|see me|us|it|the`,
-  link: 'lien, url, formulaire, page de? paiement|securise, link, payment page|portal, this|the form',
+  link: `
+    mail|sms de paiement|validation, cliquez dessus,
+    lien, url, formulaire, page de? paiement|securise, link, payment page|portal, this|the form`,
   finalise: `finalis*, finaliz*, valide|confirme .. commande|achat|vente|transaction|livraison|reservation, confirm|complete .. order|purchase|delivery`,
   /** A link given for information. */
   reference: `fiche, descriptif, caracteristique, notice, manuel, fabricant, constructeur, modele neuf, prix neuf, avis, test, video, photos, manual, specs, review, manufacturer, product page`,
@@ -49,6 +56,7 @@ export const DEALINGS = {
     clique, valide, validation, confirm*, finalis*, finaliz*, suivi, suivre, renseigne, rempli*, saisi*, active, connecte, scanne, entrez, commande, reserv*, recevoir, debloque, choisir, verifi*, accepte,
     click, tap, track*, complete, fill, enter, verify, log, scan, order, checkout, claim, book, release, schedule`,
   away: `
+    travaille sur une plateforme, a le hopital, suis pas sur place,
     retien*|retenu .. loin|province|chevet, au chevet, alite, immobilise, cloue au lit, a bord, embarque, humanitaire, en poste a|au|en, changer|change de region|pays, vis|habite|reside plus,
     suis|sommes|vis|habite|reside|travaille|trouve|etant|actuellement|parti|demenage|installe|mute|bloque|retourne|rentre|base|expatrie|retien*|retenu|affecte|detache|envoye_en|appele|sejour*|exerce|enseigne|deplacement|poste|mission|vivre .. ${FAR_PLACES},
     en mission|opex|mer|deplacement|voyage|reeducation|convalescence|quarantaine, suis|etant|ete|suite .. militaire|mute|mutation|marin|hopital|clinique, hospitalis*, expatri*, plateforme petroliere, sur un bateau|navire|chantier|cargo,
@@ -63,9 +71,11 @@ export const DEALINGS = {
     can|could|will not .. ${MEET_EN}, unable|not_able|impossible|no_way .. ${MEET_EN}, no ${MEET_EN}, ${MEET_EN} .. not_possible|impossible|not_an_option,
     not .. shake hands, not be around|there|able_to_meet`,
   intermediary: `
+    livre|livrer|livraison|apporte|amene .. camion|agence|societe|plateau, fais|ferai|faire livrer, sera livre|achemine .. domicile|chez,
     transporteur, livreur, coursier, convoyeur, demenageur, chauffeur, transitaire, intermediaire, mandataire, tiers de confiance, sequestre, notaire, huissier, mon|un|notre agent,
     societe|entreprise|agence|compagnie|service|prestataire .. transport|livraison|logistique|convoyage|transit|gardiennage|fret|specialise,
-    =courier, escrow, carrier, haulier, movers, =transporter, shipper, middleman, third party, my|an|the agent|driver, shipping|delivery|transport|logistics|freight|moving company|agent|service|firm|department`,
+    =courier, escrow, carrier, haulier, movers, =transporter, shipper, middleman, third party, my|an|the agent|driver, shipping|delivery|transport|logistics|freight|moving company|agent|service|firm|department,
+    handle|arrange .. delivery|shipping|transport, have it delivered|shipped`,
   shipping: `
     envoi, envoye, enverrai, expedi*, livraison, livre, livrera, livrerai, colis, je poste|posterai, achemin*, colissimo, chronopost, mondial relay, point relais, dhl, ups, fedex, gls, dpd, tnt, frais de port, fdp,
     ship, ships, shipp*, post it|them|today|tomorrow, posted, postage, dispatch*, deliver*, parcel, send it|them`,
@@ -78,20 +88,22 @@ export const DEALINGS = {
   deadline: `
     ici .. minute|heure,
     dans le heure, dans la minute|journee|demi_heure|soiree, dans|sous|avez|as|ici|laisse|donne|reste|que|valable les? #|dix|cinq|quinze|vingt|trente|deux|une min|minute|mn|h|heure, avant|ici|jusqu ce? soir|minuit|midi|demain, avant|jusqu # h|heure, quart de heure, within|next|have|in|got .. minutes|mins|hour, by|before|until midnight|noon|tonight|#`,
-  decide:
-    'decide, decision, reponse, repondez, dis|dites .. oui, confirme, valide, achetez, =achete le|la|maintenant|vite, reservez, commandez, engage, prenez|prends le|la|ou, make up your mind, answer, confirm, commit, buy it|now, order, yes or no, oui ou non',
+  decide: `decide, decision, reponse, repondez, dis|dites .. oui, confirme, valide, achetez, =achete le|la|maintenant|vite, =reservez, commandez, engage, prenez|prends le|la|ou, make up your mind, answer, confirm, commit, buy it|now, order, yes or no, oui ou non`,
   orderToPay: `=payez|=reglez|=versez|=decidez|=validez|=confirmez|=reservez, faut|devez|dois .. payer|regler|verser|decider|valider|virement|paiement, faites|fais|envoyez|effectuez .. virement|paiement|argent|acompte|wero, =paye|=paie maintenant|vite|tout_de_suite, pay|decide now|immediately|right|today, need|must|have_to .. pay|payment|money|decide, send .. money|payment|deposit`,
   ultimatum: `
     au regret, le|la|les lui laisse|cede|vendre|donne|laisserai|cederai, reponds|garantis|promets plus de? rien, apres quoi, faute de quoi, sans votre|ton reglement|paiement|virement|reponse|retour, sans nouvelle|reponse .. ici|avant|dans,
-    sinon|ou|apres|faute_de_quoi|sans_quoi .. suivant|quelqu_un_de_autre|un_autre|une_autre|le_autre, sinon|ou|apres|demain .. part|partira|vends|annule|remets|trop_tard|mort|perdez|perds|cede|remonte|repasse|file,
+    sinon|ou|apres|faute_de_quoi|sans_quoi .. suivant|quelqu_un_de_autre|un_autre|une_autre|le_autre, sinon|ou|apres|demain .. part|partira|vends|annule|remets|trop_tard|fini|termine|tant_pis|mort|perdez|perds|cede|remonte|repasse|file,
     passe au suivant, passe ce delai, demain .. plus la, ce est? mort|maintenant_ou, offre|lien|prix|reservation|promo .. expire|arrete|termine|valable_que|valable_jusqu|valable_seulement|valable_#, sera|serait annule|suspendu|perdu|vendu|attribue,
     serai|verrai oblige|contraint, pourrai|peux pas|plus .. garder|garantir|attendre|retenir, je lui vends|donne|laisse|cede,
     or|otherwise .. goes|gone|sell*|lose|cancel*|next|someone_else|relist*|miss, offer|link|price|deal .. expires|ends|goes_up, will be cancelled|suspended|gone|sold, can not hold|wait,
-    have to let .. go|have, after that .. gone|goes|promise`,
+    have to let .. go|have, after that .. gone|goes|promise,
+    sell*|goes .. to someone_else|the_next|the_other`,
   hurry: `
+    aujourd hui ou jamais, tout_de_suite|maintenant ou .. non|rien, ca urge|presse, decide vous|toi, faut te|vous|se decider, avez|as # minutes|min pour, je attends|attendrai pas,
     depeche*, grouille*, magne toi, faites|fais|faire vite, decide vous|toi vite|maintenant, maintenant ou jamais, derniere chance, dernier delai|avertissement|rappel|appel, le temps presse, tardez|tarde|trainez|traine pas,
     pas le temps de attendre|reflechir|hesiter, je attends .. paiement|virement|argent .. la|maintenant, vous attendez quoi, premier|=1_er qui paye|paie|vire|verse|envoie|regle|fait, premier a payer|verser|regler|envoyer,
-    hurry, act fast|now|quickly, now or never, last chance, be quick, clock is ticking, time is running, first to pay|send, first one|person to|who pay*|send*, whoever pays|sends`,
+    hurry, act fast|now|quickly, now or never, last chance, be quick, clock is ticking, time is running, first to pay|send, first one|person to|who pay*|send*, whoever pays|sends,
+    i will not wait`,
   rivals: `
     monsieur|dame|couple|client|acheteur|personne|gars|mec|jeune .. attend|insiste|relance|patiente|veut|propose|pret,
     autre|autres|#|plusieurs|deux|trois|quatre|cinq|dix|plein|beaucoup|dizaine acheteur|acquereur|interesse|demande, autre|autres|plusieurs personne, #|deux|trois|quatre personne .. interesse|attend*|derriere|dessus|coup|veulent,
@@ -101,6 +113,7 @@ export const DEALINGS = {
   noRush:
     'prenez|prends .. temps, rien de? urgent|presse, pas presse|urgent, pas de urgence|pression, tranquillement, no rush|hurry|pressure, take your time',
   request: `
+    please,
     adresse le|la|les|moi, souhaite*, reclame, exige, voudrais, aimerais, pourriez, auriez,
     envoye, =envoie|=envoies|=envoi, envoyiez, renvoye, renvoie, donne, donniez, communique, transmet*, transfere, fourni*, indique, renseigne, saisi*, entre, rentre, tape, file, passe moi, dites|dis|dire|dicte|lire|lisez|lis|repete|recopie,
     besoin, il me? faut|faudra|faudrait, je demande|veux|attends|exige, merci de, veuillez, joindre, joignez, confirme, partage, faire parvenir|suivre, necessaire, puis je avoir, balance, scanne,
@@ -110,10 +123,12 @@ export const DEALINGS = {
   bring: `apporte, amene, ramene, munissez, muni, prevoyez, pensez a, venez avec, presente, presentation, bring`,
   sendMe: `envoye|envoie|transmet* moi, me envoye|envoie|transmet*, send me`,
   handOver: `
+    please,
     valide|accepte|approuve .. notification|operation, gentillesse|amabilite de me,
     donne|envoye|envoie|renvoye|renvoie|communique|transmet*|transfere|dites|dis|dicte|lisez|lis|file|passe|indique|recopie|repete|ecris|ecrivez|balance le|la|les? moi, me le|la|les? redonne|retransmet*|passe|partage|retourne|ecrire|copie|faire_suivre|donne|donniez|envoye|envoie|envoyiez|renvoye|renvoie|communiqu*|transmet*|transfere|dire|dis|dites|dicte|lire|lis|lisez|file|indique|recopie|repete|fourni*|confirme, besoin, il me faut|faudra|faudrait, je attends le code, ce est quoi le, quel est, recopie|tape|colle|note|ecris|ecrivez .. ici, send|give|tell|text|forward|read|type|pass .. me|back|here|over, i need, what is the|your, reply with, share, let me know,
-    read|copy|paste|pop .. out|here|chat`,
+    read|copy|paste|pop|drop|put|write|post .. out|here|chat`,
   cardData: `
+    coordonnees|informations|donnees de carte,
     chiffres|numeros .. votre|ta carte, face|dos|verso|devant|cote .. votre|ta carte bancaire|bleue, date de validite .. carte|chiffres, chiffres .. dos,
     numero|chiffres|code|infos|informations|coordonnees|photo|details|donnees|recto|empreinte .. carte_bancaire|carte_bleue|cb|carte_de_credit|carte_de_paiement, numero|chiffres|infos|coordonnees de? votre|ta carte, votre|ton|vos|tes numero de carte,
     cryptogramme, cvv, cvc, ccv, =16|seize chiffres|digit, =3|trois chiffres .. dos|derriere|verso, date de expi*, vos|tes coordonnees|informations|infos|identifiants bancaires,
@@ -133,6 +148,8 @@ export const DEALINGS = {
     numero de secu*, releve de compte|bancaire, selfie, your|photo id, id card, passport, driving|driver licence|license, payslip, pay slip, proof of address|identity, bank statement, utility bill`,
   documentCopy: `${DOCUMENT_COPY}|verso|selfie, envoye|=envoie|=envoies|transmet*|parvenir|joignez|scanne|send|upload|forward, both sides, front and back`,
   sellersOwn: `
+    je en ajoute|rajoute|mets|fais|ferai, je ajoute|rajoute|rajouterai|ajouterai,
     je vous|te .. envoie|envoye|enverrai|donne|donnerai|montre|montrerai|joins|fournis|fournirai|transmets, je peux vous|te, ma carte|piece|cni, mon passeport|permis, la mienne, code de cession|retrait|portail|porte|immeuble|entree|suivi,
-    i will|can send|give|show you, my id|passport|licence, gate|door|pickup|collection|tracking|download code`,
+    i will|can send|give|show you, my id|passport|licence, gate|door|pickup|collection|tracking|download code,
+    i will|can add|upload|take|get|put|film`,
 };

@@ -64,7 +64,7 @@ export const DESCRIPTION = {
   correction:
     'en fait, finalement, en realite, en vrai, trompe, erreur, plutot, apres verification, viens de regarder|verifier|voir, etiquette, ecrit, indique, marque, actually, in fact, mistake, turns out, just checked, label|tag says',
   modelYear: `annee, modele, est de|un|une #, est .. de #, date de, fabrique, fabrication, sorti, year, model, is a|from #, made|built|manufactured|registered in`,
-  odometer: `compteur, kilometrage, combien de km|kms|kilometre|bornes, km|kms reel|exact, totalise, elle|il a|affiche|en_a|est_a # km|kms|bornes, odometer, mileage, on the clock, how many km|miles`,
+  odometer: `compteur, kilometrage, combien de km|kms|kilometre|bornes, km|kms reel|exact, totalise, elle|il a|affiche|en_a|est_a #, odometer, mileage, on the clock, how many km|miles`,
   itIsA: `ce est le|la|un|une, il se agit, modele, version, it is the|a|an, model`,
   whichModel: `quel|quelle .. modele|version|generation|reference|carte, modele|reference exact, est bien le|la|un|une, which|what|exact model|version|generation|card, is it the`,
   whichYear: `annee, millesime, circulation, quel age, est .. de #, year, how old`,

@@ -15,7 +15,7 @@ export const CLAUSE_OPENERS = `
   but however except although though because otherwise apart besides unless`;
 
 /** Words that open a new clause only before a subject or an article. */
-export const WEAK_OPENERS = 'et and car so alors juste contre coup as then';
+export const WEAK_OPENERS = 'et and car so alors juste contre coup then';
 export const CLAUSE_STARTS = `${SUBJECTS} on vous tu nous ce y le la les un une mon ma tout pas the it you there my no a one`;
 
 export const CONDITION_OPENERS = 'si if unless';
@@ -38,7 +38,7 @@ export const GRAMMAR = {
     no, not, never, without, nothing, none, neither, nor, free of|from, unable to, refuse to, lost|misplaced|binned the|my`,
   /** Negates what stands before it. */
   lateNegator: `
-    le|la|les ai .. jamais|pas|plus,
+    le|la|les ai malheureusement|helas|par_contre jamais|pas|plus,
     perdu, egare, jete, paume, introuvable, absent, manquant, disparu, refuse, interdit, exclu, impossible, inutile, neant, non merci,
     pas|non|plus fourni|inclus|incluse|compris|disponible|accepte|possible|retrouve|garde|conserve|necessaire|envisageable|autorise,
     le|la|les|en ai|avons|a|retrouve|trouve|prends|accepte|fais|veux|donne|utilise|communique|montre|envoie pas|plus|jamais,
@@ -51,6 +51,7 @@ export const GRAMMAR = {
     surchauffe, clignote, saute, grince, bouloche, boit, consomme, donne, envoie, montre, prends, accepte, paye, paie, presse, passe`,
   /** Words that a negation passes through on its way to what it denies. */
   transparent: `
+    vends, vend, propose,
     remettre|remis|remets|mettre la main, arrive, reussi,
     avoir, eu, avait, avais, aura, etait, sera, suis, vais, va, fait, faire, fais, ferai, fera, faites, prends, prend, prendre, accepte,
     veux, veut, souhaite, peux, peut, pouvez, pourrai, pourrez, pourra, pouvoir, pu, possible, possibilite, moyen, besoin, question,
@@ -60,17 +61,20 @@ export const GRAMMAR = {
     absolument, strictement, surtout, compte, tu, que, declare, signale,
     do, did, had, got, get, take, taking, accept*, need*, want, ask*, use, using, send*, give, giving, share, sharing, provid*, doing, going,
     able, to, will, find, keep, kept, allow*, offer*, let, letting, single, any, other, more, extra, further, major, visible, sign, in, under,
-    ever, once, involved, reported, for, longer, show*`,
+    ever, once, involved, reported, for, longer, show*,
+    sell, selling, worry, about`,
   /** Holds a word that would otherwise raise a signal or a negation. */
-  harmless: `
+  harmless: ` jupe|robe .. fendu,
+    motif|imprime|decor .. tache, ceinture|bracelet .. trous, fermeture|a|bande =scratch, trous de # mm, jean troue|dechire, mon|ma ancien|ancienne|autre .. casse|panne|hs|lache|mort, tient|dure|roule|tourne|monte plus de #, replique .. airsoft, pare choc avant|arriere,
+    pensais|croyais .. perdu,
     un|petit|dernier =mot,
     qui|ca dechire, casse les prix|la_baraque, mort de rire, a tomber, tout casser,
     plus rapide|rapidement|vite|facilement|fort|longtemps|loin|souvent,
     larges|motif =rayures, rayure blanc|blanche|bleu|noir|noire|rouge|gris|grise|verticale|horizontale|tennis|marine, couleur|coloris|teinte .. rouille, cuir .. patine, je ne vends rien separement,
     hesite pas, ne hesite pas, pas cher|chere|mal|grave|genant, non fumeur, sans fil|sac|contact|plomb|manche|doute|engagement,
-    no frost, pourquoi pas, non seulement, not only, no it|the|i|sorry|they|there|this|that|you|we|just|only|mate, do not hesitate|worry,
+    no frost, pourquoi pas, non seulement, not only, no it|the|i|sorry|they|there|this|that|you|we|just|only|mate, do not hesitate,
     non je|il|elle|ce|ca|tout|juste|desole|non|plus|uniquement|que|seulement,
-    blanc|prix|beige|col|ton|blanche casse, casse tete|noix|noisette|croute|cou, faux|fausse|fake|imitation|simili|effet|facon cuir|fourrure|daim|bois|marbre|leather|fur|suede|croco|python|mouton|plafond|cils|ongle|poche|col|plante|parquet|pierre|rotin|peau|chene|beton|perle|uni|jean|laine|lin|serpent|leopard|plant|wood,
+    blanc|prix|beige|col|ton|blanche casse, casse tete|noix|noisette|croute|cou, faux|fausse|fake|imitation|simili|effet|facon nacre|corne|ecaille|ivoire|carbone|carrelage|ardoise|inox|or|diamant|soie|vison|teck|osier|brique|bouton|zip|cuir|fourrure|daim|bois|marbre|leather|fur|suede|croco|python|mouton|plafond|cils|ongle|poche|col|plante|parquet|pierre|rotin|peau|chene|beton|perle|uni|jean|laine|lin|serpent|leopard|plant|wood,
     effet|aspect|style|look|finition|coupe|facon use|dechire|vieilli|troue|rouille|delave|craquele|tache|froisse et? dechire|use|troue|delave?,
     anti|pare|contre|resiste|resistant|protege|evite|resistance|protection rayure|choc|tache|rouille|fuite|casse|vol|bruit|trace|crevaison|chute,
     scratch|stain|shock|rust|leak|puncture resistant|proof|free|protection, reduction|reducteur|annulation|suppression active? bruit, noise cancel*,
@@ -79,13 +83,17 @@ export const GRAMMAR = {
     blocage|verrouillage|securite enfant|direction|centralise|differentiel|roue|fourche|clavier, child|steering|central|disc|bike lock*,
     margiela replica, dead stock, walking|red dead, copie scan|scanner|couleur|fax, faux monnayeurs|frais|espoir|plan|bond|billet|profil|acheteur,
     fausse manip*|note, coup coeur|fil|main|oeil|chiffon|eponge|propre|peinture|neuf, du coup, tombe bien|parfaitement, m1|m2|m3|m4|m5|bionic|nfc chip,
-    break the bank, cracking condition|little|bike|car, broken in`,
+    break the bank, cracking condition|little|bike|car, broken in,
+    wear and tear,
+    thought .. lost,
+    i am broke, rust colo*`,
   /** The seller warns against something, or turns it away. */
   warning: `
+    reponds pas aux demandes|propositions|offres,
     ne achetez jamais,
     mefiez, mefie toi, mefiance, attention aux, gare aux, avis aux, marre des, stop aux, abstenir, abstenez, passez chemin|route, passe ton chemin,
     je signale, sera|seront signale|ignore|bloque, ce est? pas moi, brouteur, arnaqueur, escroc, ce est une arnaque, sont des arnaques, = arnaque,
-    pas la? peine .. proposer|demander|parler|essayer_de, inutile .. proposer|tenter, ne me? proposez|parlez pas, reponds pas aux, ne cliquez jamais|pas|sur,
+    pas la? peine .. proposer|demander|parler|essayer_de, inutile .. proposer|tenter, ne me? proposez|parlez pas, ne cliquez jamais|pas|sur,
     ne donnez|communiquez|versez|envoyez|payez jamais, si on|quelqu .. demande|envoie|propose|contacte, ignorez, on me a .. propose|demande, ceux qui .. propos*|veulent|demandent,
     beware, watch out for, be careful|wary of|with, scammers, is a scam, not from? me, will be reported|ignored|blocked, do not bother, do not even try|ask,
     if anyone|someone|anybody .. asks|sends|offers|messages|contacts, ignore any,
@@ -96,33 +104,44 @@ export const GRAMMAR = {
     je vous|te envoie|fais ca, voici, voila, bien entendu, quand vous voulez, il|elle est dans|fourni,
     sure, of course, absolutely, certainly, definitely, correct, indeed, i do, it does, i have it, here you go, here it is, happy to, will do, afraid so`,
   no: `
+    pas exactement|tout_a_fait,
     non, no, pas du tout, du tout, jamais, aucun, aucune, rien, negatif, absolument pas, pas encore|vraiment|possible, meme pas, pas ma connaissance, impossible, ce etait|est un cadeau,
     je le|la|les|en ai|retrouve|trouve pas|plus|perdu|jete|egare|jamais, perdu, je crois|pense|prefere|peux pas, bien sur que non,
-    never, none, not at all, not really|yet|possible, afraid not, of course not, absolutely not, i do|did not, it does|is not, i lost|threw|binned it|them`,
+    never, none, not at all, not really|yet|possible, afraid not, of course not, absolutely not, i do|did not, it does|is not, i lost|threw|binned it|them,
+    not exactly|quite`,
   trouble: `probleme, souci, frais, problem, issue, wrong`,
   /** A question that yes or no cannot answer. */
   openQuestion: `combien, comment, pourquoi, quel, quelle, quoi, how, why, what, which`,
+  /** A question to which "no" means "go ahead". */
+  objection: `derange, gene si, embete, ennuie, inconvenient, objection, you mind`,
   /** "Yes" to a request and "no" to a worry. */
   reassurance:
     'pas|aucun|sans|zero souci|probleme, ras, nickel, impeccable, impec, parfaitement, tout est bon|ok, no problem|worries|issues, all good|fine',
   courtesy: `
+    donc, du coup,
     bonjour, hello, hi, hey, madame, monsieur, merci, ah, oh, euh, bah, ben, alors, bon, eh, hum, re, desole, malheureusement, helas, honnetement,
-    franchement, mais, lol, mdr, haha, sorry, unfortunately, sadly, well, honestly, thanks, um, i am`,
+    franchement, mais, lol, mdr, haha, sorry, unfortunately, sadly, well, honestly, thanks, um, i am,
+    so`,
   only: 'uniquement, seulement, exclusivement, obligatoire*, imperati*, forcement, que par|sur|via|le|les|du, ou rien, rien de autre, seul moyen, only, must, or nothing, required',
-  hypothetical: `en cas de, au cas ou, contre les|la, pour eviter|proteger, risque, responsable, ideal pour, elimine, enleve les, in case, against, to avoid|prevent, not responsible, removes`,
+  hypothetical: `
+    enleve|retire toutes, tous les # mois|an|km, quand il faut,
+    en cas de, au cas ou, contre les|la, pour eviter|proteger, risque, responsable, ideal pour, elimine, enleve les, in case, against, to avoid|prevent, not responsible, removes`,
   optional: `possible, possibilite, eventuellement, si vous voulez|preferez|souhaitez, pouvez, peux, optional, if you like|prefer|want, you can`,
   demand: 'je demande|exige|veux|prends, il me? faut|faudra, merci de, veuillez, ce sera, i need|require|ask|want',
   past: `
     etait, etaient, avait, avaient, a|ai eu, autrefois, auparavant, a le epoque, ancien|ancienne, le an|ete|hiver dernier, le annee derniere,
     was, were, had, used to, old, previously, last year`,
   firstPerson: `je, nous, vous, tu, i, we`,
+  person: `je ne, je suis, nous ne, on ne, mari, femme, epouse, fille, fils, enfant, bebe, mere, pere, sante, genou, i am|do|no|never, we do|are|no|never, husband, wife, daughter, my|our son, kids, knee, stomach, health`,
   unsure: `
     faut que je cherche|regarde|verifie|retrouve|voie, je vais chercher|regarder|verifier|voir, dois chercher|verifier|regarder|avoir, sais pas|plus, aucune idee, je ignore,
     pas sur|certain de|que, peut etre, je cherche|regarde, inconnu, a verifier, saurais pas,
     not sure, no idea, do not know, dunno, will check|look, have to check|look, maybe, might, unknown`,
   amount: `
+    demande|faut|faudrait|veux # avant|pour|de_avance|par,
     dizaine|vingtaine|trentaine|cinquantaine|centaine|dix|vingt|trente|quarante|cinquante|cent|mille|quelques euro|balles, dixieme|quart|cinquieme|pourcentage du|de prix|montant|somme, petit billet|geste,
     # €|=e|eur|euro|balles|quid|£|$, €|£|$ #, # % du|de|of, la moitie, un tiers, une partie, petite? somme, half,
-    ten|twenty|thirty|fifty|hundred|thousand euro|quid, tenner, tenth|quarter|third|part|fraction of the price, little something, small|token amount|sum`,
+    ten|twenty|thirty|fifty|hundred|thousand euro|quid, tenner, tenth|quarter|third|part|fraction of the price, little something, small|token amount|sum,
+    need|ask|want|require for? # up|upfront|before|first|to|by|now|in`,
   number: '#',
 };

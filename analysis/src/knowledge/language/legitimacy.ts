@@ -6,11 +6,14 @@ const OWNER = 'proprietaire|proprio|utilisateur|vendeur|titulaire|owner|user|kee
 /** Whether the item is what it seems, and the seller's to sell. */
 export const LEGITIMACY = {
   fake: `
+    repro de|du, bonne|belle repro, copie de? sac|montre|marque|luxe|maillot, version|qualite|maillot thai,
     chibson, mouvement|movement clone, clone movement, clean|noob|vs|zf|ar factory, vsf,
     contrefacon, contrefait, replique, replica, repliqua, imitation, fake, counterfeit, knock off, knockoff, bootleg, superclone, super clone, dupe, =reps, ua pair|batch|quality|version, paire|qualite|version ua,
     un|une|des|du|est|sont faux|fausse, copie aaa|conforme|parfaite|chinoise|haut|de_qualite|identique|exacte, est|sont|belle|bonne|excellente|super|ce|simple copie, =1 : =1, qualite|grade|quality|copy aaa, qualite|quality miroir|mirror|master,
-    mirror|master quality|copy, is|are|good|great|quality|perfect|exact copy|copies|clone|rep, un|une clone|repro|reproduction|rep, cartouche repro, unauthori* authentic, ${NOT} officiel|officielle|official|licensed, unofficial`,
+    mirror|master quality|copy, is|are|good|great|quality|perfect|exact copy|copies|clone|rep, un|une clone|repro|reproduction|rep, cartouche repro, unauthori* authentic, ${NOT} officiel|officielle|official|licensed, unofficial,
+    tier|grade|quality|good|is|are =rep`,
   fakeHint: `
+    vous savez|doutez ce que, tu sais ce que, pas de la marque,
     se y trompe*, y croit|croient, shenzhen, guangzhou, canton, aliexpress|temu|wish .. logo,
     sort|sortent|vient|viennent|provient pas .. atelier|boutique|maison|usine|chez, jamais vu|connu .. boutique|atelier|vendome|suisse|italie, hommage, dans le esprit de .. logo, gravure|logo|marquage|poincon|etiquette|details .. identique|fidele|bien_imite|bien_reproduit, fait|font|fera illusion, bluffant, circuit|marche|fabrication|production parallele, version alternative|economique|abordable, cousin|cousine|jumeau|jumelle|sosie .. ${REAL}, bien imite,
     comme|identique|pareil|meme|conforme|proche|ressemble|fidele .. le|les|la|un|une|aux|au ${REAL}, voit|voient|verra|fait|fera|voir|faire pas|aucune|jamais la? diff*, personne .. diff|difference, aucune|zero|impossible .. difference avec, que du feu, se y meprendre,
@@ -18,7 +21,8 @@ export const LEGITIMACY = {
     top|best|pk|ljr|og|god batch, dhgate, pandabuy, yupoo, weidian, hacoo, cnfans, fournisseur|arrivage|import|vient|viennent|ramene|rapporte .. turquie|chine|thailande|dubai|istanbul|bangkok, marche|souk|bazar .. turquie|marrakech|vintimille|istanbul|bangkok|bali|thailande,
     garantis|garantir|certifie|certifier pas .. authenticite, pas garantir|certifier .. authenticite|authentique|vrai, passera|passe pas .. authentification|verification, pas .. de la marque .. logo, pas de chez .. logo,
     same|identical|like|close .. the ${REAL}, not|nobody|no_one|never .. tell|spot|notice .. difference|apart, same factory, inspired by, designer inspired, call you out, not guarantee .. authentic*, not pass .. authenticat*|legit,
-    never seen it|them|the_inside, engraving|logo|stamp|marking|details .. identical|spot_on, homage, lookalike, look alike, not come from .. boutique|store|factory, fool*, passes for|as, for|at this|that price .. expect|know|think`,
+    never seen it|them|the_inside, engraving|logo|stamp|marking|details .. identical|spot_on, homage, lookalike, look alike, not come from .. boutique|store|factory, fool*, passes for|as, for|at this|that price .. expect|know|think,
+    called out`,
   genuine: `
     authentique, authenticite, authentifie, est|sont|ce|un|une|des|du|% vrai|original|originaux, produit|article|maillot|paire|modele|sac|version officiel|officielle|original, poinconne, legit,
     achete|commande .. boutique_officielle|site_officiel|revendeur_agree|revendeur_officiel, genuine, authentic, authenticity, authenticated, real thing|deal|ones|one, is|are|%|they|it|not real|original`,
@@ -26,20 +30,24 @@ export const LEGITIMACY = {
     faux contact|pli|rond,
     fait avoir|arnaquer, tombe sur un|une, reconnaitre|distinguer|reperer, peur, eviter, comprends,
     beaucoup|plein|trop|tellement|nombreux|contrairement .. faux|fausse|contrefacon|copie|imitation|fake|replique, circule, deteste, horreur, lots|many|unlike|hate|plenty .. fake|replica|copies,
-    been scammed|burned|stung, how to spot, worried about`,
+    been scammed|burned|stung, how to spot, worried about,
+    full|flooded|loads .. fake|replica|copies`,
   sparePart: `chargeur, cable, batterie, coque, manette, ecran, de rechange, ligne, pot, echappement, filtre, cartouche de? encre, toner, le bracelet, battery, strap, =controller|=controllers, screen, case`,
   certificate: `certificat|carte|preuve de? authenticite, certificate|proof of authenticity, authenticity card`,
   account: `
+    profil,
     de votre|ton compte,
     icloud, i cloud, compte apple|google|samsung|xiaomi|mi|nintendo|psn|microsoft|dji|steam|meta|xbox|playstation|garmin|amazon|huawei, mon|mes|son|ses|le|les|aucun|tout|de compte, identifiant, apple id, localiser, localisation, frp, activation, session,
-    code de? deverrouillage|verrouillage|acces|ecran, mot de passe, mdp, bios, efi, account, find my, passcode, password`,
+    code de? deverrouillage|verrouillage|acces|ecran, mot de passe, mdp, bios, efi, account, find my, passcode, password,
+    profile`,
   siteAccount: `compte leboncoin|vinted|facebook|paypal|bancaire|vendeur, votre|ton compte sera|est|va, vinted|facebook|paypal|bank account, your account will|is`,
   credentials: `mot de passe, mdp, identifiant, le|son code, password, passcode, login`,
   locked: `
     relie,
-    bloque, blocage, verrouille, verrouillage, verrou, simlock*, lie, associe, rattache, encore|toujours|reste connecte|dessus|actif|active|present|dedans, reste le|un|son, demande|reclame .. compte|identifiant|code|mot|mdp|icloud, oublie, ancien|ancienne|precedent ${OWNER},
+    bloque, blocage, verrouille, verrouillage, verrou, simlock*, lie, associe, rattache, encore|toujours un compte, encore|toujours|reste connecte|dessus|actif|active|present|dedans, reste le|un|son, demande|reclame .. compte|identifiant|code|mot|mdp|icloud, oublie, ancien|ancienne|precedent ${OWNER},
     connais|souviens|rappelle pas|plus, impossible|arrive_pas|peux_pas|pas_pu|pas_reussi .. enlever|retirer|supprimer|deconnecter|desactiver|debloquer, a debloquer|deverrouiller, faire sauter|debloquer, contourn*, bypass*,
-    lock, locked, linked, tied, still signed|logged|on, asks|asking|wants for, forgot*, previous|old|last ${OWNER}, not remember|remove, stuck on`,
+    lock, locked, linked, tied, still signed|logged|on, asks|asking|wants for, forgot*, previous|old|last ${OWNER}, not remember|remove, stuck on,
+    bound, registered|paired to .. else|previous|old, someone else`,
   lockedOut: `
     personne .. connait|a|sait|souvient .. mot_de_passe|mdp|code, connait|connais|connaissons|retrouve pas|plus le? mot_de_passe|mdp,
     bloque|verrouille .. activation|ecran_bonjour|ecran_hello|code|proprietaire, code .. oublie|inconnu, oublie le code, connais|ai pas|plus le code, iphone|ipad indisponible|desactive,
@@ -50,7 +58,10 @@ export const LEGITIMACY = {
     retire, supprime, deconnecte, deconnecterai, dissocie, desactive, efface, enleve, libre, vierge, clean, propre, ok, delie, desassocie, dejumele, debloque, deverrouille,
     removed, remove, signed|logged|sign|log out, off, disabled, unlinked, unpaired, unbound, wiped, erased, cleared, free, unlocked,
     released, unenrolled`,
-  cannotRelease: `impossible|arrive_pas|peux_pas|peut_pas|pas_pu|pas_reussi|sais_pas .. enlever|retirer|supprimer|deconnecter|desactiver|debloquer|deverrouiller, a|faire|faut|faudra|se|pour debloquer|deverrouiller, oublie, not .. remove|unlock|remember, forgot*`,
+  cannotRelease: `
+    injoignable,
+    impossible|arrive_pas|peux_pas|peut_pas|pas_pu|pas_reussi|sais_pas .. enlever|retirer|supprimer|deconnecter|desactiver|debloquer|deverrouiller, a|faire|faut|faudra|se|pour debloquer|deverrouiller, oublie, not .. remove|unlock|remember, forgot*,
+    no way of|to reach*|contact*`,
   willRelease: `deconnecterai, retirerai, enleverai, supprimerai, desactiverai, dissocierai, reinitialiserai, effacerai, sera|seront|vais deconnecte|retire|supprime|reinitialise|dissocie|enleve|desactive|efface, deconnecte|retire|enleve|supprime|reinitialise|desactive|dissocie|efface .. devant|ensemble|avant|sur_place, i will .. remove|sign|log|wipe|reset|unlink`,
   unlocked: `
     desimlock*, debloque tout|tous|operateur, tout|tous operateur, reinitialis*, remis|remise a zero, formate, reset, parametres|reglages de usine, imei clean|propre|ok, libre de tout compte,
@@ -59,11 +70,14 @@ export const LEGITIMACY = {
     operateur .. liste|bloque|coupe,
     blacklist*, black liste|list|listed, liste noire, imei .. bloque|bannie|banni|blocked|barred|opposition|grille|signale, declare|signale .. vole|perdu|perte, bloque par .. operateur|sfr|orange|free|bouygues|assurance, operateur le a bloque,
     reported .. stolen|lost, barred, blocked by .. network|carrier|operator, network blocked`,
-  banned:
-    'banni, bannissement, est|ete|console|switch|compte|pris|un ban, ban online|nintendo|psn|sony|en_ligne, =2124, banned, console|hardware ban',
+  banned: `
+    nintendo|sony|microsoft le a bloque|exclu,
+    banni, bannissement, =ban, ban online|nintendo|psn|sony|en_ligne, =2124, banned, console|hardware ban`,
   found: `
+    client|cliente|passager .. oublie|laisse, il|elle|telephone|iphone|ordi =est =vole|=volee, sais pas a qui,
     trouve|ramasse .. rue|tram|metro|bus|train|rer|parc|terre|soiree|plage|gare|taxi|bar|festival|banc|boite_de_nuit|parking|vestiaire|concert|uber, oublie|laisse par un|une client|cliente|passager|voyageur|inconnu,
-    personne .. reclame, jamais reclame, objets trouves, tombe du camion, found .. street|bus|train|park|taxi|tube|metro|bar|gym|ground|club|festival|beach|uber, lost and found, lost property, nobody|never claimed, fell off .. truck|lorry`,
+    personne .. reclame, jamais reclame, objets trouves, tombe du camion, found .. street|bus|train|park|taxi|tube|metro|bar|gym|ground|club|festival|beach|uber, lost and found, lost property, nobody|never claimed, fell off .. truck|lorry,
+    it is stolen, not know whose`,
   unpaid: `
     mensualite|echeance|forfait|abonnement .. pas|non|plus honore|paye|regle,
     pas|plus|arrete|cesse .. paye|payer|rembourse|regle .. mensualite|echeance|forfait|abonnement|credit|operateur, paye|paie|rembourse|paierai plus|pas les|le|mon mensualite|echeance|forfait|abonnement|credit, pas fini de .. payer|rembourser, reste .. mensualite|echeance,
@@ -83,14 +97,17 @@ export const LEGITIMACY = {
     sans|pas console|telephone|iphone|montre|sac|appareil|chaussures|carte_graphique|tablette|ordinateur|ecouteurs|baskets|drone|paire, console|telephone|iphone|montre|appareil|tablette|ordinateur|drone|ecouteurs non|pas inclus|incluse|fourni|compris|vendu|dedans, rien dedans|a_le_interieur,
     no console|phone|watch|shoes|device|card|laptop, console|phone|watch|shoes|device|card|laptop|drone not included, nothing inside,
     i am keeping, stays with me, not part of`,
+
+  notItself: `pas|non .. lui_meme|elle_meme, pas|non le objet|article|produit, not .. itself, not the actual|real`,
   whatIsSold:
     'il se agit, vous achetez, tu achetes, annonce|vente|prix .. concerne|porte|pour|correspond, je vends|vend, vous recevrez, bien lire, lisez bien, you are buying|paying|getting, listing|sale|price is for, this is, selling, you will receive|get, read carefully',
   dummy: `
+    maquette non fonctionnel, coque de demonstration,
     factice, maquette de? exposition|presentation|vitrine|demonstration, sans|aucune|pas electronique, modele|telephone de? vitrine|presentation|exposition|demonstration non fonctionnel, dummy, non working|functional display, mock up, mockup, no electronics, display prop`,
   pictureOnly: `
     recevrez|achetez|agit|vends .. tirage|poster|affiche|cliche|dessin|illustration|miniature|porte_cle|sticker|fond_de_ecran,
     achetez|achetes|vends|vend|agit|recevrez|concerne que|uniquement|seulement? la|une|un|le photo|image|poster|affiche|impression|dessin|pdf|fichier|guide|tuto|lien|liste|methode|miniature, photo imprime,
-    buying|for|receive|selling only? a printed? photo|picture|poster|print|pdf|guide of|only|on, photo|picture only,
+    buying|is_for|receive|selling only? printed? photo|photograph|picture|poster|print|pdf|guide of|only|on, printed photo*, photo|picture only,
     receive|buying|getting .. print|printed|photograph|printout|poster|drawing|miniature|keyring|sticker`,
   rental: `
     me rapporte|rendre|ramene|restitue, a =rendre|=restituer|=rapporter, tarif|prix .. entend .. journee|jour|semaine|vendredi|samedi|week|mois|heure, tarif|prix journalier|hebdomadaire|mensuel, mise a disposition .. journee|week|semaine, je prete, reste ma propriete, prix|tarif .. loyer|mensualite,
@@ -99,8 +116,10 @@ export const LEGITIMACY = {
     for rent|hire, rental|hire only|price, is a rental, price is per day|week|night|month|weekend, not for sale, daily|weekly rate, rent* it out, lease takeover|=transfer,
     bring it back, to be returned, price .. covers|for .. weekend|day|week|night, price .. monthly`,
   wanted: `
+    je achete|rachete votre|vos|tous|tout,
     je ne? vends rien, mon budget, cherche|souhaite|voudrais|aimerais a? acheter|acquerir un|une, annonce de recherche, est une recherche|demande, je suis acheteur|acheteuse, ce est moi qui cherche|achete|recherche,
-    wtb, want|looking|wanting to buy a|an|one, wanted ad, my budget, not selling anything`,
+    wtb, want|looking|wanting to buy a|an|one, wanted ad, my budget, not selling anything,
+    i buy your|any|all`,
   seeking: `recherche, cherche, rachete, =achat de, wanted, looking for`,
   selling: `vends, vend, a vendre, separe, cede, selling, for sale`,
 };

@@ -13,10 +13,11 @@ export const PAYMENT = {
     fr =76 #,
     virement, rib, iban, mes coordonnees bancaires, sur mon compte bancaire|perso|personnel|courant, transfert bancaire|argent|fonds, sepa, compte nickel,
     =virez, me =virer|=vires|=vire, =virer .. somme|argent|montant|#, directement sur mon compte, compte a compte,
-    bank|wire|instant|direct|by|via|a|the|you =transfer, =transfer the|me|#|€|£|it|only|first, you|please|to wire, wire the|me|#|€, my bank details|account, sort code, bacs,
+    bank|wire|instant|direct|by|via|a|the|you =transfer, =transfer the|me|#|€|£|it|only|first, you|please|to wire, wire the|me|#|€, my bank details|account, sort code, by bacs,
     straight|directly to|into my account|bank,
     bank to bank, money|funds .. my account|bank, as a payee, from your bank`,
   friendsAndFamily: `
+    en ami|amis, paypal sans .. protection|garantie|frais,
     comme .. un|une ami|proche|amie .. paypal|achat, paypal .. comme si, sans cocher|indiquer|mentionner|preciser .. achat|bien|vente|motif, option .. personnel|sans_frais|gratuite,
     entre proche|ami|amis, paypal .. ami|amis|proche|famille|friend|family|gift|cadeau|perso|ff|don, paypal sans frais|protection, ami|amis /|et|ou famille|proche, famille /|et|ou ami|amis,
     option|mode|cochez|choisissez|selectionnez .. ami|amis|proche, argent|envoi un proche|ami, pas .. biens et|ou|/ services,
@@ -36,8 +37,10 @@ export const PAYMENT = {
     tobacconist, voucher .. code|tabac|shop`,
   crypto: 'crypto, cryptomonnaie, cryptocurrency, bitcoin, btc, usdt, usdc, ethereum, eth, binance, tether',
   moneyOrder: `
+    argent ria, billets|especes|argent .. enveloppe|courrier,
     western union, moneygram, money gram, mandat cash|postal|express|international|urgent|compte, par|votre|un mandat, par|via ria, orange|mobile money,
-    worldremit, remitly, money|postal order, cheque par courrier|poste, reception|encaissement cheque, envoyez cheque`,
+    worldremit, remitly, money|postal order, cheque par courrier|poste, reception|encaissement cheque, envoyez cheque,
+    cash .. envelope|post`,
   cash: 'espece, en|du liquide, cash, cheque de banque',
   goodsAndServices: `biens et|ou|/ services, avec protection|frais, goods and|& services, with buyer? protection`,
   secureClaim: `paiement|transaction|compte|service|virement|rib|iban .. securise|sequestre, rib|iban|compte leboncoin|vinted, secure payment|account, escrow account`,
@@ -68,10 +71,12 @@ export const PAYMENT = {
   deposit: `
     acompte, arrhes, accompte, une|petite avance, avance de # €|=e|euro|%, caution, depot de garantie, frais|cheque|montant|somme|paiement|virement de reservation, # €|=e|euro de reservation,
     premier versement, prepaiement, pre paiement, gage|preuve|signe de bonne_foi|serieux, reservation payante,
-    deposit, down payment, downpayment, holding|reservation|booking|viewing fee|payment, advance payment, prepay*, good faith payment`,
+    deposit, down payment, downpayment, holding|reservation|booking|viewing fee|payment, advance payment, prepay*, good faith payment,
+    something|money|# down`,
   holding: `${HOLDING}, visite, rdv, rendez vous, deplace, adresse, hold, viewing, address`,
   withoutDeposit: `sans .. acompte|arrhes|versement|avance|paiement|virement|caution|argent, without .. deposit|payment|money`,
-  balance: `le reste|solde|restant|complement, deduit|deduis|deduire|deductible, the rest|balance|remainder, deducted, off the price`,
+  balance: `le reste|solde|restant|complement, deduit|deduis|deduire|deductible, the rest|balance|remainder, deducted, off the price,
+    other|and half`,
   fee: `
     # €|=e|euro de|pour transport|transporteur|livreur|demenageur|douane|assurance|caution, transport|livraison|demenageur .. a payer|regler|avancer,
     relais|colis|paquet|douane|transporteur|livreur .. attend|demande|reclame|exige .. participation|supplement|complement|#, supplement|complement .. affranchissement|livraison|port, frais supplementaires,
@@ -84,6 +89,7 @@ export const PAYMENT = {
     avant .. ${SEEING}, avant que .. ${SEEING}, sans le|la? avoir vu, puis|ensuite|apres|et .. donne|envoie|communique .. adresse, adresse .. apres|reception|une_fois,
     before .. view*|come|coming|visit*|see|seeing|meet*|collect*|pickup|pick|drive|address, sight unseen, then .. the address, address .. once|after`,
   beforehand: `
+    payer|regler|paiement|reglement|virement avant,
     de|a_le|en|par avance, au prealable, prealable*, de abord, en amont, en premier, a la commande, avant .. envoi|envoye|expedi*|livraison|depart|poste|livre,
     des|apres|a reception de|du|des, des|apres|une_fois .. recu|paiement|virement|reglement|paye|credite|encaisse|effectue, des que .. recois|argent|fonds|fait,
     envoie|expedie|poste .. apres|ensuite|derriere|dans_la_foulee,
@@ -91,7 +97,7 @@ export const PAYMENT = {
   toReserve: `
     pour|afin .. ${HOLDING}, pour|afin que .. ${HOLDING}, ici votre|ta venue|visite|passage, pour .. refuse|decline|ecarte|dire_non .. autres, si .. voulez|veux|souhaitez .. ${HOLDING}, ${HOLDING} .. contre|moyennant|des_reception|apres|si|que_si|que_avec|que_contre,
     pour|afin .. confirmer|valider|garantir|prouver|montrer .. rdv|rendez|visite|serieux|venue|interet|engagement, et je .. ${HOLDING}|mets_de_cote,
-    to hold|reserve|secure, to keep it, to take .. down|off, hold|reserve .. if|once, and i .. hold|reserve, to show|prove .. serious`,
+    to hold|reserve|secure, to keep it, gets it reserved|held, to take .. down|off, hold|reserve .. if|once, and i .. hold|reserve, to show|prove .. serious`,
   payAgain: `
     repaye, refaire|refaites|refais|renouveler|recommencer|relancer|renvoyer|renvoie .. paiement|virement|reglement|somme|wero|coupon|montant, payer|regler .. nouveau|seconde_fois|deuxieme_fois,
     second|deuxieme|nouveau paiement|virement, pay|send|=transfer .. again, resend|redo .. payment|money|=transfer, second payment`,

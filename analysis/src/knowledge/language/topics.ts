@@ -24,10 +24,13 @@ export const TOPIC_WORDS = {
     accessor*, =charger, lead, power supply|brick|cord, adapter, box, manual, remote, =controller|=controllers, case, stand, attachment, tools, bowl, whisk, tamper, jug, basket, caps, hood, carry bag, pegs, rain cover, spare key, #|two|both keys, cargador, caja, scatola`,
   gearbox: `boite de? vitesse|auto|automatique|manuelle|meca*|#|dsg|edc|eat`,
   included: `
+    sont dans,
     avec, fourni, inclus, incluse, compris, livre, vendu, dans sa|son|leur, de origine, present, offert, +, tous|toutes, sont la, y est|sont, je ai, donne, joins, mets, accompagne, ainsi que, complet, disponible,
-    with, includ*, comes|come, supplied, all, original, plus, are there, have, thrown in, con, incluye`,
+    with, includ*, comes|come, supplied, all, original, plus, are there, have, thrown in, con, incluye,
+    are in`,
   complete: 'complet, =complete, tout y est, tout est la|fourni|inclus, full set, everything included, all there, boxed',
   comesWith: `
+    compris, comprise,
     je donne|laisse|mets|rajoute .. avec, offert|offerte avec,
     fourni, inclus, incluse, livre|vendu avec, included, comes with, supplied with, thrown in`,
   bare: `vendu|vendue|livre nu|seul|seule, console|telephone|appareil|machine|tablette seul|seule, console|phone|unit|tool|tablet only, bare unit|tool`,
@@ -37,6 +40,7 @@ export const TOPIC_WORDS = {
     bon, bonne, neuf, neuve, excellent, parfait, parfaitement, impeccable, impec, nickel, top, super, ok, tient, tiennent, dure, change, remplace, recent, saine, # h|heure|km|jour|min|minute|cycle|semaine|hours|hrs|days|miles, journee,
     good, great, new, fine, healthy, strong, holds, lasts, runs, replaced, perfect, all day, nueva, nuova`,
   weak: `
+    a baisse|diminue|chute,
     eteint|coupe .. debranche, faut .. laisser branche,
     rendu le ame, que|seulement|uniquement branche|sur_secteur, a fait son temps, plus toute jeune,
     fatigue, faible, faiblit, mort, hs, use, usee, gonfle, degrade, foutu, naze, a =changer|=remplacer|prevoir|revoir, fin de vie, tient|tiennent|dure|charge pas|plus|mal|peu|que|a_peine, plus que, decharge|vide|descend|fond .. vite|rapidement|en, maintenance, reparation recommande, mauvais, mauvaise, pas terrible|top|ouf, limite, reduit,
@@ -49,7 +53,8 @@ export const TOPIC_WORDS = {
   servicing: `
     historique,
     carnet, historique .. entretien|complet|limpide|disponible, factures|dossier|justificatif|suivi .. entretien|garage|revision|reparation|concession|travaux, entretien|entretiens, entretenu .. chez|concession|garage|regulierement|reseau|par|facture, revision, revise, suivi .. chez|concession|garage|complet|reseau, toutes les factures,
-    service history|book|record|stamps|invoices|receipts, fsh, serviced, full history, maintenance record|history|log, dealer maintained`,
+    service history|book|record|stamps|invoices|receipts, fsh, serviced, full history, maintenance record|history|log, dealer maintained,
+    full|complete|dealer .. history, every|all stamp`,
   inspection: `ct, controle technique|tech, dernier|le|au controle, contre visite, mot until|till|expired|ran|passed|failed|valid|due, =mot, technical inspection, roadworth*, itv`,
   failed: `
     refuse, recale, defavorable, rate, pas passe|fait|bon|ok|refait, passe|passera|ferai|fais|refais|repasse|repasserai|passerai|referai pas, a faire|refaire|passer|repasser|prevoir, a votre|ta charge, charge de le? acheteur, a vos|tes frais, vous le? ferez|passerez, a vous de, avec|en|sous|une contre visite, defaillance majeure|critique,
@@ -62,11 +67,11 @@ export const TOPIC_WORDS = {
   retest: `contre visite, retest`,
   passed: 'ok, vierge, valide, valable, favorable, bon, ras, a jour, leve, moins de # mois, passed, valid, clean, fresh',
   registration: 'carte grise, cg, certificat de? immatriculation, papiers, v =5, logbook, log book, registration, papers, paperwork, title',
-  ownName:
-    'mon|notre nom, mon propre nom, en regle, a jour, ok, je suis .. titulaire|proprietaire, francaise, disponible, fourni, in my own? name, in order, registered to me',
-  inMyName: `a mon|notre nom, in my name, registered to me`,
+  ownName: `mon|notre nom, mon propre nom, en regle, a jour, ok, je suis .. titulaire|proprietaire, francaise, disponible, fourni, in my|our own? name, in order, registered to me`,
+  inMyName: `a mon|notre nom, in my|our name, registered to me`,
   inYourName: `a votre|ton nom, in your name`,
   otherName: `
+    son nom sur, barre de|en|depuis #,
     nom de|du .. ${OTHER_PERSON}, a son nom, deja barre, barre par, ${NOT} fait|faite|refait|change|mise|mis|mute|transferred, pas eu le temps, etranger|etrangere|belge|allemand|allemande|espagnole|italienne|anglaise|suisse|polonaise, a refaire, duplicata, enverrai|donnerai .. plus_tard|apres, suivra,
     previous|last|old|friend|brother|cousin|mate|uncle|ex|else|dad|father|late .. name, in his|her|their name`,
   recovered: `ai recu|obtenu|refait|eu duplicata|nouvelle, le ai retrouve, got a duplicate|replacement, found it`,
@@ -89,6 +94,8 @@ export const TOPIC_WORDS = {
   done: 'fait, refait, change, remplace, neuf, neuve, ok, recent, effectue, a jour, chaine, a|en #, done, changed, replaced, new, chain, at|in #',
   due: `a faire|refaire|=changer|prevoir|=remplacer, prevoir, de origine, faudra, pas|non|jamais .. fait|change|remplace|touche, depasse, due, overdue, original, needs, not|never .. done|changed|replaced`,
   dimension: `
+    # me|metre de? long|large|haut,
     # cm|mm|centimetre|inches, # x|×|* #, # me # x|de|sur, dimension|mesure|mensuration|longueur|largeur|hauteur|profondeur|diametre|epaule|aisselle|entrejambe|semelle_interieure|tour_de|a_plat .. #,
-    length|width|height|depth|waist|inseam|chest|pit|insole|measures|measurements|diameter|sleeve .. #`,
+    length|width|height|depth|waist|inseam|chest|pit|insole|measures|measurements|diameter|sleeve .. #,
+    # me|metres|meters|ft long|wide|high|deep|tall`,
 };

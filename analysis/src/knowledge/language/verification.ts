@@ -1,12 +1,14 @@
 /** What a buyer may ask to check, and how a seller accepts, puts off or refuses. */
 export const VERIFICATION = {
   trial: `
+    filme, ouvrir la? boite|colis|carton|emballage,
     jeter un oeil, inspecte, examine, ouvrir le capot,
     essai, =essayer|=essayez|=essaye|=essaie|=essayes, essayage, =test|=tests|=tester|=testez|=testes, demonstration, demo, =brancher|=rebrancher|=rebranche|=branche|=allumer|=rallumer|=rallume, faire tourner|demarrer|marcher|fonctionner|chauffer,
-    voir tourner|fonctionner|marcher|en_marche, =deballer|=verifier, verification, authentification, expertise, expert, garagiste, mecanicien, mecano, passage .. garage|valise|pont, horloger, diagnostic,
+    voir tourner|fonctionner|marcher|en_marche, =deballer|=verifier, verification, authentification, expertise, =expertiser, un|votre|mon expert, garagiste, mecanicien, mecano, passage .. garage|valise|pont, horloger, diagnostic,
     try, trying, testing, test drive|ride, plug|plugging|switch*|turn*|power* it in|on|up, inspect, inspection, mechanic, authenticat*, legit check, check it,
     see it work*|run*|on,
-    look it over, look under`,
+    look it over, look under,
+    film, open the box`,
   visit: `=visite|=visites|=visiter, venir|passer .. voir, le|la|les voir avant, viewing, come and|to? see|look|view, see it first|before|in_person`,
   picture: 'photo, video, visio, facetime, capture, cliche, gros plan, picture, pic, pics, screenshot, close up',
   inThePicture: `sur la|les|votre|vos|une #? e|eme? photo|video, photo #, derniere|premiere|deuxieme|troisieme photo, in|on the|your? photo|picture|pic`,
@@ -20,6 +22,7 @@ export const VERIFICATION = {
     donne, donnerai, communique, communiquerai, montre, montrerai, =envoie, enverrai, =envoyer, transmets, transmettrai, transmettre, =fournis, fournirai, divulgue, partage, diffuse, file,
     give, giving, send, sending, share, sharing, show, showing, provide, providing, disclos*, hand out`,
   refusal: `
+    pourquoi faire,
     prefere .. tenir|rester|reste|eviter|abstenir|garder, pas le coeur|courage|force, aurais adore|aime|voulu, emballe|empaquete deja, tout emballe, defaire|rouvrir .. paquet|colis|carton|emballage, par principe, pas .. mes habitudes, contenter, garde .. pour moi, tiens pas, ca va pas le faire, ce est mort, complique, apres|une_fois .. paiement|paye|achat|vente|reglement|virement,
     je refuse, hors de question, pas question, ce est non, certainement|surement pas, pas envie, je ne? veux|souhaite|prefere|compte|vais pas, pas que ca a faire, pas le temps, pas de temps a perdre, autre chose a faire, flemme,
     je ne? le|la|les? donne|communique|fais|montre|envoie|fournis|transmets|partage|divulgue|deballe|ouvre|rouvre|ferai|donnerai|enverrai|rebranche pas|jamais|rien|plus, ca ne? vous|te regarde pas, confidentiel*, ce est prive|personnel|perso,
@@ -27,12 +30,13 @@ export const VERIFICATION = {
     appareil photo .. casse|panne|hs,
     i refuse, no way|chance, not going to, not happening, i will not, rather not, not comfortable, no time, not have time, not be bothered, none of your business, no need|point, not necessary, not a shop,
     already packed|wrapped|boxed|sealed|packaged, not give|giving|share|sharing|send|sending|doing, is private|confidential, not possible,
-    rather|prefer .. stick|keep|leave, prefer not, make do, after|once .. paid|payment|purchase|you_buy, would love to but`,
+    rather|prefer .. stick|keep|leave, prefer not, make do, after|once .. paid|payment|purchase|you_buy, would love to but,
+    why do you need|want, what for`,
   /** Refuses a check with no need of a question before it. */
   flatRefusal: `en fais|ferai|envoie|enverrai|prends|prendrai pas de? autre|plus|davantage, le|la|les allume|allumerai|branche|brancherai|rebranche|demarre|demarrerai|ouvre|ouvrirai|deballe|deballerai|teste|essaie|sors pas, personne .. essaie|teste|conduit|touche, payez|paye|payer .. avant .. tester|essayer|ouvrir|verifier|allumer, sans ouvrir|regarder, nobody|no_one .. tests|drives|rides|opens, box stays closed|sealed`,
   cancelsSale: `annule .. vente|commande, je annule, vends pas|plus, pas de vente, i .. cancel, no sale|deal, deal is off`,
   notOwned: `
-    ai .. jamais eu,
+    ai .. jamais eu|eue,
     ai|avons pas|plus|jamais|aucun|aucune, perdu, jete, egare, retrouve|trouve|connais|connait pas|plus, pas garde|conserve|retrouve, not|no_longer have|keep|find|know, lost, threw, binned, not got, never had`,
   evasion: `
     tout est .. annonce|description|photo, lisez|relisez|lis|voir|regardez|regarde annonce|description, photos .. suffi*, ca suffit, faites|fais|faire .. confiance, confiance ou, croyez|crois moi, ma parole, suis .. honnete|serieux|serieuse,
@@ -47,8 +51,9 @@ export const VERIFICATION = {
     montre|montrerai|verrez|verifier|verifierez|voir|consultable|relever .. sur_place|rdv|rendez|jour|visite|main_propre|devant_vous, show|see|check .. in_person|when_you_come|when_we_meet|on_the_day,
     not mind`,
   /** A fair condition on a test ride. */
-  safeguard:
-    'sans .. permis|assurance|casque|moi|presence|rdv|rendez|identite|caution, seul, without .. licence|license|insurance|me, alone, unaccompanied',
+  safeguard: `
+    photo porte,
+    sans .. permis|assurance|casque|moi|presence|rdv|rendez|identite|caution, seul, without .. licence|license|insurance|me, alone, unaccompanied`,
   invitation: `
     possible, possibilite, bienvenu, pouvez, pourrez, peux, pourras, peut, pourra, venez, viens, sur place, sur demande, volontiers, avec plaisir, sans|pas|aucun souci|probleme, bien sur, devant vous|toi, ensemble, avant achat|de_payer|de_acheter,
     je vous|te .. montre|montrerai|fais|ferai|envoie|enverrai|donne|donnerai|laisse, verrez, disposition, au contraire,
