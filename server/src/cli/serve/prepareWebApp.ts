@@ -16,7 +16,13 @@ function lastChange(path: string): number {
   return Math.max(stats.mtimeMs, ...sources.map(name => lastChange(join(path, name))));
 }
 
-async function build(): Promise<void> {
+/** An installed package holds the built app without its sources. */
+function needsBuilding(): boolean {
+  if (!existsSync(join(PATHS.app, 'package.json'))) return false;
+  return Math.max(lastChange(PATHS.app), lastChange(PATHS.contract)) > lastChange(join(PATHS.builtApp, 'index.html'));
+}
+
+export async function buildWebApp(): Promise<void> {
   process.stdout.write('Building the web app. The first time takes about a minute.\n');
   // With no server address, the web app talks to the server that served it.
   const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_PUBLIC_SERVER_URL: '' };
@@ -34,6 +40,6 @@ export async function prepareWebApp({ ROLE, WEB_DIR }: Config): Promise<string |
     if (!existsSync(join(WEB_DIR, 'index.html'))) throw new StartupError(`WEB_DIR: there is no index.html in ${WEB_DIR}`);
     return resolve(WEB_DIR);
   }
-  if (Math.max(lastChange(PATHS.app), lastChange(PATHS.contract)) > lastChange(join(PATHS.builtApp, 'index.html'))) await build();
+  if (needsBuilding()) await buildWebApp();
   return PATHS.builtApp;
 }

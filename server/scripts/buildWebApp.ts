@@ -1,0 +1,3 @@
+import { buildWebApp } from '../src/cli/serve/prepareWebApp.ts';
+
+await buildWebApp();
