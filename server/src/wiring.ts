@@ -56,9 +56,14 @@ async function openDatabase(config: Config, logger: Logger): Promise<DatabaseEng
   return EmbeddedDatabase.open(config.DATA_DIR);
 }
 
-async function openMediaStore({ config, database }: Platform): Promise<MediaStore> {
-  // Each database has its own root, or one pointed at another's files would sweep them all away as orphans.
-  const root = await database.systemStatement(tx => stateOf(tx, 'installation_id', randomUUID()));
+/** Each database has its own root, or one pointed at another's files would sweep them all away as orphans. */
+export function mediaRootOf({ database }: Platform): Promise<string> {
+  return database.systemStatement(tx => stateOf(tx, 'installation_id', randomUUID()));
+}
+
+async function openMediaStore(platform: Platform): Promise<MediaStore> {
+  const { config } = platform;
+  const root = await mediaRootOf(platform);
   if (!config.S3_BUCKET) return new DiskMediaStore(join(config.DATA_DIR, 'media', root));
   const { S3MediaStore } = await import('./gateways/media/S3MediaStore.ts');
   const credentials = { accessKeyId: config.S3_ACCESS_KEY_ID, secretAccessKey: config.S3_SECRET_ACCESS_KEY };

@@ -1,5 +1,4 @@
 import { readFile } from 'node:fs/promises';
-import { resolve } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { parseArgs } from 'node:util';
 import { ApiError } from '@analyser/contract/schemas/errors';
@@ -13,6 +12,7 @@ import { caseSchema } from './analyse/caseSchema.ts';
 import type { ImageFiles } from './analyse/ImageFiles.ts';
 import { jsonResult } from './analyse/jsonResult.ts';
 import { readableReport } from './analyse/readableReport.ts';
+import { typedPath } from './typedPath.ts';
 
 const USAGE = `Usage:
   analyse FILE pickup|delivery [--locale fr|en] [--url LINK] [--note TEXT] [--reply FILE]...
@@ -60,8 +60,7 @@ function analyseLines(runner: CaseRunner): Promise<void> {
 }
 
 async function analyseFile(runner: CaseRunner, file: string, replies: string[], fields: object): Promise<void> {
-  // npm runs scripts from the project's root, and tells in INIT_CWD where the command was typed.
-  const read = (path: string): Promise<string> => readFile(resolve(process.env.INIT_CWD ?? '', path), 'utf8');
+  const read = (path: string): Promise<string> => readFile(typedPath(path), 'utf8');
   try {
     const sellerEntries = await Promise.all(replies.map(async path => ({ text: await read(path) })));
     const { ad, analysis } = await runner.run(caseSchema.parse({ ...fields, pastedText: await read(file), sellerEntries }));

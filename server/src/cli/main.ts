@@ -1,3 +1,4 @@
+#!/usr/bin/env node
 import { existsSync } from 'node:fs';
 import { StartupError } from '../StartupError.ts';
 
@@ -11,6 +12,9 @@ const COMMANDS = new Map<string, Command>([
   ['serve', { summary: 'Serve the API and the web app', load: () => import('./serve.ts') }],
   ['analyse', { summary: 'Analyse an ad from a text file, or cases from standard input', load: () => import('./analyse.ts') }],
   ['compact', { summary: 'Finish pending deletions and erase their bytes from the data folder', load: () => import('./compact.ts') }],
+  ['backup', { summary: 'Save the embedded database and its images to a file', load: () => import('./backup.ts') }],
+  ['restore', { summary: 'Fill an empty data folder from a backup', load: () => import('./restore.ts') }],
+  ['move', { summary: 'Copy the embedded data to the PostgreSQL database at DATABASE_URL', load: () => import('./move.ts') }],
 ]);
 
 const USAGE = [

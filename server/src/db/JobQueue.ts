@@ -31,6 +31,11 @@ interface Jobs {
 
 type JobName = keyof Jobs;
 
+interface UnfinishedJob {
+  name: JobName;
+  data: Jobs[JobName];
+}
+
 /** A job whose worker misses its heartbeats runs again, so every handler is safe to repeat. */
 const PROMPT = { notify: true, heartbeatSeconds: 10, retryLimit: 5, retryDelay: 1, deleteAfterSeconds: 600 };
 const PERSISTENT = { ...PROMPT, retryLimit: 50, retryBackoff: true, retryDelayMax: 3600 };
@@ -100,6 +105,12 @@ export class JobQueue {
   /** Removes the record of every job about this user or ad, whatever its state. */
   async forget(tx: Tx, subject: { userId: string } | { adId: string }): Promise<void> {
     await tx.execute(sql`delete from pgboss.job where data @> ${JSON.stringify(subject)}::text::jsonb`);
+  }
+
+  /** Every job that is waiting, or was running when its process ended. */
+  async unfinished(tx: Tx): Promise<UnfinishedJob[]> {
+    const { rows } = await tx.execute(sql`select name, data from pgboss.job where state < 'completed' order by created_on`);
+    return (rows as UnfinishedJob[]).filter(({ name }) => name in QUEUES);
   }
 
   /** Lets running jobs finish first. */

@@ -62,3 +62,7 @@ export async function deleteUserContent(tx: Tx, userId: string): Promise<void> {
 export async function deleteUser(tx: Tx, userId: string): Promise<void> {
   await tx.delete(users).where(eq(users.id, userId));
 }
+
+export async function countUsers(tx: Tx): Promise<number> {
+  return tx.$count(users);
+}
