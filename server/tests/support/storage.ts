@@ -14,7 +14,7 @@ export const onPostgres = Boolean(CLUSTER_URL);
 /** Creating an embedded database takes seconds, so one is made for each set of migrations, then copied. */
 async function embeddedTemplate() {
   const names = (await readdir(PATHS.migrations)).filter(name => name.endsWith('.sql'));
-  const sources = await Promise.all([...names, '../package.json'].map(name => readFile(join(PATHS.migrations, name), 'utf8')));
+  const sources = await Promise.all([...names, '../../package.json'].map(name => readFile(join(PATHS.migrations, name), 'utf8')));
   const template = join(PATHS.migrations, '../../node_modules/.cache/test-databases', hash('sha1', sources.join()));
   if (!existsSync(template)) {
     const draft = `${template}-${randomUUID()}`;
