@@ -17,13 +17,23 @@ interface GoodsObservation extends Observation {
 }
 
 /** In rows' worth of trust in the catalogue, by a term's first word. Market levels are left to the data. */
-const PENALTIES: Record<string, number> = { market: 1, condition: 2, tier: 40, kind: 12, brand: 8, model: 10, word: 25, site: 3 };
+const PENALTIES: Record<string, number> = {
+  market: 1,
+  condition: 2,
+  tier: 40,
+  kind: 12,
+  brand: 8,
+  model: 10,
+  word: 25,
+  site: 0.3,
+  date: 300,
+};
 const USUAL_PENALTY = 10;
 const MIN_ROWS = 10;
 const MIN_ROWS_FOR_A_WORD = 40;
 const OUTLIER_FROM = 0.25;
 const HALF_LIFE_YEARS = 4;
-const SHARE_IN_RANGE = 0.68;
+const SHARE_IN_RANGE = 0.7;
 const ROWS_OF_TRUST_IN_USUAL_SPREAD = 25;
 /** Most model-level rows are recent iPhones, whose prices agree more closely than those of other goods. */
 const NARROWEST_SPREAD = 0.17;
@@ -39,7 +49,7 @@ function observe({ input, askedCents }: Sample): GoodsObservation[] {
       terms: { ...marketTerms(input, goods, euros), ...corrections },
       target: Math.log(toMajorUnits(askedCents) / euros),
       weight: 0.5 ** (Math.max(0, REFERENCE_YEAR - yearOf(input.asOf)) / HALF_LIFE_YEARS),
-      group: spreadGroup(goods, { euros, basis }),
+      group: spreadGroup(goods, basis),
       usualSpread: USUAL_SPREADS[basis.level],
     },
   ];

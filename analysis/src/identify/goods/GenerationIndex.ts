@@ -6,6 +6,7 @@ const UNITS = new Set('go to g l kg w v k h hz mm cm ah pouces % an ans mois en 
 const SOLD_ALONG = new Set('manettes jeux batteries joycons coques controllers games mandos juegos'.split(' '));
 const VARIANT_SUFFIXES = new Set('pro max ultra lite mini air fe mark'.split(' '));
 const LAST_SEQUEL = 4;
+const CHIP = 'm';
 
 const hasGenerations = ({ kind }: Model): boolean => kind.sector.category === 'electronics' || ['kitchen', 'care'].includes(kind.sector.id);
 
@@ -33,18 +34,28 @@ function generationAt(words: string[], position: number): number | null {
   return Number.isInteger(generation) && !UNITS.has(next) && !counts ? generation : null;
 }
 
+/** Apple's computers and tablets are numbered by their chip, wherever it stands in the title. */
+function chipOf({ qualifiers }: Naming<Model>): string[] {
+  const number = qualifiers.flat().find(qualifier => /^m\d$/.test(qualifier))?.[1];
+  return number ? [CHIP, number] : [];
+}
+
 /** Knows how far each numbered series goes ("iphone" to 17), so that a later one is not mistaken for an old one. */
 export class GenerationIndex {
   private readonly latest = new Map<string, Map<Brand, Naming<Model> & { generation: number }>>();
 
   constructor(namings: Naming<Model>[]) {
     for (const naming of namings.filter(({ entry }) => hasGenerations(entry))) {
-      const position = naming.words.findIndex(isNumber);
+      const words = [...naming.words, ...chipOf(naming)];
+      const position = words.findIndex(isNumber);
       if (position < 1) continue;
-      const stem = keyOf(naming.words.slice(0, position));
-      const generation = Number(naming.words[position]);
+      const stem = keyOf(words.slice(position < naming.words.length ? 0 : naming.words.length, position));
+      const generation = Number(words[position]);
       const byBrand = this.latest.get(stem) ?? new Map();
-      if (generation > (byBrand.get(naming.entry.brand)?.generation ?? 0)) byBrand.set(naming.entry.brand, { ...naming, generation });
+      const known = byBrand.get(naming.entry.brand);
+      // The date decides, since numbers do not always rise: the TM5 followed the TM31.
+      const lead = known ? naming.entry.released - known.entry.released || generation - known.generation : 1;
+      if (lead > 0) byBrand.set(naming.entry.brand, { ...naming, generation });
       this.latest.set(stem, byBrand);
     }
   }
@@ -55,9 +66,9 @@ export class GenerationIndex {
       const sequel = hasGenerations(named.entry) && !named.entry.broad ? (generationAt(words, named.end) ?? 0) : 0;
       const isQualifier = named.qualifiers.flat().some(qualifier => parseInt(qualifier) === sequel);
       if (sequel >= 2 && sequel <= LAST_SEQUEL && !isQualifier) return named.entry;
-      if (named.words.some(isNumber) || named.qualifiers.length > 0) return null;
     }
-    for (const { key, end } of phrases) {
+    const isPrecise = named && (named.words.some(isNumber) || named.qualifiers.length > 0);
+    for (const { key, end } of isPrecise ? phrases.filter(phrase => phrase.key === CHIP) : phrases) {
       for (const [brand, { entry, famous, generation }] of this.latest.get(key) ?? []) {
         const stated = generationAt(words, end) ?? 0;
         const isNearSuccessor = stated > generation && stated <= generation * 1.25 + 3;

@@ -56,7 +56,8 @@ export function describeGoods(item: Item, { title, brands, newerThanKnown }: Rec
   const { kind, model } = item;
   const headline = [...ad.title, ',', ...ad.specifications];
   const text = headline.join(' ');
-  const brand = model?.brand ?? chooseBrand(brands, kind);
+  // The brand beside a case or a charger is that of the device that it fits.
+  const brand = model?.brand ?? (isAccessory(kind) && kind.sector.id === 'gadget' ? null : chooseBrand(brands, kind));
   const features = model ? [] : FEATURES.filter(({ sectorIds, pattern }) => sectorIds.includes(kind.sector.id) && pattern.test(text));
   const isPricedByParts = kind.sector.id === 'computer' && !model && brand?.name !== 'Apple';
   return {

@@ -75,7 +75,7 @@ function leadingModel(models: Mention<Model>[], named: Kind | undefined): Mentio
 
 /** English puts the thing sold last: "iPhone 13 case", "bike helmet". */
 function englishHead(item: Item, { words, englishKinds, nativeKinds }: Scan, kinds: Mention<Kind>[]): Item | undefined {
-  if (!item.model && !englishKinds.some(({ end }) => end === item.end)) return undefined;
+  if (!item.model && item.kind.sector.id !== 'gaming' && !englishKinds.some(({ end }) => end === item.end)) return undefined;
   const isOnlyEnglish = (kind: Span): boolean => !nativeKinds.some(({ start, end }) => start === kind.start && end === kind.end);
   const head = kinds.find(kind => kind.start >= item.end && kind.start <= item.end + 1 && isOnlyEnglish(kind));
   if (!head || is(head.entry, 'vague') || is(head.entry, 'general')) return undefined;

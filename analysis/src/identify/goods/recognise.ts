@@ -70,7 +70,8 @@ function readTitleLeniently(ad: AdWords): Omit<Recognition, 'newerThanKnown'> {
   const words = mendTypos(ad.title);
   if (words.every((word, at) => word === ad.title[at])) return typed;
   const mended = readTitle(words, ad);
-  return !typed.item || mended.item?.kind.sector === typed.item.kind.sector ? mended : typed;
+  const opensTitle = mended.item?.start === 0 && typed.item?.start !== 0;
+  return !typed.item || opensTitle || mended.item?.kind.sector === typed.item.kind.sector ? mended : typed;
 }
 
 /** Finds the item and its brand, trusting the title first. */

@@ -27,7 +27,9 @@ const brandIndex = new AliasIndex(BRANDS.values(), ({ aliases }) => aliases);
 const modelIndex = new AliasIndex(MODELS, ({ aliases }) => aliases);
 const generations = new GenerationIndex(modelIndex.namings);
 
-export const VOCABULARY = new Set([kindIndex, brandIndex].flatMap(index => index.namings.flatMap(({ words }) => words)));
+export const VOCABULARY = new Set(
+  [kindIndex, englishKindIndex, brandIndex, modelIndex].flatMap(index => index.namings.flatMap(({ words }) => words))
+);
 
 /** Drops what is only a piece of a fuller name: the "table" of "table de mixage". */
 function fullest<Entry>(mentions: Mention<Entry>[]): Mention<Entry>[] {
@@ -37,6 +39,11 @@ function fullest<Entry>(mentions: Mention<Entry>[]): Mention<Entry>[] {
     if (!last || !overlap(last, mention) || (last.start === mention.start && last.weight === mention.weight)) kept.push(mention);
   }
   return kept;
+}
+
+/** The "balance" of "New Balance" is no pair of scales. */
+function endsBrandName(kind: Mention<Kind>, brands: Mention<Brand>[]): boolean {
+  return brands.some(({ start, end, entry }) => kind.start > start && kind.end <= end && !entry.factors.has(kind.entry.sector.id));
 }
 
 /** Fashion sellers borrow famous names for look-alikes, so there another brand rules the model out. */
@@ -52,13 +59,7 @@ export function scan(words: string[], statedBrands: Brand[] = []): Scan {
   const allBrands = [...statedBrands, ...brands.map(({ entry }) => entry)];
   const nativeKinds = kindIndex.find(phrases);
   const englishKinds = englishKindIndex.find(phrases);
-  // The "balance" of "New Balance" is no pair of scales.
-  const isInBrand = (kind: Mention<Kind>): boolean =>
-    brands.some(
-      brand =>
-        overlap(brand, kind) && brand.weight > kind.weight && kind.start > brand.start && !brand.entry.factors.has(kind.entry.sector.id)
-    );
-  const kinds = fullest([...nativeKinds, ...englishKinds].filter(kind => !isInBrand(kind)));
+  const kinds = fullest([...nativeKinds, ...englishKinds].filter(kind => !endsBrandName(kind, brands)));
   const named = modelIndex.find(phrases).filter(mention => isCredible(mention, allBrands));
   const models = named.filter(mention => !endsOnCount(mention, words, named));
   const unknownVariants = fullest(models).filter(mention => hasUnknownSuffix(mention, words));

@@ -1,11 +1,14 @@
 import { fold } from '../../text/fold.ts';
 
 const REWRITES: [RegExp, string][] = [
-  // Amounts go first, so that an asked price repeated in the text is never read as a model or a size.
+  [/[^\S\n]+/g, ' '],
+  // Amounts are dropped, so that an asked price repeated in the text is never read as a model or a size.
   [/(?:\ba )?(?:\b1[ .](?=\d{3}))?\d{1,6}(?:[.,]\d\d)? ?(?:€|euros?\b|eur\b)|\b(?:prix|price) ?:? ?€? ?\d+|€ ?\d+/g, ' , '],
   [/\ba (?:vendre|saisir|debattre|reparer)\b/g, ' , '],
   [/'s\b/g, ''],
   [/œ/g, 'oe'],
+  // These describe the item, where any other "sans" starts a list of what is not sold.
+  [/\b(sans|sin)[ -](?=fil\b|huile|sacs?\b|manches?\b|cable|aceite|bolsa|mangas)/g, '$1'],
   // First names are not trousers.
   [/\bjean[- ](?=pierre|paul|luc|marie|claude|jacques|francois|louis|michel|marc|baptiste|christophe|de la )/g, 'jean'],
   [/''|[”″]/g, '"'],

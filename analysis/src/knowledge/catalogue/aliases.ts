@@ -41,3 +41,6 @@ export function labelOf([pattern = '']: string[]): string {
 export function idOf(label: string): string {
   return fold(label).replace(/[^a-z0-9]+/g, '-');
 }
+
+/** A name with capitals of its own, such as "iPhone", is left alone. */
+export const capitalise = (name: string): string => name.replace(/^\p{Ll}(?!\p{Lu})/u, letter => letter.toUpperCase());

@@ -52,6 +52,13 @@ export const FEATURES: Feature[] = [
     pattern: /\b(?:massif|massive|chene|noyer|teck|merisier|marbre|travertin|oak|walnut|teak|marble)\b/,
     factor: 1.5,
   },
+  {
+    id: 'design',
+    sectorIds: INTERIOR,
+    pattern: /\b(?:chesterfield|club|mid century|cristal|limoges|murano|berbere|persan|signee?)\b/,
+    factor: 1.8,
+  },
+  { id: 'induction', sectorIds: ['white'], pattern: /\b(?:cuisiniere|cooker) .{0,40}induction\b/, factor: 1.8 },
   { id: 'carbon', sectorIds: ['cycle'], pattern: /\b(?:carbone?|ultegra|dura ace|di 2)\b/, factor: 2.2 },
   { id: 'professional', sectorIds: ['white', 'kitchen', 'garden'], pattern: /\b(?:professionnel(?:le)?|industriel(?:le)?)\b/, factor: 2 },
   { id: 'heat-pump', sectorIds: ['white'], pattern: /\b(?:pompe a chaleur|heat pump)\b/, factor: 1.5 },

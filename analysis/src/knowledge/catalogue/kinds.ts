@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Kind } from '../../types/goods.ts';
-import { idOf, labelOf } from './aliases.ts';
+import { capitalise, idOf, labelOf } from './aliases.ts';
 import { APPLIANCE_KINDS } from './kinds/appliances.ts';
 import { ELECTRONICS_KINDS } from './kinds/electronics.ts';
 import { FASHION_KINDS } from './kinds/fashion.ts';
@@ -24,9 +24,6 @@ const traitsCell = wordsCell.pipe(z.array(z.union([flag, quantity, size]))).opti
 
 const heading = z.tuple([referenceCell(SECTORS), z.string().optional(), traitsCell]);
 const row = z.tuple([aliasesCell, aliasesCell, aliasesCell, numberCell, traitsCell]);
-
-/** A name with capitals of its own, such as "iPhone", is left alone. */
-const capitalise = (name: string): string => name.replace(/^\p{Ll}(?!\p{Lu})/u, letter => letter.toUpperCase());
 
 function toKind([[sector, typeId, shared = []], [fr, en, other, usedPrice, own = []]]: [
   z.infer<typeof heading>,

@@ -7,8 +7,8 @@ import { computerPrice } from './computerPrice.ts';
 const SIZE_POWER: Record<SizeUnit, number> = { gb: 0.4, in: 1.7, kg: 0.7, l: 0.5, cm: 0.9, seat: 0.6 };
 /** Within one model, more storage does not also mean a newer device. */
 const MODEL_STORAGE_POWER = 0.14;
-/** Matching chairs or tyres keep their price in a set; anything else is bundled to clear it. */
-const SET_POWER = 0.9;
+/** Matching chairs, tyres or volumes keep their price in a set; anything else is bundled to clear it. */
+const SET_POWER = 0.85;
 const LOT_POWER = 0.62;
 /** A part costs more when it belongs to something dear. */
 const USUAL_HOST_PRICE = 200;
@@ -16,7 +16,7 @@ const HOST_POWER = 0.4;
 const CHILD_FACTOR = 0.55;
 const BRAND_POWER_WITH_PARTS = 0.15;
 /** Extras fetch less than they would alone, and never more than a share of the item. */
-const EXTRA_SHARE = 0.6;
+const EXTRA_SHARE = 0.5;
 const MOST_FROM_EXTRAS = 0.6;
 
 export function brandPremium({ brand, kind, model }: Goods): number {
@@ -49,7 +49,7 @@ export function cataloguePrice(goods: Goods): number {
   const materials = FEATURES.filter(({ id }) => features.includes(id)).reduce((product, { factor }) => product * factor, 1);
   const lot =
     ((quantity ?? kind.usualQuantity) / kind.usualQuantity) **
-    (['furniture', 'motor', 'misc'].includes(kind.sector.id) || model ? SET_POWER : LOT_POWER);
+    (['furniture', 'motor', 'misc', 'media'].includes(kind.sector.id) || model ? SET_POWER : LOT_POWER);
   const host = ((hostPrice ?? USUAL_HOST_PRICE) / USUAL_HOST_PRICE) ** HOST_POWER;
   return base * sizeFactor(goods) * materials ** featureWeight(goods) * lot * host * (forChild ? CHILD_FACTOR : 1);
 }

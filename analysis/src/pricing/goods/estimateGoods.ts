@@ -3,8 +3,9 @@ import type { Confidence } from '@analyser/contract/schemas/enums';
 import fitted from '../../knowledge/catalogue/calibration.json' with { type: 'json' };
 import type { Estimate, EstimateBasis, PricingInput } from '../../types/estimate.ts';
 import type { Goods } from '../../types/goods.ts';
+import { cataloguePrice } from './cataloguePrice.ts';
 import { itemTerms, marketTerms, type Terms } from './terms.ts';
-import { valueGoods, type Valuation } from './valueGoods.ts';
+import { valueGoods } from './valueGoods.ts';
 
 export interface Calibration {
   coefficients: Terms;
@@ -13,9 +14,10 @@ export interface Calibration {
 }
 
 /** Model-labelled, for the groups that no listings cover. */
-export const USUAL_SPREADS: Record<EstimateBasis['level'], number> = { model: 0.24, brand: 0.48, kind: 0.62, language_model: 0.62 };
+export const USUAL_SPREADS: Record<EstimateBasis['level'], number> = { model: 0.24, brand: 0.48, kind: 0.7, language_model: 0.7 };
 const DEAR_FROM_EUROS = { model: 250, other: 60 };
-const DEFECT_SPREAD = 0.1;
+/** A fault may cost more than it seems, which lowers only the bottom of the range. */
+const DEFECT_DOUBT = 0.9;
 const SPREAD_FOR_HIGH_CONFIDENCE = 0.33;
 const SPREAD_FOR_MEDIUM_CONFIDENCE = 0.56;
 
@@ -26,9 +28,10 @@ const FLOORS: Record<Confidence, { share: number; fromEuros: number } | null> = 
   low: null,
 };
 
-/** Sellers of something dear look up its price, so they agree more. */
-export function spreadGroup({ kind }: Goods, { euros, basis }: Valuation): string {
-  return `${kind.sector.curve.id}:${basis.level}:${euros >= DEAR_FROM_EUROS[basis.level === 'model' ? 'model' : 'other'] ? 'dear' : 'cheap'}`;
+/** Sellers of something dear look up its price, so they agree more. Wear never changes the group, or it could lift the top of a range. */
+export function spreadGroup(goods: Goods, { level }: EstimateBasis): string {
+  const isDear = cataloguePrice(goods) >= DEAR_FROM_EUROS[level === 'model' ? 'model' : 'other'];
+  return `${goods.kind.sector.curve.id}:${level}:${isDear ? 'dear' : 'cheap'}`;
 }
 
 function confidenceOf(spread: number, { level }: EstimateBasis): Confidence {
@@ -55,11 +58,11 @@ export function estimateGoods(input: PricingInput, { coefficients, spreads }: Ca
   const { euros, basis } = valueGoods(input, goods);
   const terms = Object.entries({ ...marketTerms(input, goods, euros), ...itemTerms(input, goods, euros) });
   const middle = euros * Math.exp(terms.reduce((sum, [term, value]) => sum + value * (coefficients[term] ?? 0), 0));
-  const spread = spreads[spreadGroup(goods, { euros, basis })] ?? USUAL_SPREADS[basis.level];
-  const width = Math.exp(spread + (basis.defects ? DEFECT_SPREAD : 0));
+  const spread = spreads[spreadGroup(goods, basis)] ?? USUAL_SPREADS[basis.level];
+  const width = Math.exp(spread);
   const confidence = confidenceOf(spread, basis);
   return {
-    lowCents: quotedCents(middle / width),
+    lowCents: quotedCents((middle / width) * (basis.defects ? DEFECT_DOUBT : 1)),
     highCents: quotedCents(middle * width),
     confidence,
     floorCents: floorCentsOf(middle, confidence, goods, basis),

@@ -23,7 +23,7 @@ export function marketTerms({ ad, marketplace, evidence, asOf }: PricingInput, g
     'market:refurbisher': Number(isRefurbisher),
     'market:refurbisher:cheapness': isRefurbisher ? Math.log(REFURBISHED_PIVOT / euros) : 0,
     'market:professional': Number(ad.professional),
-    [`market:years-before:${category}`]: yearsBefore,
+    [`date:years-before:${category}`]: yearsBefore,
   };
 }
 

@@ -8,16 +8,17 @@ import { bundleFactor, cataloguePrice } from './cataloguePrice.ts';
 import { batteryFactor, conditionFactor, defectFactor } from './wear.ts';
 
 /** The catalogue's opinion, before calibration. */
-export interface Valuation {
+interface Valuation {
   euros: number;
   basis: EstimateBasis;
 }
 
 /** Even sealed, a private seller must undercut the shops. */
 const MOST_OF_NEW_PRICE = 0.92;
+const LEAST_HEADROOM = 1.05;
 const USUAL_SHARE_OF_NEW_PRICE = 0.45;
-const STATED_PRICE_WEIGHT = 0.5;
-const MOST_FROM_STATED_PRICE = 1.6;
+const STATED_PRICE_WEIGHT = 0.65;
+const MOST_FROM_STATED_PRICE = 2;
 
 function latestNumber({ evidence }: PricingInput, name: FactName): number | undefined {
   return Number(evidence.facts.findLast(fact => fact.name === name)?.value) || undefined;
@@ -25,7 +26,7 @@ function latestNumber({ evidence }: PricingInput, name: FactName): number | unde
 
 /** How far youth and condition can lift a model above its used price. */
 function headroom({ model }: Goods): number {
-  return model && !model.collectable ? Math.max(1.05, (MOST_OF_NEW_PRICE * model.newPrice) / model.usedPrice) : Infinity;
+  return model && !model.collectable ? Math.max(LEAST_HEADROOM, (MOST_OF_NEW_PRICE * model.newPrice) / model.usedPrice) : Infinity;
 }
 
 /** A new price that the seller states is weak evidence, and capped so that inflating it earns little. */

@@ -11,11 +11,11 @@ const CONDITION_FACTORS: Record<Condition, number> = {
   refurbished: 1.03,
   very_good: 1.02,
   good: 0.94,
-  fair: 0.84,
-  for_parts: 0.84,
+  fair: 0.86,
+  for_parts: 0.86,
 };
 const DEAD_FACTOR = 0.38;
-const DEFECT_FACTORS: Record<string, number> = { cosmetic: 0.9, minor: 0.82, major: 0.6, dead: DEAD_FACTOR };
+const DEFECT_FACTORS: Record<string, number> = { cosmetic: 0.93, minor: 0.86, major: 0.65, dead: DEAD_FACTOR };
 
 const USUAL_BATTERY_PERCENT = 90;
 const LOSS_PER_BATTERY_POINT = 0.005;

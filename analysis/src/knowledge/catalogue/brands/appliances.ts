@@ -141,6 +141,10 @@ Miele
 Roborock
 Dreame
 Tineco
+Samsung
+Atlantic
+Thermor
+L'Oréal
 Kärcher
 Janome
 Pfaff

@@ -207,7 +207,7 @@ XGIMI
 Epson
 BenQ
 
-# gaming | 1.1
+# gaming vr | 1.1
 Nintendo
 Sega
 Valve

@@ -165,6 +165,25 @@ Gymshark
 Abercrombie & Fitch, abercrombie
 Brandy Melville
 Caroll
+Marc O'Polo
+Maison 123, un deux trois
+La Fée Maraboutée
+Molly Bracken
+Suncoo
+Freeman T. Porter
+Deeluxe
+Izac
+TBS
+Princesse tam.tam
+Victoria's Secret
+Banana Moon
+Regatta
+O'Neill
+Steve Madden
+Aldo
+Bexley
+Mellow Yellow
+Scalpers
 Sud Express
 Grace & Mila
 ~Lee
@@ -270,6 +289,41 @@ Pinko
 Twinset
 Gérard Darel
 Aubade
+Rossignol
+Haglöfs
+Rab
+Salewa
+Ted Baker
+AllSaints
+Reiss
+Tara Jarmon
+Marella
+Marina Rinaldi
+Patrizia Pepe
+Luisa Spagnoli
+Ekyog
+Chloé Stora
+Petite Mendigote
+Ed Hardy
+True Religion
+Miss Sixty
+Von Dutch
+Edwin
+Nudie Jeans
+Octobre Éditions
+Figaret
+Father & Sons
+Simone Pérèle
+Teva
+Sorel
+Panama Jack
+Buffalo
+Kurt Geiger
+Coccinelle
+Valentino Bags
+Paul Marius
+Pronovias
+Cymbeline
 Lise Charmel
 Samsonite
 Le Tanneur
@@ -375,6 +429,29 @@ Arc'teryx
 Lancel
 Max Mara
 Isabel Marant
+Eric Bompard, bompard
+Eres
+~Soeur
+Zimmermann
+Self-Portrait
+Anine Bing
+Totême
+Lemaire
+Jil Sander
+Marni
+Etro
+Issey Miyake
+Sonia Rykiel
+Mugler
+Stella McCartney
+Evisu
+Avirex
+Paul & Shark
+Norrøna
+Elisabetta Franchi
+Moose Knuckles
+New Rock
+Giorgio Armani
 Acne Studios
 Ami Paris
 Comme des Garçons
@@ -388,7 +465,6 @@ Belstaff
 Sergio Rossi
 Tod's, tods
 Salvatore Ferragamo, ferragamo
-Pronovias
 
 # clothing | 9 | faked
 Stone Island

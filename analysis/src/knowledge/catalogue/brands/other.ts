@@ -76,6 +76,7 @@ Alessi
 
 # home | 10
 Baccarat
+Haviland
 Lalique
 Daum
 Christofle
@@ -153,6 +154,14 @@ Topbike
 
 # cycle | 2.1
 Lapierre
+~Focus
+~Ghost
+~Look
+~Ridley
+Winora
+Tern
+Yuba
+Engwe
 ~Giant
 ~Scott
 ~Trek
@@ -222,6 +231,8 @@ Lionelo
 
 # baby | 1.6
 Maxi-Cosi
+Philips Avent, avent
+Thule
 Britax Römer, britax, romer
 Peg Perego
 Inglesina
@@ -318,6 +329,7 @@ Kettler
 ProForm
 Cornilleau
 Tacx
+~Elite
 Coleman
 
 # sport | 2.8
@@ -403,4 +415,11 @@ Robert Laffont
 # media | 5
 La Pléiade, pléiade
 Taschen
+
+# home | 1.8
+Dior
+Chanel
+Guerlain
+Diptyque
+Tupperware
 `;

@@ -22,7 +22,7 @@ congélateur, congélo | freezer | congelador | 105 | 180l
 cave à vin | wine cooler, wine fridge | | 130
 
 # white | oven
-four [encastrable/pyrolyse] | oven | horno | 75
+four | oven | horno | 75
 four encastrable, four + {encastrable/pyrolyse/catalyse} | built-in oven | | 120
 cuisinière, gazinière | cooker, stove | | 115
 piano de cuisson | range cooker | | 480
@@ -40,7 +40,7 @@ mini-four, petit four, four posable | mini oven | | 35
 
 # kitchen | kitchen-robot
 robot cuiseur | cooking robot | robot de cocina | 140
-robot pâtissier, pétrin | stand mixer | | 75
+robot pâtissier, pétrin, robot + kitchenaid | stand mixer | | 75
 robot de cuisine, robot [ménager/multifonction/culinaire] | food processor | | 40 | general
 multicuiseur, mijoteuse | multicooker, slow cooker | | 50
 
@@ -48,7 +48,7 @@ multicuiseur, mijoteuse | multicooker, slow cooker | | 50
 machine à café, machine [à] {expresso/espresso}, expresso | coffee machine, espresso machine | cafetera | 40
 machine à café à grains, {machine à café/cafetière/expresso} [à/avec] {grain/broyeur/automatique}, {machine à café/cafetière} + {grain/broyeur} | bean-to-cup machine, bean to cup | | 150
 cafetière, percolateur | coffee maker | | 18
-machine à capsules, nespresso, dolce gusto, senseo, tassimo | pod coffee machine | | 28
+machine à capsules, nespresso, dolce gusto, senseo, tassimo | pod coffee machine | | 23
 
 # kitchen | air-fryer
 friteuse sans huile, friteuse à air | air fryer | freidora [de aire] | 50
@@ -81,11 +81,11 @@ aspirateur balai, aspirateur sans fil | cordless vacuum, stick vacuum | | 60
 aspirateur laveur, shampouineuse, injecteur extracteur | floor washer, carpet cleaner | | 100
 
 # care | robot-vacuum
-aspirateur robot, robot {aspirateur/laveur}, ~robot | robot vacuum | robot aspirador, {aspirador/aspiradora} robot | 85
+aspirateur robot, robot {aspirateur/laveur}, ~robot, deebot, roomba | robot vacuum | robot aspirador, {aspirador/aspiradora} robot | 85
 
 # care | hair-styler
 sèche-cheveux | hair dryer | secador | 14
-lisseur, fer à {lisser/boucler/friser}, boucleur, brosse {soufflante/lissante/chauffante} | hair straightener, straighteners, hair styler, curling iron | plancha de pelo | 20
+lisseur, fer à {lisser/boucler/friser}, boucleur, brosse {soufflante/lissante/chauffante}, steampod, multistyler | hair straightener, straighteners, hair styler, curling iron | plancha de pelo | 20
 
 # care | air-conditioner
 climatiseur [mobile], clim, climatisation | air conditioner, air con | aire acondicionado | 160

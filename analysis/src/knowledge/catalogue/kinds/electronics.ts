@@ -99,20 +99,20 @@ console rétro, console retrogaming | retro console | | 55
 borne d'arcade, bartop | arcade cabinet | | 450
 
 # gaming | game-controller | accessory
-manette, joystick, stick arcade | controller, gamepad | mando | 28 | supplied
+manette, joystick, stick arcade | controller, gamepad, xbox controller | mando | 28 | supplied
 volant de jeu, volant {gaming/ps4/ps5/pc/xbox/logitech/thrustmaster/fanatec}, ~volant | racing wheel | | 120
 
 # gaming | video-game | accessory
-jeu vidéo, jeu [de/pour/sur] [nintendo/sony] {switch/ps5/ps4/xbox/playstation/3ds/ds/game boy/gamecube/n64/snes/nes/megadrive/gba}, jeu nintendo, ~jeu, jeu + {switch/ps5/ps4/xbox/playstation/nintendo/gamecube/sega} | video game, ~game | juego, videojuego, gioco, videogioco | 18 | general
+jeu vidéo, jeu [de/pour/sur] [nintendo/sony] {switch/ps5/ps4/xbox/playstation/3ds/ds/game boy/gamecube/n64/snes/nes/megadrive/gba}, ~jeu, jeu + {switch/ps5/ps4/xbox/playstation/gamecube} | video game, ~game | juego, videojuego, gioco, videogioco | 18 | general
 jeu vidéo ancien, jeu [de/pour] {ps3/ps2/ps1/psp/wii/pc/xbox 360} | older video game | | 8
 jeu Nintendo, zelda, [super] mario [kart/party/bros/odyssey], animal crossing, smash bros, splatoon, luigi, kirby, metroid, donkey kong, pikmin, ring fit, pokemon {épée/bouclier/écarlate/violet/arceus/légendes} | Nintendo game | | 32
 jeu de console, fifa, [ea] fc {24/25/26/27}, call of duty, gta, assassin creed, god of war, elden ring, gran turismo, red dead, last of us, hogwarts legacy, final fantasy, resident evil, nba 2k, just dance, far cry, cyberpunk, battlefield, forza, astro bot, ghost of, spider man 2, uncharted | console game | | 20
 
-# gaming | vr-headset
+# vr | vr-headset
 casque VR, casque [de] réalité virtuelle, ~casque | VR headset | gafas vr | 170
 
 # photo | camera
-appareil photo [numérique/compact], bridge | camera, digital camera | camara [de fotos], fotocamera, kamera | 80
+appareil photo [numérique/compact], bridge, lumix, coolpix, powershot, cybershot, finepix | camera, digital camera | camara [de fotos], fotocamera, kamera | 80
 appareil photo reflex, [boîtier] reflex | DSLR camera, dslr | | 220
 appareil photo hybride, {boîtier/appareil} hybride, boîtier nu, ~boîtier | mirrorless camera | | 480
 appareil photo argentique, [appareil/reflex] argentique | film camera | | 60
@@ -184,7 +184,7 @@ dictaphone, cadre photo numérique, station météo, minitel, fax | voice record
 onduleur | UPS battery backup | | 45
 station électrique, ecoflow, bluetti | portable power station | | 380
 batterie externe | power bank | | 15 | accessory
-coque, verre trempé, {film/protection} [d] écran | phone case, screen protector | funda, carcasa, protector [de] [pantalla], cristal templado, custodia, hulle, hoesje | 6 | accessory
+coque, verre trempé, {film/protection} [d] écran | phone case, screen protector, iphone case | funda, carcasa, protector [de] [pantalla], cristal templado, custodia, hulle, hoesje | 6 | accessory
 
 # gadget | | part
 chargeur, alimentation, adaptateur, station de {charge/recharge} | charger, adapter, charging {dock/station/case} | cargador, adaptador, caricatore, ladegerat, estacion [de] carga, adattatore, conector | 13

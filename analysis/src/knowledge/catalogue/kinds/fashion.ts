@@ -6,18 +6,18 @@ export const FASHION_KINDS = `
 # clothing | coat
 manteau, caban, trench, pardessus, duffle coat | coat, overcoat | abrigo, cappotto, mantel, gabardina, casaco | 18
 doudoune, parka, anorak | puffer jacket, puffer, down jacket | plumifero, piumino, daunenjacke, winterjacke, winterjas | 18
-veste, blouson, bomber, coupe vent, imperméable, ciré, softshell | jacket, windbreaker, raincoat | chaqueta, cazadora, giacca, giubbotto, giubbino, jacke, jas, jasje | 12
+veste, blouson, bomber, coupe vent, imperméable, ciré, softshell | jacket, windbreaker, raincoat | chaqueta, cazadora, giacca, giubbotto, giubbino, jacke, jas, jasje | 13.5
 veste en cuir, {blouson/manteau} [en] cuir, perfecto, {veste/blouson} + cuir | leather jacket | lederjacke, giacca [di/in] pelle | 26
 veste de ski, {combinaison/pantalon/manteau/blouson} de ski | ski jacket, ski suit | | 22
 
 # clothing | formal-wear
-costume, smoking, tailleur | suit, tuxedo | traje, completo, abito uomo, anzug, kostuum | 32
+costume, smoking, tailleur | suit, tuxedo | traje, completo, abito uomo, anzug, kostuum | 38
 blazer, veste de costume | blazer | americana, sakko, colbert | 12
 robe de mariée | wedding dress | vestido de novia, abito da sposa, brautkleid, trouwjurk | 170
 robe de soirée, robe de {cocktail/cérémonie/bal} | evening dress, prom dress | vestido [de] {fiesta/noche}, abendkleid, galajurk | 20
 
 # clothing | sports-jersey
-maillot de sport, maillot [de foot/de football/de rugby/de basket] | football shirt, {football/soccer/nba} jersey, {home/away} {shirt/kit} | camiseta [de] futbol, maglia [da] calcio, trikot, voetbalshirt | 19
+maillot de sport, maillot [de foot/de football/de rugby/de basket] | football shirt, {football/soccer/nba} jersey, {home/away} {shirt/kit} | camiseta [de] futbol, maglia [da] calcio, trikot, voetbalshirt | 22
 
 # clothing | clothing
 robe | dress | vestido, vestito, abito, kleid, sommerkleid, jurk, jurkje | 8
@@ -34,7 +34,7 @@ pull, col roulé, marinière | jumper, sweater, pullover | jersey, sueter, magli
 gilet, cardigan | cardigan, waistcoat, vest | chaleco, rebeca, strickjacke, weste | 8
 sweat [shirt/à capuche] | sweatshirt, hoodie, crewneck | sudadera, felpa, kapuzenpullover | 9
 polaire, veste polaire | fleece | forro polar | 9
-survêtement, jogging, ensemble {jogging/survêtement} | tracksuit, joggers, sweatpants | chandal, tuta, trainingsanzug, jogginghose, trainingspak | 11
+survêtement, jogging, ensemble {jogging/survêtement} | tracksuit, joggers, sweatpants | chandal, tuta, trainingsanzug, jogginghose, trainingspak | 13
 legging, collant | leggings, tights | mallas, medias, strumpfhose | 5
 combinaison, salopette, combishort | jumpsuit, dungarees | mono, peto, latzhose | 9
 ensemble, tenue | outfit | conjunto | 9 | vague
@@ -47,7 +47,7 @@ body, grenouillère, barboteuse, dors bien, bodies | bodysuit, babygrow | stramp
 kimono, poncho, cape, caftan, abaya, djellaba | kimono, kaftan | | 13
 déguisement | fancy dress | disfraz, kostum, costume [di] carnevale, cosplay | 11
 vêtements, habits, fringues | clothes, clothing | ropa, vestiti, kleidung, kleding | 9 | vague
-lot de vêtements, lot de {habits/fringues} | clothes bundle | lote [de] ropa, kleiderpaket | 28 | x15
+lot de vêtements, lot de {habits/fringues} | clothes bundle | lote [de] ropa, kleiderpaket | 42 | x15
 
 # shoes | trainers
 baskets, sneakers, tennis, chaussures de {sport/running/course/trail} | trainers, running shoes | zapatillas, deportivas, bambas, scarpe [da] ginnastica, turnschuhe, sportschuhe, laufschuhe, sapatilhas, tenis | 14
@@ -84,7 +84,7 @@ ceinture | belt | cinturon, cintura, gurtel, riem | 8
 # accessory | sunglasses
 lunettes de soleil, lunettes, monture | sunglasses | gafas [de sol], occhiali, sonnenbrille, zonnebril | 12
 
-# accessory | clothing
+# accessory
 écharpe, foulard, châle, étole, snood | scarf, shawl | bufanda, panuelo, sciarpa, schal, sjaal | 6.5
 casquette, bonnet, chapeau, béret, bob | hat, cap, beanie | gorra, gorro, sombrero, cappello, mutze, muts | 6
 gants, moufles | gloves | guantes, guanti, handschuhe | 6

@@ -61,7 +61,7 @@ lustre, suspension, plafonnier, luminaire | ceiling light, chandelier | | 25
 applique, spot, abat jour, projecteur, lanterne | wall light, lampshade | | 14
 ampoule, guirlande, ruban led, néon, réglette | light bulb, fairy lights | bombilla | 7
 miroir | mirror | espejo | 27
-tapis | rug, carpet | alfombra | 40
+tapis | rug, carpet | alfombra | 48
 tapis de bain, tapis de douche, paillasson | bath mat, doormat | | 6
 tableau, peinture, huile sur toile, aquarelle, lithographie, gravure, toile | painting | cuadro, oleo, lienzo | 35
 affiche, poster, sticker | poster | | 10
@@ -96,7 +96,7 @@ boîte, bocal, bocaux, pot, caisse, bac, panier, corbeille, coffret | box, jar, 
 poubelle | bin | | 15
 étendoir, séchoir, tancarville, {table/planche} à repasser, cintres | ironing board, clothes airer | | 14
 coffre-fort | safe box | | 60
-parfum, eau de {toilette/parfum} | perfume | | 30
+parfum, eau de {toilette/parfum} | perfume | | 34
 maquillage, palette, vernis, cosmétique | make-up | | 10
 
 # tool | power-tool
@@ -130,9 +130,9 @@ détecteur de métaux | metal detector | | 160
 échafaudage | scaffold tower | | 230
 carrelette, coupe carrelage | tile cutter | | 30
 diable, transpalette, tréteaux, chariot | sack truck | | 30
-porte [d entrée/de garage], fenêtre, volet, velux, baie vitrée | door, window | | 70
+porte [d entrée/de garage], fenêtre, volet, velux, baie vitrée | door, window | | 55
 portail, portillon, clôture, grillage, barrière, garde corps | gate, fence | | 140
-carrelage, parquet, tuiles, pavés, parpaings, briques, lambris, placo, isolant, laine de {verre/roche}, planches, plan de travail, poutre | building materials, tiles, flooring | | 40 | x20
+carrelage, parquet, tuiles, pavés, parpaings, briques, lambris, placo, isolant, laine de {verre/roche}, planches, plan de travail, poutre | building materials, tiles, flooring | | 70 | x20
 robinet, mitigeur, {colonne/pommeau} de douche | tap | | 25
 lavabo, vasque, évier, wc, lave mains | sink, basin | | 38
 baignoire, {paroi/cabine/receveur/porte} de douche, receveur | bathtub, shower screen | | 75

@@ -6,7 +6,7 @@ export const LEISURE_KINDS = `
 # cycle | bicycle
 vélo, bicyclette | bicycle, bike | bicicleta, bici, fahrrad, fiets | 90 | general
 VTT, vélo {vtt/tout terrain} | mountain bike, mtb | | 150
-VTT tout suspendu, vtt {enduro/descente} | full-suspension bike | | 480
+VTT tout suspendu, vtt {enduro/descente}, vtt + {tout suspendu/enduro} | full-suspension bike | | 480
 vélo de route, vélo [de] course | road bike | | 260
 vélo gravel, gravel, cyclocross | gravel bike | | 520
 vélo de ville, vélo hollandais, [vélo] vtc, fixie | city bike, hybrid bike | | 110
@@ -65,7 +65,7 @@ trampoline, balançoire, portique, toboggan | trampoline, swing set | | 60
 clubs de golf, {série/sac/chariot} de golf, putter | golf clubs | | 90
 tente | tent | tienda de campana | 60
 tente de toit | roof tent | | 950
-sac de couchage, duvet, matelas gonflable, réchaud, glacière, lit de camp | sleeping bag, camping stove | | 22
+sac de couchage, ~duvet, matelas gonflable, réchaud, glacière, lit de camp | sleeping bag, camping stove | | 22
 paddle, stand up paddle | paddle board | | 160
 kayak, canoë | kayak | | 200
 planche de surf, surf, planche à voile, kitesurf, aile de kite, wingfoil | surfboard | | 210
@@ -82,7 +82,7 @@ casque de moto, casque {intégral/modulable/jet/cross/scooter}, ~casque | motorc
 
 # motor | tyres | accessory
 pneus | tyres, tires | neumaticos | 80 | x2
-jantes, roues [complètes/hiver] | alloy wheels, wheels, rims, alloys | llantas, ruedas | 240 | x4
+jantes, roues [complètes/hiver] | alloy wheels, wheels, rims, alloys | llantas, ruedas | 290 | x4
 
 # motor | car-part | accessory
 pièce auto, pare chocs, rétroviseur, phare, feu {arrière/avant}, optique, capot, aile {avant/arrière}, portière, hayon, calandre, alternateur, démarreur, injecteur, amortisseur, embrayage, {plaquettes/disques/étrier} de frein, plage arrière, carénage, carburateur, volant, compteur, enjoliveur, vanne egr, réservoir, pièce moto, clignotant, cardan | car part, bumper, headlight, wing mirror, alternator | faro | 50
@@ -144,8 +144,8 @@ miniature, maquette, hot wheels, majorette, dinky toys, norev, solido, burago | 
 figurine, funko [pop] | figurine, action figure | figura | 13
 peluche, doudou | soft toy, plush, teddy bear | | 8
 poupée, poupon, barbie, {poussette/landau/lit/vêtements} [de/pour] {poupée/poupon} | doll | muneca | 13
-maison de poupée, cuisine {enfant/en bois}, cuisinière enfant, dînette, établi enfant, cheval à bascule | doll's house, play kitchen | | 28
-jeu de société, jeu [de cartes/de plateau/éducatif/d échecs], monopoly, scrabble, échiquier | board game, game | juego de mesa | 12 | general
+maison de poupée, cuisine {enfant/en bois}, cuisinière enfant, dînette, établi enfant, cheval à bascule, {maison/camping car} [de] barbie | doll's house, play kitchen | | 28
+jeu de société, jeu [de cartes/de plateau/éducatif/d échecs], monopoly, scrabble, échiquier | board game, game | juego de mesa | 14 | general
 puzzle | jigsaw puzzle | | 6
 jeu de construction, kapla, meccano | construction set | | 18
 voiture télécommandée, {voiture/avion/bateau/hélicoptère} {rc/radiocommandée/télécommandé} | RC car | | 40
@@ -154,7 +154,7 @@ train électrique, circuit, locomotive, wagon | train set | | 32
 conteuse, lunii, toniebox | story player | | 35
 
 # media | book
-livre, roman, poche, dictionnaire, encyclopédie, manuel, guide, recettes, biographie, atlas | book, novel, paperback | libro, libri, buch, boek | 4.5
+livre, roman, poche, dictionnaire, encyclopédie, manuel, guide, recettes, biographie, atlas | book, novel, paperback | libro, libri, buch, boek | 3.8
 bande dessinée, bd, comics, tintin, astérix | comic book | | 7
 manga, tome | manga | | 5
 revue, magazine, journal, partition, catalogue | magazine | | 4

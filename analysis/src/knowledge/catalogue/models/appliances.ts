@@ -88,7 +88,7 @@ Creatista [Plus/Pro] | 2017 | 499 | 230
 # Ninja | air-fryer
 Foodi [Max], dual zone, af 300, af 400 | 2021 | 229 | 115
 [Foodi] FlexDrawer, foodi flex, af 500 | 2023 | 269 | 150
-Double Stack | 2024 | 269 | 155
+[Ninja] Double Stack | 2024 | 269 | 155
 
 # Ninja | ice-cream-maker
 Creami | 2022 | 229 | 140
@@ -136,7 +136,7 @@ Airstrait | 2023 | 499 | 290
 # Dyson | electric-fan
 [Pure/Purifier] Hot + Cool | 2018 | 649 | 280
 {Pure/Purifier} Cool | 2018 | 549 | 220
-AM07, ventilateur dyson | 2014 | 349 | 150
+AM07 | 2014 | 349 | 150
 
 # Shark | hair-straightener
 *FlexStyle | 2022 | 299 | 155
@@ -212,4 +212,40 @@ AddWash | 2018 | 599 | 210 | 8
 
 # Singer | sewing-machine
 Heavy Duty | 2015 | 299 | 155
+
+# L'Oréal | hair-straightener | famous faked
+SteamPod [3] | 2019 | 249 | 100
+SteamPod 4 | 2022 | 329 | 160
+
+# Ecovacs | robot-vacuum
+[Deebot] X1 [Omni] | 2022 | 1499 | 330
+[Deebot] T20 [Omni] | 2023 | 1099 | 330
+
+# Ninja | air-fryer
+Ninja + {9.5 L/7.6 l/double/2 tiroirs} | 2021 | 249 | 125
+
+# Kärcher | steam-cleaner
+SC2 | 2017 | 129 | 58
+SC3 | 2017 | 179 | 85
+SC4 | 2017 | 269 | 130
+SC5 | 2017 | 449 | 220
+
+# Smeg | fridge
+FAB28 | 2015 | 1499 | 620
+{FAB30/FAB32} | 2015 | 2000 | 820
+
+# Samsung | cordless-vacuum
+~Jet | 2021 | 499 | 150
+
+# Dreame | floor-washer
+{H12/H11/H13/H14} | 2022 | 449 | 155
+
+# Philips | bean-to-cup-machine
+~*LatteGo | 2020 | 549 | 230
+
+# Seb | yoghurt-maker
+*Multi Délices | 2017 | 119 | 42
+
+# Oral-B | electric-toothbrush
+~iO | 2021 | 149 | 50
 `;

@@ -185,4 +185,25 @@ Bravia + OLED, tv + oled | 2021 | 1799 | 650 | 55
 # Philips | television
 ~Ambilight | 2021 | 699 | 260 | 55
 OLED + [Ambilight] | 2021 | 1499 | 560 | 55
+
+# Sony | headphones | famous
+Pulse 3D | 2020 | 99 | 45
+Pulse Elite | 2024 | 149 | 90
+
+# Logitech | headphones
+G Pro X | 2019 | 129 | 55
+*Astro A50 | 2019 | 319 | 120
+
+# SteelSeries | headphones
+~*Arctis | 2020 | 179 | 65
+
+# JBL | headphones
+~Tune | 2021 | 59 | 24
+
+# Shokz | headphones
+*OpenRun [Pro] | 2022 | 159 | 80
+
+# Bose | soundbar
+Solo 5 | 2015 | 279 | 100
+[Smart] Soundbar 700 | 2018 | 899 | 370
 `;

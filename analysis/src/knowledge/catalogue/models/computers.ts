@@ -10,12 +10,12 @@ MacBook Air + {2015/2016} | 2015 | 1099 | 145 | 128
 MacBook Air + 2017 | 2017 | 1099 | 175 | 128
 MacBook Air + {2019/2018} | 2019 | 1249 | 260 | 128
 MacBook Air + 2020 | 2020 | 1199 | 360 | 256
-MacBook [Air] + M1 + [2020] | 2020-11 | 1129 | 420 | 256
-MacBook [Air] + M2 | 2022-07 | 1499 | 590 | 256
+{MacBook Air/macbook} + M1 + [2020] | 2020-11 | 1129 | 420 | 256
+{MacBook Air/macbook} + M2 | 2022-07 | 1499 | 590 | 256
 MacBook Air + 15 + M2 | 2023-06 | 1599 | 720 | 256
-MacBook [Air] + M3 | 2024-03 | 1299 | 720 | 256
+{MacBook Air/macbook} + M3 | 2024-03 | 1299 | 720 | 256
 MacBook Air + 15 + M3 | 2024-03 | 1599 | 860 | 256
-MacBook [Air] + M4 | 2025-03 | 1199 | 820 | 256
+{MacBook Air/macbook} + M4 | 2025-03 | 1199 | 820 | 256
 MacBook Air + 15 + M4 | 2025-03 | 1499 | 1020 | 256
 ~MacBook Pro | 2018 | 1499 | 400 | 256
 MacBook Pro + {2012/2009/2010/2011/a1278} | 2012 | 1249 | 130 | 256
@@ -43,7 +43,7 @@ MacBook Pro + M4 Max | 2024-11 | 3799 | 2800 | 1000
 MacBook Pro + M5 | 2025-10 | 1799 | 1450 | 512
 
 # Apple | imac
-~iMac + 21.5 | 2015 | 1249 | 190
+~iMac + 21.5 | 2015 | 1249 | 230
 ~iMac + 27 | 2017 | 2099 | 380
 iMac + M1 + [24], imac 24 | 2021-05 | 1449 | 680
 iMac + M3 + [24] | 2023-11 | 1599 | 950
@@ -268,4 +268,18 @@ TI-Nspire | 2019 | 150 | 65
 
 # NumWorks | calculator
 NumWorks | 2019 | 83 | 50
+
+# Epson | printer
+~*EcoTank | 2021 | 249 | 120
+
+# HP | printer | famous
+~DeskJet | 2020 | 65 | 25
+~OfficeJet [Pro] | 2019 | 169 | 55
+
+# HP | laser-printer
+~*LaserJet | 2018 | 219 | 75
+
+# Canon | printer | famous
+~Pixma | 2019 | 89 | 32
+~Selphy | 2019 | 139 | 70
 `;

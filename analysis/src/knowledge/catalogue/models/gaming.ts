@@ -84,7 +84,7 @@ Manette Xbox [Series/One] [X/S], xbox [wireless] controller | 2020 | 60 | 32
 
 # Nintendo | controller | famous
 Joy-Con | 2017 | 79 | 38
-Switch Pro Controller, manette + pro + switch | 2017 | 69 | 36
+Switch Pro Controller, pro controller, manette + pro + switch | 2017 | 69 | 36
 
 # Logitech | racing-wheel | famous
 G29 | 2015 | 299 | 150

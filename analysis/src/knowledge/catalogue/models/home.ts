@@ -160,6 +160,7 @@ MS 261 | 2010 | 1099 | 580
 Spirit | 2018 | 699 | 290
 Genesis | 2017 | 1299 | 500
 Master-Touch | 2015 | 349 | 165
+Kettle, weber + charbon | 2010 | 199 | 90
 
 # Babyzen | pram | famous
 Yoyo [Plus] | 2012 | 420 | 170
@@ -203,4 +204,40 @@ Bliss, balance, transat | 2016 | 210 | 90
 
 # Béaba | bottle-warmer
 *Babycook | 2015 | 139 | 42
+
+# IKEA | office-chair
+Markus | 2007 | 179 | 70
+
+# IKEA | bedside-table
+Hemnes | 2008 | 79 | 35
+Malm | 2005 | 59 | 25
+
+# IKEA | dressing-table
+Malm | 2010 | 119 | 60
+
+# IKEA | wardrobe
+Hemnes | 2008 | 399 | 170
+
+# IKEA | sideboard
+Hemnes | 2008 | 399 | 170
+
+# IKEA | bunk-bed | famous
+Småstad, stuva | 2015 | 499 | 190
+
+# IKEA | cot | famous
+Sundvik | 2012 | 149 | 60
+Sniglar | 2005 | 69 | 30
+
+# Bébé Confort | child-car-seat
+Pebble | 2015 | 199 | 48
+AxissFix | 2016 | 399 | 110
+
+# Joie | child-car-seat
+[i-]Spin 360 | 2018 | 249 | 110
+
+# Stihl | brush-cutter
+FS 55 | 2005 | 329 | 165
+
+# Hilti | hammer-drill
+TE 30 | 2015 | 1000 | 360
 `;

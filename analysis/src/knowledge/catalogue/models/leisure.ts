@@ -46,7 +46,7 @@ Elops {920/900/940} E | 2019 | 1399 | 640
 # Brompton | folding-bike
 Brompton [C Line] | 2005 | 1750 | 1100
 Brompton + {Electric/électrique} | 2019 | 3500 | 2000
-P Line | 2022 | 2900 | 1950
+[Brompton] P Line | 2022 | 2900 | 1950
 
 # Moustache | electric-bike
 Samedi [28/27] | 2020 | 3100 | 1450
@@ -265,4 +265,44 @@ Katana | 2016 | 279 | 175
 76178 | 2021 | 350 | 250
 76269 | 2023 | 500 | 370
 71040 | 2016 | 350 | 280
+
+# Thule | bike-trailer
+~Chariot | 2018 | 1100 | 450
+
+# Thule | bike-rack | famous
+VeloCompact | 2016 | 549 | 290
+EasyFold | 2017 | 849 | 500
+
+# Elite | turbo-trainer | famous
+Suito | 2019 | 599 | 260
+Direto | 2018 | 799 | 320
+
+# Bonzini | table-football | collectable
+B60, baby foot bonzini | 1959 | 2900 | 1400
+B90, baby foot bonzini + b90 | 1990 | 2100 | 1300
+
+# Lapierre | mountain-bike | famous
+Zesty | 2016 | 3000 | 850
+Lapierre Spicy | 2016 | 3800 | 1050
+
+# Lapierre | electric-mountain-bike
+*Overvolt | 2020 | 4200 | 1650
+
+# Cube | electric-mountain-bike
+Reaction Hybrid | 2021 | 2900 | 1500
+Stereo Hybrid | 2021 | 4700 | 2300
+
+# Babolat | racket | famous
+Pure Drive | 2018 | 240 | 80
+Pure Aero | 2019 | 260 | 95
+
+# Fender | guitar-amp
+Blues Junior | 1995 | 750 | 430
+Hot Rod [Deluxe] | 1996 | 1050 | 560
+
+# Yamaha | synthesiser
+~PSR-E | 2018 | 239 | 125
+
+# Itiwit | kayak
+X100 [Plus] | 2019 | 450 | 260
 `;

@@ -265,7 +265,7 @@ GoPro Max | 2019 | 529 | 220
 X3 | 2022 | 539 | 240
 X4 | 2024 | 559 | 320
 X5 | 2025 | 589 | 430
-Go 3[S] | 2023 | 429 | 230
+*Insta360 Go 3[S] | 2023 | 429 | 230
 Ace Pro [2] | 2023 | 479 | 260
 
 # DJI | action-camera
@@ -301,4 +301,23 @@ Spark | 2017 | 599 | 140
 Phantom 3 | 2015 | 999 | 190
 Phantom 4 [Pro] | 2016 | 1599 | 520
 Tello | 2018 | 109 | 55
+
+# Panasonic | camera
+[Lumix] TZ100 | 2016 | 699 | 310
+[Lumix] TZ200 | 2018 | 799 | 480
+[Lumix] {TZ80/TZ90/TZ70} | 2016 | 449 | 200
+[Lumix] FZ1000 | 2014 | 849 | 360
+[Lumix] {FZ300/FZ200} | 2015 | 599 | 240
+[Lumix] LX100 | 2014 | 799 | 390
+
+# Nikon | camera
+[Coolpix] P900 | 2015 | 629 | 340
+[Coolpix] P1000 | 2018 | 1099 | 720
+
+# Parrot | drone | famous
+Anafi | 2018 | 699 | 260
+Bebop [2] | 2015 | 549 | 120
+
+# Minolta | film-camera | collectable
+X-700 | 1981 | 300 | 130
 `;
