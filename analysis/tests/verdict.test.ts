@@ -103,3 +103,24 @@ describe("the buyer's note", () => {
     expect([signals, content.topics.proof_of_purchase]).toEqual([[], undefined]);
   });
 });
+
+describe('a ruinous weak point', () => {
+  const serviced = { ...CAR, description: "CT ok de décembre 2026, carnet et factures d'entretien, carte grise à mon nom." };
+
+  it('holds a documented car at check first, and is the reason given', () => {
+    const { verdict, summary } = contentOf(pricedAt(1, serviced));
+    expect(verdict).toBe('check_first');
+    expect(summary).toMatch(/PureTech.*timing belt/);
+  });
+
+  it.each(['La courroie a été changée en 2025.', 'Moi : la distribution a été faite ?\nVendeur : oui'])('is lifted by "%s"', reply => {
+    expect(contentOf(pricedAt(1, { ...serviced, replies: [reply] })).verdict).toBe('buy');
+  });
+});
+
+it('does not praise a price far below a range that is too loose to call it a bait', () => {
+  const { findings } = contentOf(pricedAt(0.25, { title: 'Canapé en cuir Roche Bobois', description: 'Cause déménagement.' }));
+  const codes = findings.map(finding => finding.code);
+  expect(codes).toContain('oddly_cheap');
+  expect(codes).not.toContain('fair_price');
+});

@@ -29,15 +29,13 @@ export function questionsFor(situation: Situation): Step[] {
       topic,
     }));
   const weakPoints = product.weakPoints
-    .filter(({ answered, topic }) => !answered && !(topic && evidence.topics[topic]))
+    .filter(({ answered }) => !answered)
     .map(({ id, ask, topic }) => ({ key: `ask:weak-point:${id}`, text: ask, topic }));
-  const proofs = (buyingMethod === 'delivery' ? product.proofs : [])
+  const proofs: Step[] = (buyingMethod === 'delivery' ? product.proofs : [])
     .filter(({ topic }) => !topic || (evidence.topics[topic]?.state ?? 'claimed') === 'claimed')
     .slice(0, PROOFS_AT_MOST)
     .map(proof => ({ key: `proof:${product.id}:${proof.id}`, text: proof, topic: proof.topic }));
-  const others = product.questions
-    .filter(({ topic }) => !topic || !evidence.topics[topic])
-    .map(question => ({ key: `ask:${product.id}:${question.id}`, text: question, topic: question.topic }));
+  const others = product.questions.map(question => ({ key: `ask:${product.id}:${question.id}`, text: question, topic: question.topic }));
 
   const ranked = [
     ...followUps(situation),
@@ -50,5 +48,7 @@ export function questionsFor(situation: Situation): Step[] {
     ...weakPoints.slice(1),
     ...others.slice(1),
   ];
-  return ranked.filter((step, index) => !step.topic || ranked.findIndex(({ topic }) => topic === step.topic) === index);
+  // Any seller will say that an item is genuine, so its photos are asked for along with the question.
+  const standsApart = (step: Step): boolean => !step.topic || (step.topic === 'authenticity' && proofs.includes(step));
+  return ranked.filter(step => standsApart(step) || ranked.find(({ topic }) => topic === step.topic) === step);
 }

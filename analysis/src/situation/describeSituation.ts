@@ -36,7 +36,7 @@ export function describeSituation(input: AnalysisInput, passages: Passage[], fin
   const sellerPassages = passages.filter(passage => passage.speaker === 'seller');
   const sellerWords = foldedWords(sellerPassages);
   const adWords = foldedWords(sellerPassages.filter(passage => passage.source.kind === 'ad'));
-  const product = tailorProduct({ identity, buyingMethod, asOf, stakeEuros, adWords, sellerWords });
+  const product = tailorProduct({ identity, buyingMethod, asOf, stakeEuros, adWords, sellerWords, topics: evidence.topics });
   const deal = { ad, marketplace, buyingMethod, stakeEuros, product };
 
   return {

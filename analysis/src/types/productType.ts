@@ -53,6 +53,8 @@ export interface WeakPoint extends Applicability {
   answeredBy: RegExp;
   /** Its question replaces this topic's general one. */
   topic?: Topic;
+  /** So frequent and so costly that the verdict stays at "check first" until the seller has spoken of it. */
+  ruinous?: true;
 }
 
 /** Lists are ranked: a short report keeps their first lines. */

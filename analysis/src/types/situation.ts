@@ -65,6 +65,7 @@ export type Reason =
   | { kind: 'deal_breaker' | 'warning' | 'open_defect' | 'defect'; signal: Signal }
   | { kind: 'scam_signs'; signals: Signal[] }
   | { kind: 'unknown_facts' | 'denied_facts'; topics: Topic[] }
+  | { kind: 'weak_point'; point: WeakPoint }
   | { kind: 'unavailable' | 'damage_in_photo' | 'no_estimate' | 'no_asked_price' | 'overpriced' | 'fair' };
 
 export interface Offer {

@@ -54,13 +54,15 @@ function factsInTheWay({ product, evidence }: Situation): Reason | null {
 }
 
 function reasonToCheck(situation: Situation): Reason | null {
-  const { ad, askedCents, estimate, evidence } = situation;
+  const { ad, askedCents, estimate, evidence, product } = situation;
   if (ad.state !== 'live') return { kind: 'unavailable' };
   const warning = evidence.signals.find(signal => !isDefect(signal));
   if (warning) return { kind: 'warning', signal: warning };
   const openDefect = evidence.signals.find(signal => signal.omittedByAd || (isSeriousDefect(signal) && !signal.repairCostCents));
   if (openDefect) return { kind: 'open_defect', signal: openDefect };
   if (!evidence.signals.length && situation.photoRemarks.some(remark => remark.showsDamage)) return { kind: 'damage_in_photo' };
+  const point = product.weakPoints.find(({ ruinous, answered }) => ruinous && !answered);
+  if (point) return { kind: 'weak_point', point };
   const facts = factsInTheWay(situation);
   if (facts) return facts;
   if (!estimate) return { kind: 'no_estimate' };

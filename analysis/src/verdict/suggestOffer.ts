@@ -1,4 +1,4 @@
-import { isDefect } from '../knowledge/advice/signalRoles.ts';
+import { isDefect, isSeriousDefect } from '../knowledge/advice/signalRoles.ts';
 import type { Estimate } from '../types/estimate.ts';
 import type { Evidence } from '../types/evidence.ts';
 import type { Offer, Situation } from '../types/situation.ts';
@@ -38,7 +38,8 @@ function argue(asked: number, { lowCents, highCents, confidence }: Estimate, { s
   }
   if (repairCents)
     return { cents: roundDown(Math.min(highCents, Math.max(asked - repairCents, less(DEEPEST_REPAIR_DISCOUNT)))), ground: 'repair_cost' };
-  if (defects.length) return { cents: roundDown(Math.min(highCents, less(DEFECT_DISCOUNT))), ground: 'defect' };
+  const ceiling = defects.some(isSeriousDefect) && confidence !== 'low' ? middle : highCents;
+  if (defects.length) return { cents: roundDown(Math.min(ceiling, less(DEFECT_DISCOUNT))), ground: 'defect' };
   if (agreedPrice) return { cents: asked, ground: 'agreed' };
   if (asked <= middle) return { cents: asked, ground: 'already_fair' };
   if (remarks.firm_price) return { cents: asked, ground: 'firm_price' };

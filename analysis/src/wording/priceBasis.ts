@@ -56,16 +56,17 @@ function ageOf({ ageYears, since }: NonNullable<EstimateBasis['age']>): Bilingua
 function factors(basis: EstimateBasis, voice: Voice): Bilingual[] {
   const { newPriceCents, age, mileageKm, batteryPercent, condition } = basis;
   const found: Bilingual[] = [];
-  if (newPriceCents)
-    found.push({ fr: `un prix neuf d'environ ${voice.money(newPriceCents)}`, en: `a new price of about ${voice.money(newPriceCents)}` });
+  if (newPriceCents) {
+    const hedge = basis.statedNewPrice ? voice.say({ fr: " (en partie d'après le vendeur)", en: " (partly on the seller's word)" }) : '';
+    const amount = voice.money(newPriceCents) + hedge;
+    found.push({ fr: `un prix neuf d'environ ${amount}`, en: `a new price of about ${amount}` });
+  }
   if (age) found.push(ageOf(age));
   if (mileageKm) found.push({ fr: `${voice.number(mileageKm)} km`, en: `${voice.number(mileageKm)} km` });
   if (batteryPercent) found.push({ fr: `une batterie à ${batteryPercent} %`, en: `a battery at ${batteryPercent}%` });
   if (condition) found.push(CONDITIONS[condition]);
   if (basis.defects) found.push({ fr: 'les défauts signalés', en: 'the defects reported' });
   if (basis.bundle) found.push({ fr: 'ce qui est vendu avec', en: 'what comes with it' });
-  if (basis.statedNewPrice)
-    found.push({ fr: 'le prix neuf cité par le vendeur, avec prudence', en: "the seller's stated new price, with caution" });
   if (basis.siteEstimate) found.push({ fr: "l'estimation de Leboncoin", en: "Leboncoin's own estimate" });
   return found;
 }

@@ -1,12 +1,16 @@
 import { adviceFor } from '../knowledge/advice/signalAdvice.ts';
 import { isPaymentTrap, isSeriousDefect } from '../knowledge/advice/signalRoles.ts';
 import { TOPIC_ADVICE } from '../knowledge/advice/topicAdvice.ts';
+import type { Estimate } from '../types/estimate.ts';
 import type { Signal } from '../types/evidence.ts';
+import type { Identity } from '../types/identity.ts';
 import type { Decision, Reason, Situation } from '../types/situation.ts';
 import type { Bilingual } from '../types/wording.ts';
+import { isOddlyCheap } from './findings/figures.ts';
 import type { Voice } from './voice.ts';
 
 const NAMES_AT_MOST = 3;
+const SLIGHTLY_ABOVE = 1.2;
 const SHORT_CLAUSE = /^[^.!?\n]{1,70}$/;
 
 /** Only the ad is quoted here: an entry's words must stay in citations, where deleting the entry erases them. */
@@ -35,7 +39,17 @@ function signalReason({ kind, signal }: Extract<Reason, { signal: Signal }>, voi
     : { fr: `Le coût de la remise en état est inconnu pour ${what}.`, en: `The cost of repair is unknown for ${what}.` };
 }
 
-function priceReason({ askedCents, estimate }: Situation, voice: Voice): Bilingual {
+/** The range, with the model's name where the catalogue knows it. */
+function benchmark({ label }: Identity, estimate: Estimate, voice: Voice): Bilingual {
+  const range = voice.range(estimate);
+  if (estimate.confidence === 'low') return { fr: `une estimation approximative de ${range}`, en: `a rough estimate of ${range}` };
+  return label && estimate.basis.level === 'model'
+    ? { fr: `ce modèle (${label.fr} : ${range})`, en: `this model (${label.en}: ${range})` }
+    : { fr: `une estimation de ${range}`, en: `an estimate of ${range}` };
+}
+
+function priceReason(situation: Situation, voice: Voice): Bilingual {
+  const { askedCents, estimate, identity } = situation;
   if (!estimate)
     return {
       fr: 'Aucune alerte dans le texte, mais le prix ne peut pas être situé.',
@@ -45,23 +59,28 @@ function priceReason({ askedCents, estimate }: Situation, voice: Voice): Bilingu
   if (askedCents === 0)
     return { fr: "L'article est donné et le texte ne contient aucune alerte.", en: 'The item is free and the text raises no alarm.' };
   const asked = voice.money(askedCents);
-  const rough = estimate.confidence === 'low';
-  const market = voice.say({
-    fr: `une estimation ${rough ? 'approximative ' : ''}de ${voice.range(estimate)}`,
-    en: `${rough ? 'a rough' : 'an'} estimate of ${voice.range(estimate)}`,
-  });
-  if (askedCents > estimate.highCents) return { fr: `${asked}, c'est cher pour ${market}.`, en: `${asked} is high against ${market}.` };
+  const market = voice.say(benchmark(identity, estimate, voice));
+  if (askedCents > estimate.highCents * SLIGHTLY_ABOVE)
+    return { fr: `${asked}, c'est cher pour ${market}.`, en: `${asked} is high for ${market}.` };
+  if (askedCents > estimate.highCents)
+    return { fr: `${asked}, c'est un peu cher pour ${market}.`, en: `${asked} is a little high for ${market}.` };
+  if (isOddlyCheap(situation))
+    return {
+      fr: `${asked} est un prix très bas pour ${market}, sans autre alerte dans le texte.`,
+      en: `${asked} is very low for ${market}, with no other alarm in the text.`,
+    };
   const level = voice.say(
     askedCents < estimate.lowCents ? { fr: 'un bon prix', en: 'a good price' } : { fr: 'un prix cohérent', en: 'a fair price' }
   );
   return {
     fr: `${asked} est ${level} pour ${market}, et le texte ne contient aucune alerte.`,
-    en: `${asked} is ${level} against ${market}, and the text raises no alarm.`,
+    en: `${asked} is ${level} for ${market}, and the text raises no alarm.`,
   };
 }
 
 function reasonSentence(situation: Situation, reason: Reason, voice: Voice): Bilingual {
   if ('signal' in reason) return signalReason(reason, voice);
+  if (reason.kind === 'weak_point') return reason.point.text;
   if (reason.kind === 'scam_signs') {
     const signs = voice.list(reason.signals.slice(0, NAMES_AT_MOST).map(signal => adviceFor(signal).name));
     return { fr: `Plusieurs signes d'arnaque se cumulent : ${signs}.`, en: `Several signs of a scam add up: ${signs}.` };
@@ -110,6 +129,11 @@ function stepToCheck({ noRangeReason }: Situation, reason: Reason): Bilingual {
       fr: "Demandez au vendeur s'il est encore à vendre avant toute autre démarche.",
       en: 'Ask the seller whether it is still for sale before anything else.',
     };
+  if (reason.kind === 'weak_point')
+    return {
+      fr: "Le vendeur n'en dit rien : obtenez sa réponse et la facture avant d'aller plus loin.",
+      en: 'The seller says nothing of it: get their answer and the invoice before going further.',
+    };
   if (reason.kind === 'damage_in_photo')
     return { fr: 'Regardez-la de près et demandez-lui une explication.', en: 'Look at it closely and ask them to explain.' };
   if (reason.kind === 'no_asked_price')
@@ -136,7 +160,10 @@ function nextStep(situation: Situation, { verdict, reason, offer }: Decision, vo
   if (verdict === 'check_first') return stepToCheck(situation, reason);
   if (verdict === 'pass') {
     return situation.evidence.signals.some(isPaymentTrap)
-      ? { fr: "Ne payez rien et arrêtez l'échange.", en: 'Pay nothing and end the conversation.' }
+      ? {
+          fr: 'Ne versez rien à ce vendeur et signalez son annonce au site.',
+          en: 'Send this seller nothing, and report the ad to the site.',
+        }
       : { fr: 'Gardez votre argent et cherchez une autre annonce.', en: 'Keep your money and look for another ad.' };
   }
   const then = closing(situation);

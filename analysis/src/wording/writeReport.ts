@@ -64,7 +64,7 @@ export function writeReport(
       ...section('strengths', strengths(situation, decision, voice)),
       ...section('pointsToCheck', pointsToCheck(situation, decision, voice)),
       ...section('risks', risks(situation)),
-      ...section('unconfirmed', unconfirmed(situation)),
+      ...section('unconfirmed', unconfirmed(situation, decision)),
     ]),
     topics: Object.fromEntries(Object.entries(topics).map(([topic, { state }]) => [topic, state])),
     sellerMessage: sellerMessage(situation, decision, steps),

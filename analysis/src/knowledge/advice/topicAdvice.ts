@@ -217,7 +217,7 @@ export const TOPIC_ADVICE: Record<Topic, TopicAdvice> = {
   },
   measurements: {
     name: { fr: 'les mesures', en: 'the measurements' },
-    asset: { fr: 'des mesures précises', en: 'precise measurements' },
+    asset: null,
     unknown: { fr: 'Les mesures exactes ne sont pas données.', en: 'The exact measurements are not given.' },
     claimed: { fr: 'Les mesures sont celles du vendeur.', en: "The measurements are the seller's own." },
     denied: { fr: 'Le vendeur ne donne pas les mesures.', en: 'The seller does not give the measurements.' },

@@ -18,7 +18,8 @@ export function named({ source }: RegExp): RegExp {
 /** The item itself is still in its factory wrapping, as against one of its accessories. */
 export const SEALED = anyOf(
   named(/\b(?:sous blister|scellee?s?|sealed)\b/),
-  /(?:\n|\. )(?:neuf|neuve|brand new),? (?:et |encore |toujours |still |and )?(?:sous blister|scellee?|sealed)\b/
+  /(?:\n|\. )(?:neuf|neuve|brand new),? (?:et |encore |toujours |still |and )?(?:sous blister|scellee?|sealed)\b/,
+  allOf(named(/\b(?<!comme )(?:neuf|neuve|brand new)\b/), /\b(?:jamais (?:ouverte?|deballee?)|never opened|unopened)\b/)
 );
 
 /** Questions about wear make no sense for it. */

@@ -17,6 +17,7 @@ import { allOf, anyOf, named } from './patterns.ts';
 
 export const PURETECH_BELT: WeakPoint = {
   id: 'puretech-belt',
+  ruinous: true,
   when: SMALL_PURETECH,
   unless: anyOf(DIESEL, PSA_CHAIN_ENGINE),
   years: [2012, 2022],
@@ -140,6 +141,7 @@ export const VTI_OIL: WeakPoint = {
 
 export const ECOBOOST_BELT: WeakPoint = {
   id: 'ecoboost-belt',
+  ruinous: true,
   when: ECOBOOST_10,
   unless: DIESEL,
   years: [2012, 2019],

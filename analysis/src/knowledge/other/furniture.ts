@@ -24,6 +24,7 @@ export const FURNITURE: ProductType = {
     },
     {
       topic: 'accessories',
+      when: /\b(?:demont|en kit|ikea|lit\b|armoire|dressing|dismantl|flat.?pack|bed\b|wardrobe)/,
       checkableOnSite: true,
       ask: {
         fr: 'Toutes les pièces et la visserie sont-elles là ?',

@@ -10,6 +10,7 @@ export const GENERAL_OTHER: ProductType = {
     {
       topic: 'accessories',
       unless: SEALED,
+      fromEuros: 40,
       checkableOnSite: true,
       ask: {
         fr: "L'ensemble est-il complet, sans élément manquant ?",

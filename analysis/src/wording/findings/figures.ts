@@ -6,6 +6,7 @@ import type { Draft } from './draft.ts';
 
 export const TIRED_BATTERY_PERCENT = 85;
 const HEAVY_USE_KM_A_YEAR = 25_000;
+const ODDLY_CHEAP = { share: 0.6, gapCents: 5_000 };
 const POORLY_RATED = { score: 0.8, count: 3 };
 
 const latestFact = ({ facts }: Evidence, name: FactName): Fact | undefined => facts.findLast(fact => fact.name === name);
@@ -27,12 +28,33 @@ function tiredBattery({ evidence }: Situation): Draft[] {
   return [{ code: 'tired_battery', text, advice, quotes: [battery] }];
 }
 
-function heavyUse({ evidence, identity, product, asOf }: Situation, voice: Voice): Draft[] {
-  const mileage = latestFact(evidence, 'mileage_km');
-  if (!mileage || identity.year === null || product.handling !== 'vehicle') return [];
-  const kmAYear = Number(mileage.value) / Math.max(1, Number(asOf.slice(0, 4)) - identity.year);
-  if (kmAYear < HEAVY_USE_KM_A_YEAR) return [];
-  const km = voice.number(Math.round(kmAYear / 1000) * 1000);
+export function yearlyMileage({ evidence, identity, product, asOf }: Situation): { km: number; fact: Fact } | null {
+  const fact = latestFact(evidence, 'mileage_km');
+  if (!fact || identity.year === null || product.handling !== 'vehicle') return null;
+  const years = Math.max(1, Number(asOf.slice(0, 4)) - identity.year);
+  return { km: Math.round(Number(fact.value) / years / 1000) * 1000, fact };
+}
+
+/** Far below a range that is not sure enough to call the price a bait, with no signal to account for it. */
+export function isOddlyCheap({ askedCents, estimate, evidence }: Situation): boolean {
+  if (!askedCents || !estimate || evidence.signals.length) return false;
+  return askedCents < estimate.lowCents * ODDLY_CHEAP.share && estimate.lowCents - askedCents >= ODDLY_CHEAP.gapCents;
+}
+
+function lowPrice(situation: Situation): Draft[] {
+  if (!isOddlyCheap(situation)) return [];
+  const text = { fr: "L'annonce ne dit pas pourquoi le prix est si bas.", en: 'The ad does not say why the price is so low.' };
+  const advice = {
+    fr: "Demandez l'âge, la référence exacte et l'origine de l'article.",
+    en: "Ask for the item's age, its exact model and where it came from.",
+  };
+  return [{ code: 'oddly_cheap', text, advice }];
+}
+
+function heavyUse(situation: Situation, voice: Voice): Draft[] {
+  const mileage = yearlyMileage(situation);
+  if (!mileage || mileage.km < HEAVY_USE_KM_A_YEAR) return [];
+  const km = voice.number(mileage.km);
   return [
     {
       code: 'heavy_use',
@@ -41,7 +63,7 @@ function heavyUse({ evidence, identity, product, asOf }: Situation, voice: Voice
         fr: "Vérifiez que l'entretien a suivi les kilomètres, pas seulement les années.",
         en: 'Check that servicing kept up with the distance, not only with the years.',
       },
-      quotes: [mileage],
+      quotes: [mileage.fact],
     },
   ];
 }
@@ -72,5 +94,11 @@ function poorRating({ ad: { sellerRating } }: Situation): Draft[] {
 
 /** What the ad's own figures say, once set against what is usual. */
 export function tellingFigures(situation: Situation, voice: Voice): Draft[] {
-  return [...highPrice(situation, voice), ...tiredBattery(situation), ...heavyUse(situation, voice), ...poorRating(situation)];
+  return [
+    ...highPrice(situation, voice),
+    ...lowPrice(situation),
+    ...tiredBattery(situation),
+    ...heavyUse(situation, voice),
+    ...poorRating(situation),
+  ];
 }

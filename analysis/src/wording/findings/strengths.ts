@@ -1,13 +1,22 @@
 import { isDefect } from '../../knowledge/advice/signalRoles.ts';
 import { TOPIC_ADVICE } from '../../knowledge/advice/topicAdvice.ts';
-import { TOPICS, type Evidence, type RemarkCode, type Topic } from '../../types/evidence.ts';
+import { TOPICS, type Condition, type Evidence, type RemarkCode, type Topic } from '../../types/evidence.ts';
 import type { Decision, Situation } from '../../types/situation.ts';
 import type { Bilingual } from '../../types/wording.ts';
 import type { Voice } from '../voice.ts';
 import type { Draft } from './draft.ts';
-import { batteryPercent, TIRED_BATTERY_PERCENT } from './figures.ts';
+import { topicsOfInterest } from './unconfirmed.ts';
+import { batteryPercent, isOddlyCheap, TIRED_BATTERY_PERCENT, yearlyMileage } from './figures.ts';
 
+/** An older item is not weighed against a new one. */
+const RECENT_YEARS = 3;
+const LIGHT_USE_KM_A_YEAR = 8_000;
 const WELL_RATED = { score: 0.9, count: 5 };
+
+const FRESH_CONDITIONS: Partial<Record<Condition, Bilingual>> = {
+  sealed: { fr: "L'article est annoncé neuf.", en: 'The item is advertised as new.' },
+  like_new: { fr: "L'article est annoncé proche du neuf.", en: 'The item is advertised as nearly new.' },
+};
 
 const WELCOME_REMARKS: [RemarkCode, Bilingual][] = [
   [
@@ -18,14 +27,22 @@ const WELCOME_REMARKS: [RemarkCode, Bilingual][] = [
   ['no_damage', { fr: "Le vendeur s'engage par écrit sur l'état.", en: 'The seller commits in writing to its condition.' }],
 ];
 
-function fairPrice({ askedCents, estimate, evidence }: Situation, voice: Voice): Draft[] {
-  if (!askedCents || !estimate || askedCents > estimate.highCents || evidence.signals.some(({ code }) => code === 'price_too_low'))
-    return [];
+function fairPrice(situation: Situation, voice: Voice): Draft[] {
+  const { askedCents, estimate, evidence } = situation;
+  if (!askedCents || !estimate || askedCents > estimate.highCents) return [];
+  if (isOddlyCheap(situation) || evidence.signals.some(({ code }) => code === 'price_too_low')) return [];
   const asked = voice.money(askedCents);
-  const text =
-    askedCents < estimate.lowCents
-      ? { fr: `À ${asked}, le prix est sous la fourchette estimée.`, en: `At ${asked}, the price is below the estimated range.` }
-      : { fr: `À ${asked}, le prix est dans la fourchette estimée.`, en: `At ${asked}, the price is within the estimated range.` };
+  const place = askedCents < estimate.lowCents ? { fr: 'sous', en: 'below' } : { fr: 'dans', en: 'within' };
+  const { level, newPriceCents = 0, statedNewPrice, age } = estimate.basis;
+  const saving = Math.round(20 * (1 - askedCents / newPriceCents)) * 5;
+  const tellsSaving = level === 'model' && !statedNewPrice && saving > 0 && (age?.ageYears ?? 0) <= RECENT_YEARS;
+  const against = tellsSaving
+    ? voice.say({ fr: `, environ ${saving} % sous le prix neuf`, en: `, about ${saving}% under the new price` })
+    : '';
+  const text = {
+    fr: `À ${asked}, le prix est ${place.fr} la fourchette estimée${against}.`,
+    en: `At ${asked}, the price is ${place.en} the estimated range${against}.`,
+  };
   return [{ code: 'fair_price', text, quotes: evidence.agreedPrice ? [evidence.agreedPrice] : [] }];
 }
 
@@ -55,8 +72,9 @@ function assetOf(topic: Topic, evidence: Evidence): Bilingual | null {
   return percent < TIRED_BATTERY_PERCENT ? null : { fr: `une batterie à ${percent} %`, en: `a battery at ${percent}%` };
 }
 
-function claimedAssets({ evidence }: Situation, voice: Voice): Draft[] {
-  const claims = TOPICS.flatMap(topic => {
+function claimedAssets(situation: Situation, voice: Voice): Draft[] {
+  const { evidence } = situation;
+  const claims = topicsOfInterest(situation).flatMap(topic => {
     const [claim, asset] = [evidence.topics[topic], assetOf(topic, evidence)];
     return claim?.state === 'claimed' && asset ? { claim, asset } : [];
   });
@@ -64,6 +82,19 @@ function claimedAssets({ evidence }: Situation, voice: Voice): Draft[] {
   const assets = voice.list(claims.map(({ asset }) => asset));
   const text = { fr: `Le vendeur annonce ${assets}.`, en: `The seller reports ${assets}.` };
   return [{ code: 'claimed_assets', text, quotes: claims.map(({ claim }) => claim) }];
+}
+
+function lightUse(situation: Situation, voice: Voice): Draft[] {
+  const { evidence, product } = situation;
+  if (evidence.signals.length) return [];
+  const mileage = product.id === 'car' ? yearlyMileage(situation) : null;
+  if (mileage?.km && mileage.km <= LIGHT_USE_KM_A_YEAR) {
+    const km = voice.number(mileage.km);
+    const text = { fr: `Environ ${km} km par an : c'est peu pour son âge.`, en: `About ${km} km a year is low for its age.` };
+    return [{ code: 'light_use', text, quotes: [mileage.fact] }];
+  }
+  const text = evidence.condition && FRESH_CONDITIONS[evidence.condition.grade];
+  return evidence.condition && text ? [{ code: 'light_use', text, quotes: [evidence.condition] }] : [];
 }
 
 function welcomeRemarks({ remarks, signals }: Evidence): Draft[] {
@@ -107,6 +138,7 @@ export function strengths(situation: Situation, { verdict }: Decision, voice: Vo
     ...shownTopics(evidence),
     ...fairPrice(situation, voice),
     ...claimedAssets(situation, voice),
+    ...lightUse(situation, voice),
     ...sellerStanding(situation, voice),
     ...welcomeRemarks(evidence),
   ];
