@@ -8,7 +8,15 @@ import { BLANK_AD } from '../src/types/ad.ts';
 function tailor(typeId, text, { year = null, stakeEuros = 400, buyingMethod = 'delivery' } = {}) {
   const { category } = PRODUCT_TYPES.find(({ id }) => id === typeId);
   const identity = { category, typeId, year, label: null, oftenFaked: false };
-  return tailorProduct({ identity, buyingMethod, stakeEuros, asOf: '2027-01-06', adWords: fold(text), sellerWords: fold(text) });
+  return tailorProduct({
+    identity,
+    buyingMethod,
+    stakeEuros,
+    asOf: '2027-01-06',
+    adWords: fold(text),
+    sellerWords: fold(text),
+    topics: {},
+  });
 }
 
 const ids = lines => lines.map(({ id }) => id);
