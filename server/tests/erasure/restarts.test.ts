@@ -2,7 +2,7 @@ import { eventually } from '../support/buyer.ts';
 import { useMarketplace } from '../support/marketplaceStandIn.ts';
 import { CLI, launch } from '../support/serverProcess.ts';
 import { newStorage, onPostgres } from '../support/storage.ts';
-import { startServer } from '../support/testServer.ts';
+import { withServer } from '../support/testServer.ts';
 import { fillAccount, newMarker } from './markedAccount.ts';
 import { filesHolding, NO_TRACE, tablesHolding, tracesOf } from './traces.ts';
 
@@ -13,11 +13,7 @@ beforeEach(async () => {
 });
 afterEach(() => storage.remove());
 
-/** Starts the server, does something with it and stops it. */
-async function session(use, clockAheadMs = 0) {
-  const server = await startServer(site.env(), { storage, clockAheadMs });
-  return use(server).finally(server.stop);
-}
+const session = (use, clockAheadMs = 0) => withServer(site.env(), { storage, clockAheadMs }, use);
 
 async function markedBuyer(server) {
   const buyer = await server.signIn();

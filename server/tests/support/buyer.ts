@@ -56,6 +56,7 @@ export async function signIn(
     settled,
     analyse: async fields => settled(await submit(fields)),
     reassess: adId => api.reassess({ adId, ...once() }).then(() => settled(adId)),
+    buyThirtyCredits: () => api.createPurchase({ store: 'test', productId: 'credits_30', proof: `paid:${account.id}:${randomUUID()}` }),
     upload: bytes => api.uploadImage({ file: new Blob([bytes]) }),
     ledgerReasons: async () => (await api.getLedger()).entries.map(entry => entry.reason),
   };

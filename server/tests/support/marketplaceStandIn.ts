@@ -7,17 +7,19 @@ export function adPage(fields = {}) {
   return `<html><body><script id="__NEXT_DATA__" type="application/json">${JSON.stringify({ props: { pageProps: { ad } } })}</script></body></html>`;
 }
 
+const notFound = response => response.writeHead(404).end();
+
 /** A marketplace on loopback. `publish` gives a link whose page is answered by `respond`, and counts its visits. */
 export function useMarketplace() {
   const pages = new Map();
-  const server = createServer((request, response) => pages.get(request.url)(response));
+  const server = createServer((request, response) => (pages.get(request.url) ?? notFound)(response));
   beforeAll(() => once(server.listen(0, '127.0.0.1'), 'listening'));
   afterAll(() => server.close().closeAllConnections());
 
   return {
     env: () => ({ PAGE_FETCH_ORIGIN: `http://127.0.0.1:${server.address().port}` }),
-    publish(respond) {
-      const page = { url: newLink(), visits: 0 };
+    publish(respond, url = newLink()) {
+      const page = { url, visits: 0 };
       pages.set(new URL(page.url).pathname, response => respond(response, ++page.visits));
       return page;
     },

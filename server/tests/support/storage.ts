@@ -26,21 +26,27 @@ async function embeddedTemplate() {
   return template;
 }
 
-async function newPostgresDatabase() {
+async function newPostgresDatabase(clusterUrl) {
   const name = `test_${randomUUID().replaceAll('-', '')}`;
-  const client = new pg.Client(CLUSTER_URL);
+  const client = new pg.Client(clusterUrl);
   await client.connect();
   await client.query(`create database ${name}`);
   await client.end();
-  return new URL(name, CLUSTER_URL).href;
+  return new URL(name, clusterUrl).href;
 }
 
-/** An empty database and data folder, as the settings that point a server at them. */
-export async function newStorage() {
+/** An empty database and data folder, as the settings that point a server at them. With no cluster, the database is embedded. */
+export async function newStorage(clusterUrl = CLUSTER_URL) {
   const DATA_DIR = await mkdtemp(join(tmpdir(), 'analyser-test-'));
-  if (!onPostgres) await cp(await embeddedTemplate(), DATA_DIR, { recursive: true });
+  if (!clusterUrl) await cp(await embeddedTemplate(), DATA_DIR, { recursive: true });
   return {
-    env: { DATA_DIR, DATABASE_URL: onPostgres ? await newPostgresDatabase() : '', PORT: '0', PAGE_FETCH_ORIGIN: 'off', WEB_DIR: 'off' },
+    env: {
+      DATA_DIR,
+      DATABASE_URL: clusterUrl ? await newPostgresDatabase(clusterUrl) : '',
+      PORT: '0',
+      PAGE_FETCH_ORIGIN: 'off',
+      WEB_DIR: 'off',
+    },
     remove: () => rm(DATA_DIR, { recursive: true, force: true }),
   };
 }

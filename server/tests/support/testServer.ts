@@ -38,6 +38,12 @@ export async function startServer(env = {}, { storage = undefined, clockAheadMs 
   };
 }
 
+/** Starts a server, does something with it and stops it. */
+export async function withServer(env, options, use) {
+  const server = await startServer(env, options);
+  return use(server).finally(server.stop);
+}
+
 /** A server for the enclosing file or `describe`. `env` may be a function, for settings that an earlier hook provides. */
 export function useServer(env = {}) {
   const server = {};
