@@ -64,7 +64,8 @@ describe('names', () => {
     ['Golf clubs, full set'],
     ['Polo Ralph Lauren'],
     ['Moto G50 64 Go'],
-    ['Mini four'],
+    ['Mini PC gamer', 'CG RTX 3060, première main'],
+    ['Galaxy S21', 'Livraison possible sur 100 km'],
     [''],
   ])('%s is no vehicle', (...[title, description = null]) => {
     expect(identify(title, { description })).toBeNull();

@@ -27,11 +27,11 @@ const LOOKALIKES = new PhraseIndex<Lookalike>([
 
 const TOY = /\b1 ?[/:] ?(?:8|10|12|18|24|32|43|64|87)(?:e|eme)?\b(?!\/)|\b(?:enfants?|bebe|kids?|gonflable)\b/;
 const COLLECTOR_TALK = /\b(?:miniatures?|jouets?|echelle 1|1[/:](?:18|24|43)(?:e|eme)?|piles|boite d'origine)\b/;
-const ROAD_TALK =
-  /\b(?:carte grise|cg|ct|controle technique|non.gage|crit.?air|permis|distri(?:bution)?|vidange|1ere main|premiere main|logbook|couchages?|hors.bord)\b/;
+const PAPERS = /\b(?:carte grise|controle technique|ct (?:ok|vierge)|sans ct|non.gage|crit.?air)\b/;
+const ROAD_TALK = /\b(?:cg|ct|permis|distri(?:bution)?|vidange|1ere main|premiere main|logbook|couchages?|hors.bord)\b/;
 const PART_STATE = /^(?:hs|neufs?|neuves?|recente?s?|refaite?|changee?s?|cassee?|ok|faite?|a|blown)$/;
 const INCLUDED = /^(?:pour|for|avec|with|sans|et|\+)$/;
-const LOWEST_TELLING_KM = 100;
+const LOWEST_TELLING_KM = 500;
 const OPENING_LENGTH = 60;
 /** All that a title says before the vehicle that it sells. Any other word there is likelier the item: "Crémaillère Clio 4". */
 const LEAD_IN =
@@ -44,13 +44,18 @@ function hasVehicleForm({ fields }: AdText): boolean {
   return mileage !== undefined && [fuel, gearbox, fiscalPower, displacement, registration].some(Boolean);
 }
 
-function countRoadSigns({ text: { fields, title, description }, name, vehicle, siteCategory }: Candidate): number {
+function countRoadSigns(candidate: Candidate): number {
+  const { text, kindPosition, vehicle, siteCategory } = candidate;
+  const { fields, title, description } = text;
+  const figures = [
+    siteCategory === 'vehicles',
+    fields.mileage !== undefined || (vehicle.mileageKm ?? 0) >= LOWEST_TELLING_KM,
+    [fields.mileage, fields.year, fields.fuel, fields.gearbox].filter(Boolean).length >= 2,
+  ].filter(Boolean).length;
+  // A "Mini PC" has a "CG" and a washing machine a "vidange": such words only confirm what something else suggests.
+  const isSuggested = figures > 0 || kindPosition !== null || titleNamesModel(candidate);
   const words = `${title} ${description}`;
-  const hasMileage = fields.mileage !== undefined || (vehicle.mileageKm ?? 0) >= LOWEST_TELLING_KM;
-  // On its own, a word such as "CT" or "permis" turns up in all sorts of ads.
-  const isRoadTalk = ROAD_TALK.test(hasMileage || name.makeStated || vehicle.registered !== null ? words : description);
-  const isFormFilled = [fields.mileage, fields.year, fields.fuel, fields.gearbox].filter(Boolean).length >= 2;
-  return [siteCategory === 'vehicles', hasMileage, isRoadTalk, isFormFilled].filter(Boolean).length;
+  return figures + Number(PAPERS.test(words) || (isSuggested && ROAD_TALK.test(words)));
 }
 
 function sellsSomethingElse({ text, vehicle }: Candidate, subjectPosition: number, roadSigns: number): boolean {

@@ -51,7 +51,13 @@ export const OTHER_KINDS: Record<OtherKind, KindFacts & { curve: ValueCurve }> =
     yearlyKm: 3200,
     curve: { start: 0.86, perYear: 0.04, per10000Km: 0.095 },
   },
-  quad: { ...MOTORBIKE, label: { fr: 'Quad', en: 'Quad bike' }, yearlyKm: 1000, curve: { start: 0.88, perYear: 0.04, per10000Km: 0.14 } },
+  quad: {
+    ...MOTORBIKE,
+    typeId: null,
+    label: { fr: 'Quad', en: 'Quad bike' },
+    yearlyKm: 1000,
+    curve: { start: 0.88, perYear: 0.04, per10000Km: 0.14 },
+  },
   camper: {
     typeId: 'camper',
     label: { fr: 'Camping-car', en: 'Motorhome' },
