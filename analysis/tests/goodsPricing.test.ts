@@ -30,7 +30,10 @@ describe('the price of goods', () => {
     ],
     [
       'a worse defect',
-      [{}, ...['cosmetic', 'minor', 'major', 'dead'].map(variant => ({ evidence: { signals: [{ code: 'defect', variant }] } }))],
+      [
+        { evidence: { signals: [] } },
+        ...['cosmetic', 'minor', 'major', 'dead'].map(variant => ({ evidence: { signals: [{ code: 'defect', variant }] } })),
+      ],
     ],
   ])('never rises with %s', (_, steps) => {
     forAnyTitle(title => {

@@ -49,6 +49,8 @@ export interface Brand {
   aliases: string[];
   /** By sector id: what its items fetch against unbranded ones. */
   factors: Map<string, number>;
+  /** The kinds that it is known for, with what its own fetch. */
+  specialities: Map<Kind, number>;
   oftenFaked: boolean;
 }
 

@@ -1,5 +1,5 @@
 import { parseAlias } from '../../knowledge/catalogue/aliases.ts';
-import { extendKey, keyOf, wordsOf } from './words.ts';
+import { extendKey, keyOf, wordsOfName } from './words.ts';
 
 /** A run of words; `end` is exclusive. */
 export interface Span {
@@ -28,7 +28,7 @@ const LONGEST_PHRASE = 7;
 /** Shorter names turn up by chance across two words, as "Lego" in "le go". */
 const SHORTEST_SPLIT_NAME = 6;
 
-/** Every short run of words, but for those that cut a capacity from its unit: "16 Go" names no 16-inch model. */
+/** Every short run of words, but for those that cut a number from its unit: "16 Go" names no 16-inch model, nor "Flip 5G" a Flip 5. */
 export function phrasesOf(words: string[]): Phrase[] {
   const phrases: Phrase[] = [];
   for (let start = 0; start < words.length; start += 1) {
@@ -36,7 +36,8 @@ export function phrasesOf(words: string[]): Phrase[] {
     words.slice(start, start + LONGEST_PHRASE).forEach((word, offset) => {
       key = extendKey(key, word);
       const end = start + offset + 1;
-      if (words[end] !== 'go' || !Number(word)) phrases.push({ key, start, end });
+      const hasUnit = words[end] === 'go' ? Boolean(Number(word)) : words[end] === 'g' && (word === '4' || word === '5');
+      if (!hasUnit) phrases.push({ key, start, end });
     });
   }
   return phrases;
@@ -44,16 +45,15 @@ export function phrasesOf(words: string[]): Phrase[] {
 
 export const overlap = (a: Span, b: Span): boolean => a.start < b.end && b.start < a.end;
 
+export const encloses = (a: Span, b: Span): boolean => a.start <= b.start && b.end <= a.end && a.end - a.start > b.end - b.start;
+
 /** Finds catalogue entries by their aliases, at a cost that does not grow with the catalogue. */
 export class AliasIndex<Entry> {
+  readonly namings: Naming<Entry>[] = [];
   private readonly byKey = new Map<string, Naming<Entry>[]>();
 
   constructor(entries: Iterable<Entry>, aliasesOf: (entry: Entry) => string[]) {
     for (const entry of entries) for (const alias of aliasesOf(entry)) this.add(entry, alias);
-  }
-
-  get namings(): Naming<Entry>[] {
-    return [...this.byKey.values()].flat();
   }
 
   /** Earliest first and, from the same word, fullest first. Mentions may overlap. */
@@ -72,11 +72,12 @@ export class AliasIndex<Entry> {
 
   private add(entry: Entry, pattern: string): void {
     const alias = parseAlias(pattern);
-    const qualifiers = alias.qualifiers.map(spellings => spellings.map(wordsOf).map(keyOf));
-    for (const words of alias.spellings.map(wordsOf)) {
+    const qualifiers = alias.qualifiers.map(spellings => spellings.map(wordsOfName).map(keyOf));
+    for (const words of alias.spellings.map(wordsOfName)) {
       const key = keyOf(words);
       const naming = { entry, words, qualifiers, famous: alias.famous, ambiguous: alias.ambiguous };
-      this.byKey.set(key, [...(this.byKey.get(key) ?? []), naming]);
+      this.namings.push(naming);
+      this.byKey.set(key, this.byKey.get(key)?.concat(naming) ?? [naming]);
     }
   }
 }

@@ -15,6 +15,9 @@ import { isNumber } from './words.ts';
 const CHILD =
   /\b(?:enfants?|bebe|fille|garcon|junior|kids?|baby|girls|boys|nin[oa]|bambin[oa]|bimb[oa]|kinder|(?<!garantie? |a |de )(?:1[0-4]|\d) (?:ans|years|anos|anni)|(?<!garantie? |a )\d\d? (?:mois|months))\b/;
 const SMALLEST_ADULT_SHOE = 35;
+/** What sellers put in the brand field when there is none. */
+const NO_BRAND =
+  /^(?:(?:sans|sin|senza|no|ohne|geen)\b|aucune|autre|inconnu|unbranded|unknown|sonstige|onbekend|merkloos|fashion$|local$|boutique)/;
 
 /** Words that may open a title without naming anything. */
 const PREAMBLE = new Set(
@@ -23,8 +26,10 @@ const PREAMBLE = new Set(
 );
 
 /** The first brand that sells this kind, or its own narrower line: "Asus ROG" over "Asus". */
-function chooseBrand(brands: Brand[], { sector }: Kind): Brand | null {
-  const [first, ...others] = brands.filter(brand => brandFactor(brand, sector));
+function chooseBrand(brands: Brand[], kind: Kind): Brand | null {
+  // The brand beside a case or a charger is that of the device that it fits, unless it is known for them.
+  const isFitted = isAccessory(kind) && kind.sector.id === 'gadget';
+  const [first, ...others] = brands.filter(brand => (isFitted ? brand.specialities.has(kind) : brandFactor(brand, kind)));
   return first ? (others.find(({ name }) => name.startsWith(`${first.name} `)) ?? first) : null;
 }
 
@@ -42,8 +47,8 @@ function isDoubtful(item: Item, { words, kinds, brands }: Scan): boolean {
   return item.end === 0 || hasAccessory || !words.slice(0, item.start).every(isKnown);
 }
 
-function readExtras({ words }: Scan, brands: Brand[]): Goods['extras'] {
-  return extrasOf(words).flatMap(extra => {
+function readExtras({ end }: Item, { words }: Scan, brands: Brand[]): Goods['extras'] {
+  return extrasOf(words, end).flatMap(extra => {
     const item = findItem(scan(extra, brands), brands);
     if (!item || item.kind.traits.some(trait => trait === 'part' || trait === 'vague')) return [];
     const quantity = (countBefore(extra, item.start) ?? 1) - Number(item.kind.traits.includes('supplied'));
@@ -56,8 +61,7 @@ export function describeGoods(item: Item, { title, brands, newerThanKnown }: Rec
   const { kind, model } = item;
   const headline = [...ad.title, ',', ...ad.specifications];
   const text = headline.join(' ');
-  // The brand beside a case or a charger is that of the device that it fits.
-  const brand = model?.brand ?? (isAccessory(kind) && kind.sector.id === 'gadget' ? null : chooseBrand(brands, kind));
+  const brand = model?.brand ?? chooseBrand(brands, kind);
   const features = model ? [] : FEATURES.filter(({ sectorIds, pattern }) => sectorIds.includes(kind.sector.id) && pattern.test(text));
   const isPricedByParts = kind.sector.id === 'computer' && !model && brand?.name !== 'Apple';
   return {
@@ -71,9 +75,9 @@ export function describeGoods(item: Item, { title, brands, newerThanKnown }: Rec
     forChild: isForChild(kind, ad),
     features: features.map(({ id }) => id),
     words: ad.title.filter(word => word.length > 2 && !isNumber(word)),
-    unlistedBrand: !brand && ad.brand.length > 0,
+    unlistedBrand: !brand && ad.brand.length > 0 && !NO_BRAND.test(ad.brand.join(' ')),
     hostPrice: item.host?.usedPrice ?? null,
     parts: isPricedByParts ? readParts([...headline, ',', ...ad.description]) : null,
-    extras: kind.sector.category === 'fashion' ? [] : readExtras(title, brands),
+    extras: kind.sector.category === 'fashion' ? [] : readExtras(item, title, brands),
   };
 }

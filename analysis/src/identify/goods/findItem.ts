@@ -4,7 +4,7 @@ import type { Brand, Kind, KindTrait, Model } from '../../types/goods.ts';
 import { overlap, type Mention, type Span } from './AliasIndex.ts';
 import { readSize } from './readSize.ts';
 import type { Scan } from './scan.ts';
-import { subjectLength } from './splitTitle.ts';
+import { offerLength, subjectLength } from './splitTitle.ts';
 import { isNumber } from './words.ts';
 
 /** The thing that a text is about, and where it is named. */
@@ -34,7 +34,8 @@ function chooseMeaning(meanings: Mention<Kind>[], { words, kinds, models }: Scan
   const neighbours = [...models.map(({ entry }) => entry.kind), ...others];
   const byNeighbour = ranked.find(({ entry }) => neighbours.some(({ sector }) => sector === entry.sector));
   if (byNeighbour || (usual && is(usual.entry, 'part') && neighbours.length > 0)) return byNeighbour ?? usual;
-  const byBrand = ranked.find(({ entry }) => brands.some(brand => brandFactor(brand, entry.sector)));
+  const bySpeciality = ranked.find(({ entry }) => brands.some(({ specialities }) => specialities.has(entry)));
+  const byBrand = bySpeciality ?? ranked.find(({ entry }) => brands.some(brand => brandFactor(brand, entry)));
   return byBrand ?? ranked.find(({ entry }) => readSize(entry, words.join(' '))) ?? usual;
 }
 
@@ -74,15 +75,20 @@ function leadingModel(models: Mention<Model>[], named: Kind | undefined): Mentio
 }
 
 /** English puts the thing sold last: "iPhone 13 case", "bike helmet". */
-function englishHead(item: Item, { words, englishKinds, nativeKinds }: Scan, kinds: Mention<Kind>[]): Item | undefined {
+function englishHead(item: Item, text: Scan, kinds: Mention<Kind>[]): Item | undefined {
+  const { words, englishKinds, nativeKinds } = text;
   if (!item.model && item.kind.sector.id !== 'gaming' && !englishKinds.some(({ end }) => end === item.end)) return undefined;
   const isOnlyEnglish = (kind: Span): boolean => !nativeKinds.some(({ start, end }) => start === kind.start && end === kind.end);
   const head = kinds.find(kind => kind.start >= item.end && kind.start <= item.end + 1 && isOnlyEnglish(kind));
   if (!head || is(head.entry, 'vague') || is(head.entry, 'general')) return undefined;
   const isDescribed =
-    words[item.end] === ',' || isNumber(words[head.end]) || [head.start - 1, head.end].some(at => DESCRIBING.has(words[at] ?? ''));
+    words[item.end] === ',' ||
+    (isAccessory(head.entry) && isNumber(words[head.end])) ||
+    [head.start - 1, head.end].some(at => DESCRIBING.has(words[at] ?? ''));
   const isAnotherThing = isAccessory(head.entry) ? head.entry !== item.kind : !item.model && head.start === item.end;
-  return isAnotherThing && !isDescribed ? { kind: head.entry, model: null, start: item.start, end: head.end } : undefined;
+  if (!isAnotherThing || isDescribed) return undefined;
+  const compound = { kind: head.entry, model: null, start: item.start, end: head.end };
+  return englishHead(compound, text, kinds) ?? compound;
 }
 
 /** A household word right before a machine names one of its parts: "bol Thermomix", "pompe lave-vaisselle". */
@@ -106,7 +112,11 @@ export function findItem(text: Scan, brands: Brand[]): Item | null {
   const kind = leadingKind(kinds);
   const leads = ({ start, end }: Span): boolean =>
     !kind || (!is(kind.entry, 'dominant') && (start < kind.start || (start === kind.start && end >= kind.end)));
-  const candidates = text.models.filter(mention => mention.start < length && (leads(mention) || (kind && canBe(mention, kind.entry))));
+  const candidates = text.models.filter(mention =>
+    mention.start < length
+      ? leads(mention) || (kind && canBe(mention, kind.entry))
+      : mention.start < offerLength(text.words) && mention.entry.kind === kind?.entry
+  );
   const model = leadingModel(candidates, kind?.entry);
   const item = model
     ? { kind: model.entry.kind, model: model.entry, start: Math.min(model.start, kind?.start ?? length), end: model.end }

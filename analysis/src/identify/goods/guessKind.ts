@@ -1,5 +1,5 @@
+import { mainSectorOf, usualKindOf } from '../../knowledge/catalogue/brands.ts';
 import { KINDS_BY_ID } from '../../knowledge/catalogue/kinds.ts';
-import { SECTORS } from '../../knowledge/catalogue/sectors.ts';
 import type { Brand, Kind } from '../../types/goods.ts';
 import type { AdWords } from './adWords.ts';
 
@@ -12,9 +12,8 @@ export function shoeSize({ fit }: AdWords): number | null {
   return size >= 16 && size <= 49 ? size : null;
 }
 
-function kindIdOfBrand({ factors }: Brand): string | undefined {
-  const [mainSectorId = ''] = factors.keys();
-  return factors.size <= 2 ? SECTORS.get(mainSectorId)?.usualKindId : undefined;
+function kindIdOfBrand(brand: Brand): string | undefined {
+  return usualKindOf(brand)?.id ?? (brand.factors.size <= 2 ? mainSectorOf(brand)?.usualKindId : undefined);
 }
 
 function guessKindId(ad: AdWords, brand: Brand | undefined): string | undefined {

@@ -1,5 +1,5 @@
 import type { Category } from '@analyser/contract/schemas/enums';
-import { SECTORS } from '../../knowledge/catalogue/sectors.ts';
+import { mainSectorOf } from '../../knowledge/catalogue/brands.ts';
 import type { AdFields } from '../../types/ad.ts';
 import type { Identity } from '../../types/identity.ts';
 import { readAdWords } from './adWords.ts';
@@ -12,8 +12,7 @@ function categoryOf({ item, title, clearBrand }: Recognition): Category | undefi
   if (item && !item.kind.traits.includes('part')) return item.kind.sector.category;
   const host =
     item?.host?.kind ?? title.models[0]?.entry.kind ?? (item ? undefined : title.kinds.find(({ ambiguous }) => !ambiguous)?.entry);
-  const [brandSectorId = ''] = clearBrand?.factors.keys() ?? [];
-  return (host?.sector ?? SECTORS.get(brandSectorId) ?? item?.kind.sector)?.category;
+  return (host?.sector ?? (clearBrand && mainSectorOf(clearBrand)) ?? item?.kind.sector)?.category;
 }
 
 export function identifyGoods(ad: AdFields): Identity {

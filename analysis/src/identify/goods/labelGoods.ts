@@ -4,7 +4,7 @@ import { fold } from '../../text/fold.ts';
 import type { Goods, Kind } from '../../types/goods.ts';
 import type { Bilingual } from '../../types/wording.ts';
 import { phrasesOf } from './AliasIndex.ts';
-import { keyOf, wordsOf } from './words.ts';
+import { keyOf, wordsOfName } from './words.ts';
 
 const BYTE = { fr: 'o', en: 'B' };
 
@@ -20,7 +20,7 @@ function kindLabel({ label, aliases, typeId, sector }: Kind, title: string[], lo
   if (typeId !== null && !['accessory', 'tool', 'furniture', 'clothing'].includes(sector.id)) return label[locale];
   const keys = new Set(phrasesOf(title).map(({ key }) => key));
   const plainAliases = aliases[locale].map(parseAlias).filter(({ qualifiers, ambiguous }) => qualifiers.length === 0 && !ambiguous);
-  const used = plainAliases.flatMap(({ spellings }) => spellings).find(spelling => keys.has(keyOf(wordsOf(spelling))));
+  const used = plainAliases.flatMap(({ spellings }) => spellings).find(spelling => keys.has(keyOf(wordsOfName(spelling))));
   return used ? capitalise(used.trim().replace(/ +/g, ' ').replace(' d ', " d'")) : label[locale];
 }
 

@@ -4,6 +4,7 @@ const NUMBER_WORDS = new Map(Object.entries({ deux: 2, trois: 3, quatre: 4, cinq
 const LOT_OF = /\b(?:lot|lote|lotto|ensemble|set|pack|bundle|serie de) (?:de |of |di )?(\d{1,3})\b(?! (?:ans|mois|pieces|cm))/;
 const TIMES = /(?<!\d )\bx (\d\d?)$/;
 const VOLUMES = /\b(?:tomes?|t|vol|volumes?) 1 (?:a |au |to )(\d{1,3})\b/;
+const COUNTED = /\b(\d{1,3}) (?:tomes|volumes|vols|albums|livres|books|romans|mangas|bds?|vinyles|records|dvds?|cds?|cartes|cards)\b/;
 const UNCOUNTED_LOT = /\b(?:lot|lote|lotto|integrale|collection complete)\b/;
 const ITEMS_IN_UNCOUNTED_LOT = 3;
 const LARGEST_BARE_COUNT = 30;
@@ -19,7 +20,8 @@ export function countBefore(words: string[], position: number): number | null {
 export function readQuantity({ kind, model, start }: Item, words: string[]): number | null {
   const title = words.join(' ');
   if (model) return Number(/^lot de (\d\d?) /.exec(title)?.[1]) || (kind.id === 'chair' ? countBefore(words, 1) : null);
-  const stated = LOT_OF.exec(title) ?? VOLUMES.exec(title) ?? (kind.sector.category === 'other' ? TIMES.exec(title) : null);
+  const counted = kind.sector.id === 'media' || kind.id === 'trading-card' ? COUNTED.exec(title) : null;
+  const stated = LOT_OF.exec(title) ?? VOLUMES.exec(title) ?? counted ?? (kind.sector.category === 'other' ? TIMES.exec(title) : null);
   const count = Number(stated?.[1]) || (start <= 2 ? (countBefore(words, 1) ?? countBefore(words, start)) : null);
   return count ?? (UNCOUNTED_LOT.test(title) ? Math.max(ITEMS_IN_UNCOUNTED_LOT, kind.usualQuantity) : null);
 }

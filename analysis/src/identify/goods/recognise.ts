@@ -5,7 +5,7 @@ import { findItem, isAccessory, type Item } from './findItem.ts';
 import { guessKind } from './guessKind.ts';
 import { mendTypos } from './mendTypos.ts';
 import { scan, type Scan } from './scan.ts';
-import { subjectLength } from './splitTitle.ts';
+import { offerLength } from './splitTitle.ts';
 
 export interface Recognition {
   title: Scan;
@@ -24,7 +24,7 @@ const LAST_NAMING_POSITION = 9;
 
 const NOT_IN_TITLE = { start: 0, end: 0 };
 
-const brandsIn = ({ brands, words }: Scan): Scan['brands'] => brands.filter(({ start }) => start < subjectLength(words));
+const brandsIn = ({ brands, words }: Scan): Scan['brands'] => brands.filter(({ start }) => start < offerLength(words));
 
 /** A garment's size or a book's genre outweighs a title such as "Peluche rose" or "La Table du roi". */
 function agreesWithAttributes({ entry: { sector }, start }: Mention<Kind>, { fit, hasGenre }: AdWords): boolean {

@@ -1,8 +1,8 @@
-import { BRANDS } from '../../knowledge/catalogue/brands.ts';
+import { brandFactor, BRANDS } from '../../knowledge/catalogue/brands.ts';
 import { KINDS } from '../../knowledge/catalogue/kinds.ts';
 import { MODELS } from '../../knowledge/catalogue/models.ts';
 import type { Brand, Kind, Model } from '../../types/goods.ts';
-import { AliasIndex, overlap, phrasesOf, type Mention } from './AliasIndex.ts';
+import { AliasIndex, encloses, overlap, phrasesOf, type Mention } from './AliasIndex.ts';
 import { endsOnCount, GenerationIndex, hasUnknownSuffix } from './GenerationIndex.ts';
 
 /** The catalogue entries that a piece of text names, in reading order. */
@@ -23,7 +23,7 @@ const withLooseLinks = (alias: string): string => alias.replace(/ (?:de |à |en 
 
 const kindIndex = new AliasIndex(KINDS, ({ aliases }) => [...aliases.fr.map(withLooseLinks), ...aliases.other]);
 const englishKindIndex = new AliasIndex(KINDS, ({ aliases }) => aliases.en);
-const brandIndex = new AliasIndex(BRANDS.values(), ({ aliases }) => aliases);
+const brandIndex = new AliasIndex(BRANDS.values(), ({ aliases }) => aliases.map(alias => alias.replace(/(?<=\w) ?& ?/, ' [et/and/y] ')));
 const modelIndex = new AliasIndex(MODELS, ({ aliases }) => aliases);
 const generations = new GenerationIndex(modelIndex.namings);
 
@@ -41,25 +41,26 @@ function fullest<Entry>(mentions: Mention<Entry>[]): Mention<Entry>[] {
   return kept;
 }
 
-/** The "balance" of "New Balance" is no pair of scales. */
-function endsBrandName(kind: Mention<Kind>, brands: Mention<Brand>[]): boolean {
-  return brands.some(({ start, end, entry }) => kind.start > start && kind.end <= end && !entry.factors.has(kind.entry.sector.id));
+/** The "balance" of "New Balance" is no pair of scales, nor the "pull" of "Pull&Bear" a jumper; but an "Ice-Watch" is a watch. */
+function isInBrandName(kind: Mention<Kind>, brands: Mention<Brand>[]): boolean {
+  return brands.some(brand => encloses(brand, kind) && (kind.end < brand.end || !brandFactor(brand.entry, kind.entry)));
 }
 
 /** Fashion sellers borrow famous names for look-alikes, so there another brand rules the model out. */
 function isCredible({ entry, famous }: Mention<Model>, brands: Brand[]): boolean {
   if (brands.includes(entry.brand)) return true;
-  return famous && !(entry.kind.sector.category === 'fashion' && brands.length > 0);
+  return famous && !(entry.kind.sector.category === 'fashion' && brands.some(brand => brandFactor(brand, entry.kind)));
 }
 
 /** `statedBrands` are known from elsewhere in the ad. */
 export function scan(words: string[], statedBrands: Brand[] = []): Scan {
   const phrases = phrasesOf(words);
-  const brands = brandIndex.find(phrases);
-  const allBrands = [...statedBrands, ...brands.map(({ entry }) => entry)];
   const nativeKinds = kindIndex.find(phrases);
   const englishKinds = englishKindIndex.find(phrases);
-  const kinds = fullest([...nativeKinds, ...englishKinds].filter(kind => !endsBrandName(kind, brands)));
+  const allKinds = [...nativeKinds, ...englishKinds];
+  const brands = brandIndex.find(phrases).filter(brand => !brand.ambiguous || !allKinds.some(kind => encloses(kind, brand)));
+  const allBrands = [...statedBrands, ...brands.map(({ entry }) => entry)];
+  const kinds = fullest(allKinds.filter(kind => !isInBrandName(kind, brands)));
   const named = modelIndex.find(phrases).filter(mention => isCredible(mention, allBrands));
   const models = named.filter(mention => !endsOnCount(mention, words, named));
   const unknownVariants = fullest(models).filter(mention => hasUnknownSuffix(mention, words));

@@ -1,28 +1,36 @@
 import { fold } from '../../text/fold.ts';
 
-const REWRITES: [RegExp, string][] = [
-  [/[^\S\n]+/g, ' '],
-  // Amounts are dropped, so that an asked price repeated in the text is never read as a model or a size.
-  [/(?:\ba )?(?:\b1[ .](?=\d{3}))?\d{1,6}(?:[.,]\d\d)? ?(?:€|euros?\b|eur\b)|\b(?:prix|price) ?:? ?€? ?\d+|€ ?\d+/g, ' , '],
-  [/\ba (?:vendre|saisir|debattre|reparer)\b/g, ' , '],
+type Rewrite = [pattern: RegExp, replacement: string];
+
+const NAME_REWRITES: Rewrite[] = [
   [/'s\b/g, ''],
   [/œ/g, 'oe'],
   // These describe the item, where any other "sans" starts a list of what is not sold.
   [/\b(sans|sin)[ -](?=fil\b|huile|sacs?\b|manches?\b|cable|aceite|bolsa|mangas)/g, '$1'],
+];
+
+const SENTENCE_REWRITES: Rewrite[] = [
+  [/[^\S\n]+/g, ' '],
+  // Amounts are dropped, so that an asked price repeated in the text is never read as a model or a size.
+  [/(?:\ba )?(?:\b1[ .](?=\d{3}))?\d{1,6}(?:[.,]\d\d)? ?(?:€|euros?\b|eur\b)|\b(?:prix|price) ?:? ?€? ?\d+|€ ?\d+/g, ' , '],
+  [/\b(?:a (?:vendre|saisir|debattre|reparer)|for (?:sale|parts)|pour pieces|para piezas)\b/g, ' , '],
+  // Who it is for, where any other "pour" tells what it fits.
+  [/\b(?:pour|for) (?=(?:femme|homme|enfant|bebe|fille|garcon|adulte|debutant|women|men|kid|baby|girl|boy|beginner)s?\b)/g, ''],
   // First names are not trousers.
-  [/\bjean[- ](?=pierre|paul|luc|marie|claude|jacques|francois|louis|michel|marc|baptiste|christophe|de la )/g, 'jean'],
+  [/\bjean[- ]{1,3}(?=pierre|paul|luc|marie|claude|jacques|francois|louis|michel|marc|baptiste|christophe|de la )/g, 'jean'],
   [/''|[”″]/g, '"'],
   [/(\d|pro)\+(?![\da-z])/g, '$1 plus'],
   [/\b(\d\d?) ?[/+] ?(64|128|256|512)(?: ?g[ob]|\b)/g, '$1 go $2 go'],
   [/(\d) ?(?:e|eme|ieme|ere|st|nd|rd|th|a|da)? ?gen(?:eration|eracion)?\b/g, '$1 gen'],
   [/\bmk(?=[ \d]|i)/g, 'mark '],
-  [/ - |[;|!\n]|\. /g, ' , '],
+  [/ - |[;|!\n]|(?<!\b(?:[a-z]|dr|st|mr))\. /g, ' , '],
 ];
 
 const WORD = /[a-zß]+|\d+(?:[.,]\d(?!\d))?|[+,"%]/g;
 
 const SPELLINGS = new Map(
   Object.entries({
+    mk: 'mark',
     ii: '2',
     iii: '3',
     iv: '4',
@@ -37,6 +45,7 @@ const SPELLINGS = new Map(
     inch: 'pouces',
     inches: 'pouces',
     pulgadas: 'pouces',
+    iohone: 'iphone',
     iphon: 'iphone',
     ihone: 'iphone',
     ifone: 'iphone',
@@ -56,11 +65,20 @@ const INVARIABLE = new Set(
   'vans lens bras places entrees pieces sous flats pumps jumelles baskets recettes cartouches medias tires roues'.split(' ')
 );
 
-/** Folded words and numbers, split where letters meet digits, with `,` for any break and `+` kept. */
-export function wordsOf(text: string): string[] {
-  const plain = REWRITES.reduce((rewritten, [pattern, replacement]) => rewritten.replace(pattern, replacement), fold(text));
-  return (plain.match(WORD) ?? []).map(word => SPELLINGS.get(word) ?? (isNumber(word) ? word.replace(',', '.') : word));
+const rewrite = (text: string, rewrites: Rewrite[]): string =>
+  rewrites.reduce((rewritten, [pattern, replacement]) => rewritten.replace(pattern, replacement), text);
+
+function split(folded: string): string[] {
+  return (rewrite(folded, NAME_REWRITES).match(WORD) ?? []).map(
+    word => SPELLINGS.get(word) ?? (isNumber(word) ? word.replace(',', '.') : word)
+  );
 }
+
+/** Folded words and numbers, split where letters meet digits, with `,` for any break and `+` kept. */
+export const wordsOf = (text: string): string[] => split(rewrite(fold(text), SENTENCE_REWRITES));
+
+/** The same for a name in the catalogue, which has no prices or asides to remove. */
+export const wordsOfName = (name: string): string[] => split(fold(name));
 
 export function isNumber(word = ''): boolean {
   return word >= '0' && word < ':';

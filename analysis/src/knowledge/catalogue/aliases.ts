@@ -19,7 +19,8 @@ function spellingsOf(pattern: string): string[] {
   if (!match) return [pattern];
   const [, optional, required = ''] = match;
   const choices = optional ? ['', ...optional.split('/')] : required.split('/');
-  return choices.flatMap(choice => spellingsOf(pattern.replace(CHOICE, choice)));
+  const endings = spellingsOf(pattern.slice(match.index + match[0].length));
+  return choices.flatMap(choice => endings.map(ending => pattern.slice(0, match.index) + choice + ending));
 }
 
 export function parseAlias(pattern: string): Alias {

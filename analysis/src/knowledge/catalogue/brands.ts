@@ -1,38 +1,70 @@
 import { z } from 'zod';
-import type { Brand, Sector } from '../../types/goods.ts';
+import type { Brand, Kind, Sector } from '../../types/goods.ts';
 import { labelOf } from './aliases.ts';
 import { APPLIANCE_BRANDS } from './brands/appliances.ts';
 import { ELECTRONICS_BRANDS } from './brands/electronics.ts';
 import { FASHION_BRANDS } from './brands/fashion.ts';
 import { OTHER_BRANDS } from './brands/other.ts';
+import { KINDS_BY_ID } from './kinds.ts';
 import { SECTORS } from './sectors.ts';
+import { APPLIANCE_SPECIALITIES } from './specialities/appliances.ts';
+import { ELECTRONICS_SPECIALITIES } from './specialities/electronics.ts';
+import { FASHION_SPECIALITIES } from './specialities/fashion.ts';
+import { HOME_SPECIALITIES } from './specialities/home.ts';
+import { LEISURE_SPECIALITIES } from './specialities/leisure.ts';
 import { aliasesCell, numberCell, readTable, referenceCell, wordsCell } from './table.ts';
 
-const TABLES = [ELECTRONICS_BRANDS, APPLIANCE_BRANDS, FASHION_BRANDS, OTHER_BRANDS];
+const TIERS = [ELECTRONICS_BRANDS, APPLIANCE_BRANDS, FASHION_BRANDS, OTHER_BRANDS];
+const SPECIALITIES = [ELECTRONICS_SPECIALITIES, APPLIANCE_SPECIALITIES, FASHION_SPECIALITIES, HOME_SPECIALITIES, LEISURE_SPECIALITIES];
 
-const heading = z.tuple([wordsCell.pipe(z.array(referenceCell(SECTORS))), numberCell, z.literal('faked').optional()]);
-const row = z.tuple([aliasesCell]);
+const tierHeading = z.tuple([wordsCell.pipe(z.array(referenceCell(SECTORS))), numberCell, z.literal('faked').optional()]);
+const tierRow = z.tuple([aliasesCell]);
+const specialityHeading = z.tuple([referenceCell(KINDS_BY_ID)]);
+const specialityRow = z.tuple([aliasesCell, numberCell]);
 
-/** A brand may stand in several tiers, one for each sector that it sells in. */
+/** A brand may stand in several tiers, one for each sector that it sells in, and have several specialities. */
 function readBrands(): Map<string, Brand> {
   const brands = new Map<string, Brand>();
-  for (const [[sectors, factor, faked], [aliases]] of TABLES.flatMap(table => readTable(table, heading, row))) {
+  const brandCalled = (aliases: string[]): Brand => {
     const name = labelOf(aliases);
-    const known = brands.get(name);
-    brands.set(name, {
-      name,
-      aliases: [...new Set([...(known?.aliases ?? []), ...aliases])],
-      factors: new Map([...(known?.factors ?? []), ...sectors.map(({ id }) => [id, factor] as const)]),
-      oftenFaked: Boolean(faked ?? known?.oftenFaked),
-    });
+    const brand = brands.get(name) ?? { name, aliases, factors: new Map(), specialities: new Map(), oftenFaked: false };
+    brand.aliases = [...new Set([...brand.aliases, ...aliases.slice(1)])];
+    brands.set(name, brand);
+    return brand;
+  };
+  for (const [[sectors, factor, faked], [aliases]] of TIERS.flatMap(table => readTable(table, tierHeading, tierRow))) {
+    const brand = brandCalled(aliases);
+    for (const { id } of sectors) brand.factors.set(id, factor);
+    brand.oftenFaked ||= Boolean(faked);
+  }
+  for (const [[kind], [aliases, usedPrice]] of SPECIALITIES.flatMap(table => readTable(table, specialityHeading, specialityRow))) {
+    brandCalled(aliases).specialities.set(kind, usedPrice);
   }
   return brands;
 }
 
 export const BRANDS = readBrands();
 
-/** What the brand's items fetch against unbranded ones; null where it is not known to sell. */
-export function brandFactor({ factors }: Brand, { id, clothingBrandPower }: Sector): number | null {
-  const clothing = factors.get('clothing');
-  return factors.get(id) ?? (clothing && clothingBrandPower ? clothing ** clothingBrandPower : null);
+/** A maker of dear saddles also asks more for its other riding gear, though by less. */
+const SIDELINE_POWER = 0.6;
+
+/** What the brand's items of this kind fetch against unbranded ones; null where it is not known to sell. */
+export function brandFactor({ factors, specialities }: Brand, kind: Kind): number | null {
+  const { id, clothingBrandPower } = kind.sector;
+  const [own, tier, clothing] = [specialities.get(kind), factors.get(id), factors.get('clothing')];
+  if (own) return own / kind.usedPrice;
+  if (tier) return tier;
+  if (clothing && clothingBrandPower) return clothing ** clothingBrandPower;
+  const [neighbour, usedPrice = 0] = [...specialities].find(([{ sector }]) => sector === kind.sector) ?? [];
+  return neighbour ? (usedPrice / neighbour.usedPrice) ** SIDELINE_POWER : null;
+}
+
+/** What a brand that stands in no tier is first known for. */
+export function usualKindOf({ factors, specialities }: Brand): Kind | undefined {
+  return factors.size === 0 ? [...specialities.keys()][0] : undefined;
+}
+
+export function mainSectorOf(brand: Brand): Sector | undefined {
+  const [id = ''] = brand.factors.keys();
+  return SECTORS.get(id) ?? usualKindOf(brand)?.sector;
 }

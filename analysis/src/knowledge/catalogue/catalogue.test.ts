@@ -12,9 +12,9 @@ const repeated = ids => ids.filter((id, index) => ids.indexOf(id) !== index);
 
 describe('the goods catalogue', () => {
   it('covers what sells secondhand', () => {
-    expect(MODELS.length).toBeGreaterThanOrEqual(1500);
-    expect(BRANDS.size).toBeGreaterThanOrEqual(800);
-    expect(KINDS.length).toBeGreaterThanOrEqual(500);
+    expect(MODELS.length).toBeGreaterThanOrEqual(2500);
+    expect(BRANDS.size).toBeGreaterThanOrEqual(2000);
+    expect(KINDS.length).toBeGreaterThanOrEqual(700);
   });
 
   it('lists each kind and model once', () => {

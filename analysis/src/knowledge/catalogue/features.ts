@@ -49,7 +49,7 @@ export const FEATURES: Feature[] = [
   {
     id: 'solid-material',
     sectorIds: ['furniture'],
-    pattern: /\b(?:massif|massive|chene|noyer|teck|merisier|marbre|travertin|oak|walnut|teak|marble)\b/,
+    pattern: /\b(?:massif|massive|solid|chene|noyer|teck|merisier|marbre|travertin|oak|walnut|teak|marble)\b/,
     factor: 1.5,
   },
   {
@@ -65,13 +65,22 @@ export const FEATURES: Feature[] = [
   {
     id: 'sharp-screen',
     sectorIds: ['tv', 'peripheral'],
-    pattern: /\b(?:4 k|uhd|qled|w?qhd|1440 p|(?:144|165|180|240) hz)\b/,
-    factor: 1.25,
+    pattern: /\b(?:4 k|uhd|[qo]led|w?qhd|1440 p|(?:144|165|180|240) hz)\b/,
+    factor: 1.35,
   },
+  { id: 'quantum-dots', sectorIds: ['tv'], pattern: /\b(?:qled|qned|mini led)\b/, factor: 1.35 },
+  { id: 'oled', sectorIds: ['tv', 'peripheral'], pattern: /\boled\b/, factor: 2.4 },
+  { id: 'diamond', sectorIds: ['jewellery'], pattern: /\b(?:diamants?|diamonds?|saphirs?|emeraudes?|rubis)\b/, factor: 1.5 },
+  { id: 'mid-century', sectorIds: ['furniture'], pattern: /\b(?:annees (?:19)?[5-7]0|19[5-7]0|[5-7]0 s|danois|danish)\b/, factor: 1.6 },
+  { id: 'small', sectorIds: [...INTERIOR, 'garden'], pattern: /^(?:petite?s?|small|mini)\b/, factor: 0.7 },
+  { id: 'large', sectorIds: [...INTERIOR, 'toy'], pattern: /\b(?:grande?s?|large|xxl|geante?)\b/, factor: 1.4 },
+  { id: 'petrol', sectorIds: ['tool'], pattern: /\b(?:thermique|petrol)\b/, factor: 1.5 },
+  { id: 'with-batteries', sectorIds: ['tool'], pattern: /\b[2-4] (?:batteries|accus)\b/, factor: 1.25 },
   {
     id: 'large-set',
     sectorIds: ['toy'],
-    pattern: /\b(?:technic|icons|ideas|creator expert|architecture|star wars|harry potter|chateau)\b/,
+    pattern:
+      /\b(?:lego|playmobil) .{0,60}\b(?:technic|icons|ideas|creator expert|architecture|star wars|harry potter|chateau|castle|maison|bateau pirate|ferme|hopital)\b/,
     factor: 1.9,
   },
 ];

@@ -9,6 +9,7 @@ const TITLE_YEAR = /\b20[0-3]\d\b(?! ?(?:€|eur|w\b))/;
 /** Sellers mostly state an age that flatters, and a model's used price already reflects its generation. */
 const AGE_WEIGHT = 0.75;
 const AGE_WEIGHT_WITH_MODEL = 0.5;
+const USUAL_SHARE_OF_MODEL_AGE = 0.6;
 const USED_SHARE_AT_LAUNCH = 0.85;
 
 /** An ISO year, month or day as a fractional year. */
@@ -55,11 +56,12 @@ export function statedAge({ ad, evidence, asOf }: PricingInput): number | null {
 }
 
 /** What an item of this age fetches against the usual one on sale. */
-export function ageFactor(goods: Goods, ageYears: number | null): number {
-  const { kind, model, parts } = goods;
-  const isDatedOtherwise = (agesFromRelease(goods) && !model?.broad) || Boolean(parts?.processor?.year ?? parts?.graphics);
+export function ageFactor({ kind, model, parts }: Goods, ageYears: number | null): number {
+  // An appliance stays on sale for years, so its model says less of its age than a phone's does.
+  const isDatedByModel = kind.sector.category === 'electronics' && model !== null && !model.broad;
+  const isDatedOtherwise = isDatedByModel || Boolean(parts?.processor?.year ?? parts?.graphics);
   if (ageYears === null || model?.collectable || isDatedOtherwise) return 1;
   const { curve } = kind.sector;
-  const usualAge = Math.min(curve.usualAgeYears, model ? REFERENCE_YEAR - model.released : Infinity);
+  const usualAge = Math.min(curve.usualAgeYears, model ? USUAL_SHARE_OF_MODEL_AGE * (REFERENCE_YEAR - model.released) : Infinity);
   return (retention(curve, ageYears) / retention(curve, usualAge)) ** (model ? AGE_WEIGHT_WITH_MODEL : AGE_WEIGHT);
 }

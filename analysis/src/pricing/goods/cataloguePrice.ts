@@ -17,13 +17,13 @@ const CHILD_FACTOR = 0.55;
 const BRAND_POWER_WITH_PARTS = 0.15;
 /** Extras fetch less than they would alone, and never more than a share of the item. */
 const EXTRA_SHARE = 0.5;
-const MOST_FROM_EXTRAS = 0.6;
+const MOST_FROM_EXTRAS = { model: 0.6, other: 1 };
 
 export function brandPremium({ brand, kind, model }: Goods): number {
-  return (brand && !model && !kind.traits.includes('part') ? brandFactor(brand, kind.sector) : null) ?? 1;
+  return (brand && !model && !kind.traits.includes('part') ? brandFactor(brand, kind) : null) ?? 1;
 }
 
-export function sizeFactor({ kind: { usualSize }, model, size }: Goods): number {
+function sizeFactor({ kind: { usualSize }, model, size }: Goods): number {
   const reference = model ? model.size : usualSize?.value;
   if (!size || !usualSize || !reference) return 1;
   if (model && usualSize.unit === 'gb') return Math.max(0.5, size / reference) ** MODEL_STORAGE_POWER;
@@ -35,9 +35,9 @@ export function featureWeight(goods: Goods): number {
   return Math.max(1, brandPremium(goods)) ** -0.6;
 }
 
-export function bundleFactor({ extras }: Goods, price: number): number {
+export function bundleFactor({ extras, model }: Goods, price: number): number {
   const worth = extras.reduce((sum, { usedPrice, quantity }) => sum + usedPrice * quantity, 0);
-  return 1 + Math.min(MOST_FROM_EXTRAS, (EXTRA_SHARE * worth) / price);
+  return 1 + Math.min(model ? MOST_FROM_EXTRAS.model : MOST_FROM_EXTRAS.other, (EXTRA_SHARE * worth) / price);
 }
 
 /** The item's price in euros on the reference date, at the usual age and in the usual condition. */

@@ -21,12 +21,11 @@ const DEFECT_DOUBT = 0.9;
 const SPREAD_FOR_HIGH_CONFIDENCE = 0.33;
 const SPREAD_FOR_MEDIUM_CONFIDENCE = 0.56;
 
-/** The share of the estimate below which a price is bait rather than a bargain, and the estimate from which it is worth saying. */
-const FLOORS: Record<Confidence, { share: number; fromEuros: number } | null> = {
-  high: { share: 0.48, fromEuros: 110 },
-  medium: { share: 0.24, fromEuros: 300 },
-  low: null,
-};
+/** A price is bait rather than a bargain this many half-widths under the range's middle, and never above a share of it. */
+const FLOOR_IN_SPREADS = 2.7;
+const HIGHEST_FLOOR_SHARE = 0.48;
+/** The estimate from which a floor is worth having; a bare kind is never sure enough. */
+const FLOOR_FROM_EUROS: Partial<Record<EstimateBasis['level'], number>> = { model: 110, brand: 250 };
 
 /** Sellers of something dear look up its price, so they agree more. Wear never changes the group, or it could lift the top of a range. */
 export function spreadGroup(goods: Goods, { level }: EstimateBasis): string {
@@ -39,11 +38,10 @@ function confidenceOf(spread: number, { level }: EstimateBasis): Confidence {
   return level === 'model' && spread <= SPREAD_FOR_HIGH_CONFIDENCE ? 'high' : 'medium';
 }
 
-function floorCentsOf(euros: number, confidence: Confidence, { doubtful }: Goods, { defects }: EstimateBasis): number | null {
-  const floor = FLOORS[confidence];
-  return floor && euros >= floor.fromEuros && !doubtful && !(defects && confidence !== 'high')
-    ? toCents(Math.round(euros * floor.share))
-    : null;
+function floorCentsOf(euros: number, spread: number, { doubtful }: Goods, basis: EstimateBasis): number | null {
+  const isUnsure = doubtful || (basis.defects && confidenceOf(spread, basis) !== 'high');
+  if (isUnsure || euros < (FLOOR_FROM_EUROS[basis.level] ?? Infinity)) return null;
+  return toCents(Math.round(euros * Math.min(HIGHEST_FLOOR_SHARE, Math.exp(-FLOOR_IN_SPREADS * spread))));
 }
 
 /** Rounds as people quote prices. */
@@ -60,12 +58,11 @@ export function estimateGoods(input: PricingInput, { coefficients, spreads }: Ca
   const middle = euros * Math.exp(terms.reduce((sum, [term, value]) => sum + value * (coefficients[term] ?? 0), 0));
   const spread = spreads[spreadGroup(goods, basis)] ?? USUAL_SPREADS[basis.level];
   const width = Math.exp(spread);
-  const confidence = confidenceOf(spread, basis);
   return {
     lowCents: quotedCents((middle / width) * (basis.defects ? DEFECT_DOUBT : 1)),
     highCents: quotedCents(middle * width),
-    confidence,
-    floorCents: floorCentsOf(middle, confidence, goods, basis),
+    confidence: confidenceOf(spread, basis),
+    floorCents: floorCentsOf(middle, spread, goods, basis),
     basis,
   };
 }

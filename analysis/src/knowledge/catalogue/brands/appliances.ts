@@ -21,6 +21,20 @@ Laden
 Selecline
 Qilive
 Aya
+Saba
+~Schneider
+Bellavita
+Telefunken
+Curtiss
+Frigelux
+Comfee
+Midea
+Amica
+Bomann
+Ignis
+CHiQ
+Moulinex
+Severin
 
 # white | 1.05
 Whirlpool
@@ -40,6 +54,12 @@ Sharp
 Fagor
 Scholtès
 Thomson
+Bauknecht
+Panasonic
+Grundig
+IKEA
+TCL
+Teka
 
 # white | 1.35
 Bosch
@@ -55,13 +75,15 @@ Miele
 Liebherr
 Smeg
 Asko
-EuroCave
 
 # white | 4.5
 Gaggenau
-Lacanche
 ~Falcon
-La Cornue
+V-Zug
+Bertazzoni
+Ilve
+~Aga
+Sub-Zero
 
 # kitchen care | 0.7
 Silvercrest
@@ -90,6 +112,15 @@ Riviera & Bar
 Nespresso
 Nutribullet
 SodaStream
+Cosori
+Panasonic
+WMF
+Xiaomi
+Bialetti
+Ariete
+Morphy Richards
+Bodum
+Béaba
 
 # kitchen | 1.6
 De'Longhi
@@ -103,17 +134,31 @@ Magimix
 KitchenAid
 ~Jura
 Vorwerk, thermomix
-Kuvings
-Hurom
-Gaggia
+Siemens
+Nivona
+Miele
+Ankarsrum
+Robot-Coupe
+Bamix
+Berkel
 
 # kitchen | 5.5
 Smeg
 ~Sage, breville
-Vitamix
-Lelit
-Rancilio
-Dualit
+
+# kitchen | 0.7
+Lidl
+~Princess
+Domo
+Bestron
+Kitchencook
+Ambiano
+Quigg
+Senya
+Siméo
+Aigostar
+Essentiel B
+Mandine
 
 # care | 1.15
 Rowenta
@@ -134,6 +179,28 @@ Bissell
 Polti
 iRobot, roomba
 Ecovacs
+Tefal
+Black & Decker
+Levoit
+Beurer
+Eufy
+Neato
+~Vax
+AEG
+Revlon
+Wahl
+Panasonic
+~Toyota
+~Sauter
+Whirlpool
+Nilfisk
+Zibro
+Qlima
+Olimpia Splendid
+Omron
+Terraillon
+Trotec
+Midea
 
 # care | 2
 Miele
@@ -146,10 +213,21 @@ Atlantic
 Thermor
 L'Oréal
 Kärcher
-Janome
 Pfaff
 Elna
 Daikin
+Noirot
+Acova
+Campa
+Husqvarna
+Narwal
+Withings
+Foreo
+~Mitsubishi
+Numatic
+Blueair
+Duux
+Meaco
 
 # care | 3.2 | faked
 Dyson
@@ -157,6 +235,4 @@ ghd
 
 # care | 6
 Vorwerk
-Bernina
-Laurastar
 `;

@@ -26,6 +26,8 @@ Huawei
 Crosscall
 Sony, xperia, playstation
 Asus
+Caterpillar, cat s
+Nubia
 
 # phone | 0.65
 Wiko
@@ -49,12 +51,15 @@ BlackBerry
 Logicom
 LG
 TCL
+~Energizer
+Umidigi
+Infinix
+Tecno
+Orange Neva, neva
 
 # tablet | 1.2
 Kobo
 Amazon, kindle
-Vivlio
-PocketBook
 reMarkable
 Xiaomi
 Huawei
@@ -99,6 +104,12 @@ LG Gram
 Acer Nitro
 HP Victus
 Asus TUF
+Samsung Galaxy Book, galaxy book
+HP ZBook, zbook
+MSI Prestige
+Huawei MateBook, matebook
+Framework Laptop
+Microsoft Surface
 
 # computer | 3.6
 Alienware
@@ -107,6 +118,7 @@ Lenovo Legion
 HP Omen
 Acer Predator
 Razer Blade
+Gigabyte Aorus, aorus
 
 # component | 1.1
 Nvidia, geforce, rtx, gtx
@@ -126,6 +138,15 @@ Zotac
 Sapphire
 ASRock
 Cooler Master
+Samsung
+MSI
+Gigabyte
+Asus
+EVGA
+PNY
+Seasonic
+Lian Li
+Fractal Design
 
 # peripheral | 1.1
 Epson
@@ -138,21 +159,33 @@ Netgear
 HP
 Dell
 Acer
+Canon
+Philips
+Lenovo
+Xiaomi
+Roccat
+D-Link
 
 # peripheral | 1.6
 Logitech
 Razer
 SteelSeries
-Keychron
 BenQ
 Eizo
-Wacom
-Synology
-QNAP
-Ubiquiti
 Elgato
 Asus
 MSI
+Corsair
+HyperX
+Ducky
+~Glorious
+Zowie
+Samsung
+LG
+Gigabyte
+Alienware
+AVM, fritz box
+Devolo
 
 # maker | 1
 Creality
@@ -206,6 +239,11 @@ Optoma
 XGIMI
 Epson
 BenQ
+~Nebula
+JMGO
+Dangbei
+ViewSonic
+Bang & Olufsen
 
 # gaming vr | 1.1
 Nintendo
@@ -214,7 +252,6 @@ Valve
 ~Meta, oculus
 Thrustmaster
 Atari
-Anbernic
 Nacon
 8BitDo
 ~Pico
@@ -223,9 +260,7 @@ Sony
 Microsoft
 
 # gaming | 3
-Fanatec
 Scuf
-Moza
 
 # photo | 1.25
 Canon, eos
@@ -243,6 +278,18 @@ Sky-Watcher
 Parrot
 Zhiyun
 Viltrox
+Yashica
+Konica
+~Polaroid
+Neewer
+SmallRig
+Lowepro
+Vanguard
+Bushnell
+Bresser
+TTArtisan
+7Artisans
+Meade
 
 # photo | 0.6
 Kodak
@@ -263,10 +310,20 @@ Insta360
 Zeiss
 Mamiya
 Contax
+Voigtländer
+Peak Design
+Laowa
+Bronica
+Aputure
+Elinchrom
+Autel
 
 # photo | 12
 Leica
 Hasselblad
+Rolleiflex
+Profoto
+Blackmagic
 
 # audio | 1.5
 JBL
@@ -284,6 +341,24 @@ AKG
 Numark
 Focusrite
 Samsung
+Edifier
+~Dual
+Akai
+Skullcandy
+Turtle Beach
+Creative Labs
+Behringer
+~Hercules
+Razer
+Logitech
+SteelSeries
+Corsair
+LG
+~Nothing
+Google
+Presonus
+Tascam
+~Zoom
 
 # audio | 2.5
 Bose
@@ -298,27 +373,63 @@ Shure
 Rode
 Beyerdynamic
 Klipsch
-Pro-Ject
 Shokz
 Elipson
 NAD
 Cambridge Audio
+~Dali
+~Triangle
+Jamo
+Wharfedale
+Monitor Audio
+Q Acoustics
+JMlab
+Magnat
+Sansui
+Teac
+FiiO
+Audio Pro
+Teufel
+Tivoli
+Mackie
+KRK
+~Mission
+Davis Acoustics
+Hifiman
 
 # audio | 4.5
 Sonos
-Bang & Olufsen, bang et olufsen
+Bang & Olufsen
 ~Focal
 Bowers & Wilkins
 Cabasse
 KEF
-Rega
-Thorens
 Rotel
+Luxman
+Revox
+Arcam
+~Atoll
+Genelec
+Adam Audio
+Dynaudio
+Tannoy
+Audeze
+Universal Audio
+Allen & Heath
+RCF
+QSC
+Bluesound
+Nakamichi
 
 # audio | 16
 Devialet
 McIntosh
 Naim
+Accuphase
+Sonus Faber
+Linn
+Neumann
+~Hegel
 
 # wearable | 1.1
 Fitbit
@@ -343,4 +454,15 @@ Netatmo
 Somfy
 Eufy
 Apple
+Garmin
+Casio
+Reolink
+Ezviz
+Tado
+Nuki
+Anker
+Motorola
+Delta Dore
+~Ring
+~Nest
 `;

@@ -7,7 +7,7 @@ export const FASHION_BRANDS = `
 Shein
 Primark
 Kiabi
-H&M, h y m
+H&M
 Gémo
 Tissaia
 ~Tex
@@ -37,7 +37,6 @@ Crivit
 OVS
 Piazza Italia
 Alcott
-Tezenis
 Undiz
 Sinsay
 ~New Look
@@ -51,10 +50,37 @@ Sfera
 Hema
 Takko
 Lidl
+Zaful
+Romwe
+~Cider
+Aldi
+Up2Fashion
+Bodyflirt
+Bonprix, bpc
+Calliope
+Creeks
+Kik
+Pepco
+Mosquitos
+~Influx
+FB Sister
+Clockhouse
+Yessica
+Missguided
+Nasty Gal
+~George
+Matalan
+Defonseca
+VTY
+Anna Field
+Even&Odd
+Janina
+Gina Benotti
+Ernsting's Family
 
 # clothing | 0.82
 Bershka
-Pull&Bear, pull and bear, pull et bear
+Pull&Bear
 Stradivarius
 Cache Cache
 Bonobo
@@ -100,12 +126,47 @@ Lee Cooper
 Street One
 Freegun
 Disney
+Orsay
+Motivi
+Kiomi
+JDY, jacqueline de yong
+Noisy May
+Name It
+~Cecil
+Gina Tricot
+Mamalicious
+Dorothy Perkins
+Miss Selfridge
+River Island
+Marks & Spencer
+Cortefiel
+Women'secret
+Tezenis
+Yamamay
+Original Marines
+Christine Laure
+Jacqueline Riu
+~Toscane
+Scottage
+MS Mode
+RG512
+Atlas for Men
+Xti
+~Refresh
+Absorba
+Grain de Blé
+Prénatal
+Zippy
+Lascana
+Loavies
+~Costes
+Cropp
+Mohito
 
 # clothing | 1.1
 Zara
-Mango
 ~Morgan
-Jack & Jones, jack and jones
+Jack & Jones
 Benetton
 ~Gap
 Hollister
@@ -135,8 +196,7 @@ Petit Bateau
 Catimini
 Intimissimi
 Hunkemöller
-Sisley
-Dockers
+~Dockers
 ~Mustang
 Superga
 Bensimon
@@ -146,6 +206,55 @@ Speedo
 Roxy
 Oxbow
 David Jones
+Mango, mng
+~Opus
+Gerry Weber
+Betty Barclay
+~Comma
+~Bench
+~Victoria
+Jako
+Hummel
+Joma
+Errea
+Airness
+Lonsdale
+Everlast
+~Bugatti
+Bullboxer
+Dr. Scholl, scholl
+Rinascimento
+Sisley
+Stefanel
+LPB, les petites bombes
+Lola Espeleta
+Lulu Castagnette
+~Darjeeling
+RougeGorge
+Sloggi
+Playtex
+Trespass
+McKinley
+Icepeak
+CMP
+~Protest
+Brunotti
+~Element
+Etnies
+Urban Classics
+Only & Sons
+Petrol Industries
+Y.A.S
+Ichi
+Kaffe
+Soyaconcept
+Noppies
+Tommy Bahama
+Ipanema
+~Reef
+Enrico Coveri
+Carpisa
+Misako
 
 # clothing | 1.5
 Uniqlo
@@ -213,6 +322,63 @@ Les Tropéziennes
 DC Shoes
 Sergio Tacchini
 Gioseppo
+U.S. Polo Assn., us polo
+~Nautica
+Boden
+~Joules
+Fat Face
+White Stuff
+Seasalt
+Camel Active
+Olymp
+Seidensticker
+Pierre Cardin
+Daniel Hechter
+Ted Lapidus
+Rodier
+Weill
+Devernois
+Paul Brial
+Cop.Copine
+One Step
+I.Code
+Lauren Vidal
+Sinéquanone
+Karl Marc John
+Frnch
+Yerse
+Nice Things
+King Louie
+Skunkfunk
+Oceans Apart
+Fabletics
+Women's Best
+Karl Kani
+Sixth June
+Project X Paris
+Unkut
+Gola
+Pataugas
+~Caprice
+~Ara
+Remonte
+Igi&Co
+Toni Pons
+Mjus
+Sioux
+Manfield
+Pedro del Hierro
+El Ganso
+Odlo
+Craft Sportswear
+Cotélac
+Absolut Cashmere
+Noukie's
+Natalys
+Lollipops
+Torrente
+Arthur & Aston
+Nine West
 
 # clothing | 2
 Levi's, levis, levi strauss
@@ -252,6 +418,90 @@ Chevignon
 Antonelle
 Pikolinos
 Munich
+DKNY
+Joop!
+Bikkembergs
+North Sails
+Gaastra
+PME Legend
+~Harley-Davidson
+Georges Rech
+Uterqüe
+Adolfo Domínguez
+Purificación García
+Trussardi
+Alviero Martini
+~Vagabond
+Paul Green
+Nero Giardini
+~Hoff
+Kost
+Schmoove
+Cosmoparis
+Unisa
+Hispanitas
+Art Company
+El Naturalista
+~Keen
+FitFlop
+~Melissa
+Free People
+Anthropologie
+French Connection
+Whistles
+~Hobbs
+Karen Millen
+Phase Eight
+J.Crew
+Banana Republic
+Ben Sherman
+Lyle & Scott
+Hackett
+Vicomte A.
+Cacharel
+~Berenice
+Zapa
+~Pablo
+Leon & Harper
+Maison Labiche
+Marie Sixtine
+Louise Misha
+Emile et Ida
+Bobo Choses
+Mini Rodini
+Konges Sløjd
+Liewood
+Tinycottons
+Molo
+Séraphine
+Envie de Fraise
+Vaude
+Schöffel
+Berghaus
+Ternua
+Trangoworld
+Thrasher
+~Huf
+Santa Cruz
+Wasted Paris
+Mitchell & Ness
+~Starter
+Russell Athletic
+Passionata
+Le Slip Français
+Armedangels
+Thinking Mu
+~Tous
+Gas Jeans
+Meltin' Pot
+Fornarina
+Pom d'Api
+Shoo Pom
+Naturino
+Bobux
+Tann's
+Liebeskind
+Radley
 
 # clothing | 2.1 | faked
 Adidas, addidas
@@ -336,6 +586,99 @@ Faguo
 Rains
 Alpha Industries
 Mac Douglas
+Blauer
+Wellensteyn
+Aeronautica Militare
+La Martina
+Harmont & Blaine
+~Colmar
+Refrigiwear
+Save the Duck
+Ecoalf
+Didriksons
+Peak Performance
+Icebreaker
+Dynafit
+Montura
+~Marmot
+Mountain Hardwear
+Black Diamond
+Samsøe Samsøe, samsoe
+Filippa K
+~Closed
+Drykorn
+Marc Cain
+Essentiel Antwerp
+Fabienne Chapot
+Max&Co
+Pennyblack
+iBlues
+Seventy
+Dondup
+7 For All Mankind
+Citizens of Humanity
+Mother Denim
+~Hartford
+Swildens
+Mes Demoiselles
+Antik Batik
+Stella Forest
+Maison Montagut
+Le Minor
+Le Mont Saint Michel
+Vetra
+Asphalte
+BonneGueule
+De Fursac, fursac
+Suitsupply
+Brooks Brothers
+Alo Yoga
+Sweaty Betty
+Skims
+House of CB
+Oh Polly
+Juicy Couture
+Baby Phat
+Affliction
+Daily Paper
+~Patta
+Polar Skate
+Dime MTL
+Gramicci
+Pendleton
+L.L.Bean
+Kennel & Schmenger
+A.S.98
+~Frau
+D.A.T.E.
+Flower Mountain
+Karhu
+Altra
+Vivobarefoot
+Wildling
+Allbirds
+Castañer
+~Arche
+Finsbury
+~Loding
+Rivecour
+M.Moustache
+Gianni Chiarini
+The Bridge
+Piquadro
+Sabrina Paris
+Mac Alyster
+Herbert Frère Soeur
+Sandqvist
+Freitag
+Stetson
+Just Cavalli
+Love Moschino
+Versace Jeans
+Armani Exchange
+Armani Jeans
+Lauren Ralph Lauren
+See by Chloé
 
 # clothing | 3 | faked
 Lacoste
@@ -384,6 +727,58 @@ Vilebrequin
 Woolrich
 Free Lance
 Oakley
+Weekend Max Mara
+Peuterey
+Herno
+Aspesi
+Ortovox
+Bogner
+Norse Projects
+Our Legacy
+Drôle de Monsieur
+Officine Générale
+Maison Standards
+~Theory
+Forte Forte
+Momoní
+Laurence Bras
+Roseanna
+Margaux Lonnberg
+Musier
+Réalisation Par
+Rixo
+Farm Rio
+Diane von Furstenberg
+Paul & Joe
+Manoush
+~Carven
+~Kith
+Aimé Leon Dore
+Represent Clo
+Denim Tears
+Hysteric Glamour
+Y-3
+Axel Arigato
+Filling Pieces
+Lottusse
+Fratelli Rossetti
+Loake
+Meermin
+K.Jacques
+Robert Clergerie, clergerie
+~Carel
+Pretty Ballerinas
+Mou Boots
+Inuikii
+Hanwag
+Il Bisonte
+Tumi
+Borsalino
+Maui Jim
+Roberto Cavalli
+~Iceberg
+Escada
+Christian Lacroix
 
 # clothing | 4.6
 Sandro
@@ -465,6 +860,41 @@ Belstaff
 Sergio Rossi
 Tod's, tods
 Salvatore Ferragamo, ferragamo
+Canali
+Corneliani
+Boglioli
+Jacob Cohen
+Dries Van Noten
+Yohji Yamamoto
+Ann Demeulemeester
+Helmut Lang
+Raf Simons
+Sacai
+Marine Serre
+Coperni
+Nanushka
+JW Anderson
+Paco Rabanne, rabanne
+Emilio Pucci, pucci
+Blumarine
+Casablanca Paris
+Philipp Plein
+Mackage
+Nobis
+Yves Salomon
+Filson
+Common Projects
+Stuart Weitzman
+Casadei
+Giuseppe Zanotti, zanotti
+Bally
+Maison Mihara Yasuhiro
+DeMellier
+Strathberry
+Wandler
+Telfar
+Oliver Peoples
+Moscot
 
 # clothing | 9 | faked
 Stone Island
@@ -501,6 +931,17 @@ Tom Ford
 Zegna
 Roger Vivier
 Rimowa
+Brioni
+Kiton
+Thom Browne
+The Row
+Khaite
+Gianvito Rossi
+Aquazzura
+Amina Muaddi
+Chrome Hearts
+MCM
+Jacques Marie Mage
 
 # clothing | 19 | faked
 Moncler
@@ -518,6 +959,8 @@ Alaïa
 Loro Piana
 Brunello Cucinelli
 Berluti
+Delvaux
+Moynat
 
 # clothing | 27 | faked
 Louis Vuitton, vuitton, lv
@@ -532,6 +975,10 @@ Red Wing
 Heschung
 Crockett & Jones
 Santoni
+Tricker's
+Carmina
+~Alden
+R.M. Williams
 
 # shoes | 17
 J.M. Weston, weston
@@ -555,6 +1002,19 @@ Timex
 Guess
 Lorus
 Pulsar
+Skagen
+Komono
+MVMT
+~Nixon
+Sekonda
+~Calypso
+Flik Flak
+Pagani Design
+~Maserati
+~Police
+Invicta
+~Vostok
+Kelton
 
 # watch | 4.3
 Seiko
@@ -563,6 +1023,13 @@ Citizen
 ~Lip
 Bulova
 Herbelin
+Briston
+Mondaine
+~Zeppelin
+Luminox
+San Martin
+Spinnaker
+Swiss Military
 
 # watch | 9
 Tissot
@@ -577,9 +1044,23 @@ Victorinox
 ~Baltic
 Frédérique Constant
 Rado
-Alpina
+~Alpina
 Junghans
 Maurice Lacroix
+Steinhart
+Christopher Ward
+Squale
+Doxa
+March LA.B
+Serica
+Pequignet
+Ebel
+Eterna
+Movado
+Stowa
+Laco
+Glycine
+ZRC
 
 # watch | 36 | faked
 Longines
@@ -597,6 +1078,12 @@ Cartier
 Bell & Ross
 Grand Seiko
 Chopard
+Universal Genève
+Girard-Perregaux
+Ulysse Nardin
+Franck Muller
+Piaget
+Glashütte Original
 
 # watch | 140 | faked
 IWC
@@ -622,6 +1109,19 @@ Swarovski
 Les Georgettes
 Thomas Sabo
 Histoire d'Or
+Zag Bijoux
+Hipanema
+Lou Yetu
+Clio Blue
+~Reminiscence
+~Satellite
+Les Néréides
+~Nomination
+Uno de 50
+Ania Haie
+PDPaola
+Missoma
+Monica Vinader
 
 # jewellery | 7
 Gas Bijoux
@@ -632,6 +1132,11 @@ Maty
 Gigi Clozeau
 Tiffany & Co., tiffany
 Ginette NY
+Arthus Bertrand
+Aurélie Bidermann
+Goossens
+Vanrycke
+Le Gramme
 
 # jewellery | 50
 Mauboussin

@@ -8,6 +8,17 @@ IKEA
 Conforama
 Gifi
 Fly
+~Casa
+Atmosphera
+Jysk
+Vidaxl
+Songmics
+Vasagle
+Homcom
+Luminarc
+Arcopal
+Duralex
+Cristal d'Arques
 
 # furniture home | 1.5
 Maisons du Monde
@@ -22,6 +33,33 @@ Epeda
 Mérinos
 Simmons
 Tediber
+Zara Home
+H&M Home
+Miliboo
+Sklum
+Kave Home
+Westwing
+Vertbaudet
+Sauthon
+Monsieur Meuble
+Mobilier de France
+Camif
+Hypnia
+~Simba
+Eve Sleep
+Pyrex
+Tefal
+Seb
+Emile Henry
+Guy Degrenne, degrenne
+Laguiole
+Opinel
+Lagostina
+WMF
+Brabantia
+Descamps
+Linvosges
+John Lewis
 
 # furniture home | 2.5
 ~Habitat
@@ -34,6 +72,24 @@ Natuzzi
 Tikamoon
 Baumann
 Calligaris
+Bobochic
+Château d'Ax
+Interior's
+~Grange
+West Elm
+NV Gallery
+The Socialite Family
+Red Edition
+Himolla
+Zwilling
+Wüsthof
+Yves Delorme
+Iittala
+Riedel
+Sarreguemines
+Longwy
+Vallauris
+Wedgwood
 
 # furniture home | 4.5
 Roche Bobois
@@ -47,6 +103,26 @@ Muuto
 Steelcase
 Steiner
 Duvivier
+Ethnicraft
+Ercol
+G Plan
+Ferm Living
+Normann Copenhagen
+&Tradition, and tradition
+String Furniture
+Magis
+Pedrali
+Haworth
+Humanscale
+Caravane Paris
+Tiptoe
+Fatboy
+Anglepoise
+Foscarini
+Tom Dixon
+Petite Friture
+DCW, lampe gras
+~Airborne
 
 # furniture home | 8 | faked
 Ligne Roset, roset
@@ -63,6 +139,19 @@ Jieldé
 Louis Poulsen
 Martinelli Luce
 B&B Italia
+Minotti
+Poltrona Frau
+De Sede
+Carl Hansen
+Artifort
+Gubi
+Moroso
+Flexform
+Pierre Chapo
+Guillerme et Chambron
+Charlotte Perriand
+Pierre Paulin
+Oluce
 
 # home | 3.2
 Le Creuset
@@ -81,18 +170,34 @@ Lalique
 Daum
 Christofle
 Bernardaud
+Cristal Saint-Louis
+~Gallé
+Puiforcat
+Hermès
+Meissen
 
 # tool garden | 0.75
 Parkside
 ~Dexter
 Mac Allister
-Black & Decker, black et decker, black and decker
+Black & Decker
 Einhell
 Skil
 Scheppach
 Sterwins
 Intex
 Bestway
+Ferrex
+Powerplus
+Feider
+Silverline
+Vevor
+Florabest
+Gardenline
+Greatland
+~Hyundai
+Redstone
+Magnusson
 
 # tool garden | 1.2
 Bosch
@@ -108,6 +213,35 @@ Altrad
 Nilfisk
 Campingaz
 Stiga
+Greenworks
+Flymo
+Al-Ko
+~Alpina
+Mountfield
+MTD
+Oleo-Mac
+Fiskars
+Wolfcraft
+Hespéride
+Keter
+Grosfillex
+Char-Broil
+Wagner
+Mecafer
+Michelin
+Peugeot
+~Triton
+Proxxon
+KS Tools
+Grohe
+Hansgrohe
+Jacob Delafon
+Legrand
+Hager
+~Schneider
+Somfy
+Centaure
+Hailo
 
 # tool | 2.5
 Makita
@@ -119,11 +253,35 @@ Facom
 Milwaukee
 Fein
 Spit
+~Flex
+Würth
+Knipex
+Wera
+Bahco
+Rubi
+GYS
+Paslode
+Senco
+Virax
+Rothenberger
+Stabila
+Leica
+Mirka
+SDMO
+Honda
+Stihl
+Tubesca
+Kity
+Lurem
+Victron
 
 # tool | 6
 Festool
 Hilti
 Mafell
+Snap-on
+Lamello
+Felder
 
 # garden | 2.5
 Stihl
@@ -132,11 +290,27 @@ Honda
 Outils Wolf
 Weber
 Zodiac
-Dolphin
-Ooni
 John Deere
 Kubota
 Fermob
+~Echo
+~Ego
+~Viking
+~Toro
+Iseki
+Pellenc
+Staub
+Pubert
+Makita
+Lafuma
+Napoleon Grills
+Broil King
+Forge Adour
+Le Marquier
+Eno
+Hayward
+Maytronics
+Kettler
 
 # cycle | 0.9
 Decathlon
@@ -151,6 +325,19 @@ Gitane
 Motobécane
 Wayscral
 Topbike
+~MBK
+~Mercier
+~Raleigh
+Micmo
+Scrapper
+Go Sport
+Moma Bikes
+Hitway
+Ancheer
+Neomouv
+Essentiel B
+Velair
+Eovolt
 
 # cycle | 2.1
 Lapierre
@@ -180,6 +367,48 @@ Kona
 Babboe
 KTM
 ~Moustache
+~Felt
+~Marin
+~Norco
+~Radon
+Bergamont
+~Stevens
+Fuji Bikes
+~Genesis
+Ribble
+Boardman
+Whyte
+Megamo
+BH Bikes
+Massi
+~Matra
+Batavus
+Koga
+~Sparta
+Flyer Bikes
+Fiido
+Tenways
+~Angell
+Voltaire Bikes
+~Gaya
+Dahon
+~Liv
+GT Bikes
+Vitus
+Origine Cycles, origine axxome
+Cinelli
+Mavic
+DT Swiss
+Fulcrum
+Campagnolo
+RockShox
+Ortlieb
+Rapha
+Assos
+Castelli
+Hamax
+Croozer
+Burley
 
 # cycle | 3.2
 Specialized
@@ -191,6 +420,20 @@ BMC
 Mondraker
 Wilier
 Riese & Müller
+YT Industries
+Propain
+Nukeproof
+Rocky Mountain
+Transition Bikes
+Surly
+De Rosa
+Argon 18
+Stromer
+Urban Arrow
+Douze Cycles
+Zipp
+Roval
+Enve
 
 # cycle | 6
 Pinarello
@@ -210,6 +453,12 @@ Niu
 Kukirin, kugoo
 Smartgyro
 Inmotion
+Pure Electric, pure air
+Navee
+E-Twow
+Kingsong
+Begode
+~Speedway
 
 # ride | 4.5
 Dualtron
@@ -228,6 +477,22 @@ Babymoov
 Nania
 ~Joie
 Lionelo
+Safety 1st
+Tigex
+Babybus
+~Looping
+Renolux
+~Aubert
+Sauthon
+Tommee Tippee
+~Mam
+Nuk
+Tiny Love
+Fisher-Price
+Vertbaudet
+Red Castle
+~Jané
+Cosatto
 
 # baby | 1.6
 Maxi-Cosi
@@ -239,6 +504,26 @@ Inglesina
 Ergobaby
 Recaro
 Medela
+Quinny
+Maclaren
+Mountain Buggy
+Baby Jogger
+Easywalker
+Silver Cross
+Mamas & Papas
+BeSafe
+Axkid
+Manduca
+~Boba
+Love Radius
+Néobulle
+Tula
+Elvie
+Momcozy
+Owlet
+Nanit
+AeroMoov
+Childhome
 
 # baby | 2.8
 Cybex
@@ -250,6 +535,12 @@ Joolz
 Nuna
 Doona
 UPPAbaby
+4moms
+Charlie Crane
+Artipoppe
+Leander
+iCandy
+Nobodinoz
 
 # music | 0.75
 Harley Benton
@@ -257,6 +548,17 @@ Stagg
 Casio
 Behringer
 Alesis
+Thomann
+Gear4music
+Eagletone
+Startone
+Shiver
+~Valencia
+~Millenium
+M-Audio
+Mooer
+Joyo
+Nux
 
 # music | 1.25
 Yamaha
@@ -275,6 +577,31 @@ Vox
 Tama
 Hohner
 Pleyel
+~Jackson
+ESP LTD, ltd
+~Sire
+Tanglewood
+Sigma Guitars
+~Cordoba
+Line 6
+Blackstar
+Laney
+Peavey
+Mapex
+Sonor
+Zildjian
+Sabian
+Paiste
+Meinl
+Novation
+TC Electronic
+MXR
+Electro-Harmonix
+Digitech
+~Rameau
+Gaveau
+Samick
+Young Chang
 
 # music | 2
 ~Roland
@@ -286,6 +613,19 @@ Schecter
 Alhambra
 Buffet Crampon
 Native Instruments
+~Seagull
+~Guild
+~Godin
+Charvel
+G&L
+Ampeg
+Markbass
+~Ludwig
+Schimmel
+Petrof
+Yanagisawa
+~Bach
+Teenage Engineering
 
 # music | 3.6
 Fender
@@ -293,6 +633,14 @@ PRS
 Selmer
 Moog
 Elektron
+Strymon
+Mesa Boogie
+Kemper
+Duesenberg
+Furch
+Sequential
+Cavagnolo
+Maugein
 
 # music | 8 | faked
 Gibson
@@ -302,6 +650,10 @@ Rickenbacker
 ~Nord
 Music Man
 Steinway
+Bechstein
+Bösendorfer
+Lowden
+Suhr
 
 # sport | 0.95
 Decathlon
@@ -313,6 +665,23 @@ Artengo
 Kuikma
 Inesis
 Fouganza
+Forclaz
+Simond
+Olaian
+Tribord
+Subea
+Oxelo
+Caperlan
+Corength
+Kipsta
+Pongori
+Crivit
+Intex
+Bestway
+Care Fitness
+Moovyoo
+Sportstech
+Citysports
 
 # sport | 1.5
 Rossignol
@@ -327,10 +696,66 @@ Babolat
 Bullpadel
 Kettler
 ProForm
-Cornilleau
 Tacx
 ~Elite
 Coleman
+~Fischer
+~Elan
+Nordica
+~Blizzard
+K2 Sports
+~Lange
+Tecnica
+Nitro Snowboards
+Nidecker
+~Scott
+Yonex
+Tecnifibre
+Nox
+Siux
+Adidas
+Nike
+~Giro
+Bollé
+Julbo
+Abus
+Uvex
+~Met
+Petzl
+Beal
+Black Diamond
+~Millet
+Lafuma
+Vango
+Outwell
+Campingaz
+Aqua Marina
+Sevylor
+Bic Sport
+Rip Curl
+O'Neill
+Quiksilver
+Cressi
+~Mares
+Beuchat
+Aqualung
+Shimano
+Daiwa
+Rollerblade
+Powerslide
+Globber
+BH Fitness
+Schwinn
+Reebok
+Gorilla Sports
+WalkingPad
+Obut
+Mizuno
+Srixon
+~Cobra
+Wintec
+Sponeta
+Garlando
 
 # sport | 2.8
 NordicTrack
@@ -340,6 +765,33 @@ TaylorMade
 Titleist
 Black Crows
 MSR
+~Ping
+Scotty Cameron
+~Faction
+~Armada
+Zag Skis
+Lib Tech
+Jones Snowboards
+Kask
+~Poc
+Oakley
+Samshield
+Therm-a-Rest
+Sea to Summit
+Big Agnes
+Vaude
+The North Face
+Red Paddle
+Fanatic
+Starboard
+Gumotex
+Scubapro
+Suunto
+Horizon Fitness
+Bowflex
+~Rogue
+~Berg
+René Pierre
 
 # sport | 5.5
 Concept2
@@ -347,6 +799,12 @@ WaterRower
 Technogym
 Bonzini
 ~Peloton
+Life Fitness
+Wattbike
+Hilleberg
+Nohrd
+Assault Fitness
+Valandré
 
 # motor | 1.4
 Michelin
@@ -363,6 +821,28 @@ Bering
 Givi
 Shad
 Nolan
+Hankook
+Dunlop
+Nokian
+Kleber
+Uniroyal
+Vredestein
+Falken
+Yokohama
+LS2
+Airoh
+Caberg
+~Roof
+~Bell
+Segura
+Rev'it
+Helstons
+Bosch
+Valeo
+Brembo
+Westfalia
+Norauto
+Mottez
 
 # motor | 1.9
 Thule
@@ -375,6 +855,14 @@ Shoei
 Arai
 Schuberth
 Akrapovic
+Öhlins
+BBS
+Recaro
+Touratech
+Termignoni
+Yoshimura
+SC Project
+Milltek
 
 # cycle | 2.5
 Thule
@@ -397,6 +885,39 @@ Asmodee
 Haba
 Moulin Roty
 Pokémon
+Vilac
+~Brio
+Hape
+Clementoni
+Lilliputiens
+Little Dutch
+Oxybul
+Bruder
+Siku
+Bandai
+Banpresto
+KidKraft
+Chicco
+
+# toy | 2.8
+Jellycat
+Steiff
+Maileg
+Grimm's
+Jouef
+Märklin
+Hornby
+Roco
+Scalextric
+Tamiya
+Kyosho
+Ottomobile
+AutoArt
+Pop Mart, labubu
+Magna-Tiles
+Connetix
+American Girl
+Monster High
 
 # media | 1
 Gallimard

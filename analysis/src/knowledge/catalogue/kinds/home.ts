@@ -4,47 +4,47 @@
  */
 export const HOME_KINDS = `
 # furniture | sofa
-canapé, divan, salon {cuir/marocain/oriental/complet} | sofa, couch, settee | | 170 | 3seat
-canapé d'angle, canapé panoramique, canapé [convertible] + angle | corner sofa | | 320
-canapé convertible, canapé lit, convertible, canapé + convertible | sofa bed | | 200
+canapé, divan, salon {cuir/marocain/oriental/complet}, canapé {2/3/4} places, salon [en] cuir | sofa, couch, settee, loveseat, chesterfield | divano, zetel, bankstel | 170 | 3seat
+canapé d'angle, canapé panoramique, canapé [convertible] + angle | corner sofa, {l shaped/l shape/sectional/modular} {sofa/couch}, corner couch, sectional | ecksofa, hoekbank, divano angolare | 320
+canapé convertible, canapé lit, convertible, canapé + convertible, rapido | sofa bed, sleeper sofa | sofa cama, divano letto, schlafsofa, slaapbank | 220
 clic-clac, bz, banquette, futon, canapé [lit] {bz/clic clac} | futon | | 80
 méridienne | chaise longue sofa | | 110
-fauteuil, chauffeuse, bergère | armchair, rocking chair | sillon, butaca | 60
-fauteuil relax, fauteuil {releveur/électrique/massant} | recliner | | 160
+fauteuil, chauffeuse, bergère, rocking chair, cabriolet ancien | armchair, rocking chair, {lounge/accent/wing/nursing} chair | sillon, butaca, poltrona, sessel | 60
+fauteuil relax, fauteuil {releveur/électrique/massant}, relax | recliner | | 160
 
 # furniture | mattress
-matelas | mattress | colchon | 85 | 140cm
+matelas | mattress | colchon, materasso, matratze, matras | 95 | 140cm
 surmatelas | mattress topper | | 35
 
 # furniture | furniture
-meuble | furniture, cabinet | mueble | 55 | general
-table | table | mesa | 60
-table à manger, table [de] {salle à manger/ferme/repas}, table extensible, salle à manger | dining table | | 120
-table basse, table de salon | coffee table | | 42
-table de chevet, chevet, table de nuit | bedside table, nightstand | | 22
-table d'appoint, guéridon, bout de canapé, sellette, tables gigognes, desserte | side table | | 27
+meuble | furniture, cabinet, ~unit | mueble, schrank, kast, meubel | 50 | general
+table | table | mesa, tavolo, tisch, tafel | 60
+table à manger, table [de] {salle à manger/ferme/repas}, table extensible, salle à manger, table de cuisine, table + {rallonges/chaises} | dining table, {kitchen/extendable/extending/farmhouse} table, dining set, table + chairs | esstisch, eettafel, mesa de comedor | 95
+table basse, table de salon | coffee table | mesa de centro, tavolino, couchtisch, salontafel | 48
+table de chevet, chevet, table de nuit | bedside table, nightstand, bedside {cabinet/drawers} | mesita, comodino, nachttisch, nachtkastje | 22
+table d'appoint, guéridon, bout de canapé, sellette, tables gigognes, desserte | side table, {end/nesting} table, nest of tables, bar cart, kitchen trolley | | 27
 table haute, mange debout, bar | bar table | | 60 | vague
 console d'entrée, meuble console, console {bois/en bois/extensible/ancienne}, ~console, console + {art déco/style/marbre/chêne/tiroir/verre/fer forgé/louis} | console table | | 60
-chaise | chair | silla | 20
+chaise | chair, dining chair | silla, sedia, sedie, stuhl, stuhle, stoel, stoelen | 20
 chaise de bureau, {fauteuil/siège} {de bureau/ergonomique}, {chaise/fauteuil/siège} {gamer/gaming} | office chair, {desk/gaming} chair | | 50
 tabouret [de bar], chaise de bar | stool | | 17
 banc | bench | | 42
 pouf, repose pieds | footstool, bean bag | | 22
-bureau, secrétaire | desk | escritorio | 50
-bureau assis-debout | standing desk | | 170
-commode, chiffonnier, semainier | chest of drawers, dresser | | 65
-armoire, penderie, dressing, bonnetière | wardrobe | armario | 95
-buffet, bahut, vaisselier, enfilade | sideboard | | 110
-bibliothèque | bookcase, bookshelf | | 50
-étagère, rayonnage | shelf, shelves, shelving unit | estanteria | 22
+bureau, secrétaire | desk, {computer/writing/office} desk | escritorio, scrivania, schreibtisch | 50
+bureau assis-debout, bureau {électrique/réglable en hauteur} | standing desk, sit stand desk, {electric/height adjustable} desk | | 170
+commode, chiffonnier, semainier | chest of drawers, dresser, drawers, drawer {unit/chest} | comoda, cassettiera, kommode, ladekast | 65
+armoire, penderie, dressing, bonnetière | wardrobe, closet | armario, armadio, kleiderschrank, kledingkast | 95
+buffet, bahut, vaisselier, enfilade, confiturier, maie | sideboard, credenza, buffet cabinet | aparador, dressoir | 110
+bibliothèque | bookcase, bookshelf | libreria, bucherregal, boekenkast | 50
+étagère, rayonnage | shelf, shelves, shelving unit, wall shelf | estanteria, scaffale, mensola, regal | 22
 vitrine | display cabinet | | 75
-meuble TV, {meuble/banc} {télé/tv/hifi/de télévision} | TV unit, tv {stand/cabinet}, tv bench | | 50
+meuble TV, {meuble/banc} {télé/tv/hifi/de télévision}, meuble de {tv/télé} | TV unit, tv {stand/cabinet}, tv bench, {media/tv} {console/table}, media unit | | 50
 meuble à chaussures, range chaussures, {rangement/étagère/armoire} à chaussures | shoe cabinet, shoe rack | | 25
-meuble de rangement, caisson, colonne [de rangement], casier, placard | storage unit, cupboard | | 32
-meuble de salle de bain, meuble [sous] {vasque/lavabo} | bathroom cabinet | | 60
+meuble de rangement, caisson, colonne [de rangement], casier, placard | storage unit, cupboard, filing cabinet, storage cabinet, locker | | 32
+meuble de salle de bain, meuble [sous] {vasque/lavabo}, meuble salle bains | bathroom cabinet, vanity unit | | 60
 meuble de cuisine, îlot [central] | kitchen unit | | 55
 cuisine équipée, cuisine {complète/aménagée} | fitted kitchen | | 600
-lit, cadre de lit | bed, bed frame | cama | 95 | 140cm
+lit, cadre de lit, lit {double/simple/enfant/adulte} | bed, bed frame, {double/single/king size/toddler} bed, daybed | cama, letto, bett | 88 | 140cm
 lit superposé, [lit] mezzanine, lit {cabane/gigogne/combiné} | bunk bed, loft bed | | 115
 lit coffre, lit {électrique/escamotable}, chambre [à coucher] complète | storage bed | | 230
 sommier | bed base | | 42 | 140cm
@@ -53,54 +53,67 @@ coiffeuse | dressing table | | 60
 coffre [à jouets], malle | chest, trunk, toy box | | 40
 porte-manteau, portant, patère, valet | coat rack, clothes rail | | 16
 paravent | room divider | | 35
+meuble de métier, comptoir, établi ancien, billot, meuble {d imprimeur/à clapets/d apothicaire} | trade counter, butcher block | | 320
+meuble bar | drinks cabinet | | 90
+lit d'appoint, lit pliant | folding bed, guest bed | | 40
+fauteuil suspendu, fauteuil oeuf | hanging chair, egg chair | | 110
 
 # home
-lampe [de chevet/de bureau/à poser] | lamp | lampara | 18
+lampe [de chevet/de bureau/à poser] | lamp, {table/desk/bedside} lamp | lampara, lampada | 16
 lampadaire | floor lamp | | 30
-lustre, suspension, plafonnier, luminaire | ceiling light, chandelier | | 25
+lustre, suspension, plafonnier, luminaire | ceiling light, chandelier, pendant {light/lamp} | lampadario, hanglamp | 22
 applique, spot, abat jour, projecteur, lanterne | wall light, lampshade | | 14
 ampoule, guirlande, ruban led, néon, réglette | light bulb, fairy lights | bombilla | 7
-miroir | mirror | espejo | 27
-tapis | rug, carpet | alfombra | 48
+miroir, psyché | mirror | espejo, specchio, spiegel | 24
+tapis, kilim | rug, carpet | alfombra, tappeto, teppich, vloerkleed | 48
 tapis de bain, tapis de douche, paillasson | bath mat, doormat | | 6
-tableau, peinture, huile sur toile, aquarelle, lithographie, gravure, toile | painting | cuadro, oleo, lienzo | 35
+tableau, peinture, huile sur toile, aquarelle, lithographie, gravure, toile | painting, {oil/canvas/framed} {painting/print}, artwork, wall art | cuadro, oleo, lienzo, gemalde, schilderij | 28
 affiche, poster, sticker | poster | | 10
 cadre [photo] | picture frame | | 8
 horloge, pendule, réveil, carillon, comtoise | clock | | 25
 vase, soliflore, jarre | vase | | 15
 statue, statuette, sculpture, buste | statue | | 30
-bibelot, décoration, déco, bonbonnière, cendrier, tirelire, masque, bronze, étain, cuivre, porcelaine, faïence, céramique, cristal, laiton | ornament | | 14 | vague
-bougeoir, chandelier, photophore, bougie | candle holder, candle | | 10
+bibelot, décoration, déco, bonbonnière, cendrier, tirelire, masque, bronze, étain, cuivre, porcelaine, faïence, céramique, cristal, laiton, amphore, coupelle, vide poche | ornament, home decor | | 14 | vague
+bougeoir, photophore, bougie, candélabre, chandelier + {branches/bougies/laiton/argenté} | candle holder, candle, candlestick | | 10
 sapin de Noël, sapin artificiel, crèche, santons | Christmas tree | | 22
-rideau, voilage, store | curtain, blind | cortina | 14 | x2
+rideau, voilage, store, voile + fenêtre | curtain, blind | cortina | 18 | x2
 tringle | curtain pole | | 10
 coussin, oreiller, traversin, housse de coussin, taie | cushion, pillow | | 8
-couette, édredon | duvet | | 20
-parure de lit, housse de couette, parure | bedding set, duvet cover | | 15
+couette, édredon | duvet, comforter | | 22
+parure de lit, housse de couette, parure | bedding set, duvet cover | | 19
 drap [housse], alèse, protège matelas | bed sheet | | 8
 couverture, plaid, {couvre/dessus de/jeté de} lit, boutis | blanket, bedspread | | 14
 nappe, {chemin/set} de table, napperon, torchon | tablecloth | | 10
 serviette, drap de {bain/plage} | towel | | 8
 tissu, coupon, pelote, mercerie, canevas, point de croix, broderie | fabric, yarn | | 10 | vague
-service de table, service [de] vaisselle, vaisselle, ménagère | dinner set, crockery | | 40
-service à café, service à thé, service à {liqueur/punch/dessert/gâteau/bière/orangeade} | tea set | | 15
-assiette | plate | | 15 | x6
-verre, flûte à champagne, coupe, chope | drinking glass, wine glasses | | 12 | x6 vague
+service de table, service [de] vaisselle, vaisselle, ménagère, service [de/en] {porcelaine/gien/limoges} | dinner set, crockery, dinnerware | vajilla | 40
+service à café, service à thé, service à {liqueur/punch/dessert/gâteau/bière/orangeade}, service à {sucre/fondue/poisson/cocktail} | tea set | | 13
+assiette | plate | | 17 | x6
+verre, flûte à champagne, coupe, chope, verrine | drinking glass, wine glasses, glasses | | 12 | x6 vague
 tasse, mug, bol, mazagran, ramequin, coquetier | mug, cup, bowl | taza | 7 | x3
 plat, saladier, soupière, plateau, saucière, moule, terrine | serving dish, tray | | 10
 carafe, pichet, théière, bouteille, seau à champagne, gourde, thermos, sucrier | jug, teapot, bottle | | 10
 couverts, couteau, fourchette, cuillère, ustensiles | cutlery, knife | | 14 | x6
-casserole, poêle, faitout, marmite, wok, sauteuse, batterie de cuisine | saucepan, frying pan | | 16
+casserole, poêle, faitout, marmite, wok, sauteuse, crêpière en fonte | saucepan, frying pan, pots and pans | sarten, pentola | 16
 cocotte [minute/en fonte], autocuiseur | casserole dish, pressure cooker, dutch oven | | 30
 boîte, bocal, bocaux, pot, caisse, bac, panier, corbeille, coffret | box, jar, storage basket | caja | 9 | vague x2
 poubelle | bin | | 15
-étendoir, séchoir, tancarville, {table/planche} à repasser, cintres | ironing board, clothes airer | | 14
 coffre-fort | safe box | | 60
-parfum, eau de {toilette/parfum} | perfume | | 34
+parfum, eau de {toilette/parfum} | perfume, cologne, fragrance | profumo | 34
 maquillage, palette, vernis, cosmétique | make-up | | 10
+cintres | clothes hangers, coat hangers | | 7 | x10
+planche à repasser, table [planche] à repasser | ironing board | | 15
+étendoir, séchoir, tancarville | clothes airer, drying rack | | 12
+ustensile de cuisine, tire bouchon, minuteur, planche à découper, mandoline de cuisine, moulin à poivre, essoreuse, passoire, râpe | kitchen utensil, corkscrew, chopping board | | 8
+couteau de cuisine, couteau {japonais/de chef/pliant/de poche}, bloc [de] couteaux | chef's knife, knife {set/block}, pocket knife | | 30
+batterie de cuisine, {set/lot} de {casseroles/poêles} | cookware set, pan set | | 45
+globe terrestre, mappemonde, baromètre | globe, barometer | | 25
+papier peint | wallpaper | | 20 | x2
+peau de vache, peau de mouton | cowhide, sheepskin | | 60
+soin du visage, sérum, shampoing, crème {visage/hydratante} | skincare, face cream | | 13
 
 # tool | power-tool
-perceuse [visseuse], visseuse, boulonneuse, clé à chocs | drill, impact driver | taladro | 40
+perceuse [visseuse], visseuse, boulonneuse, clé à chocs | drill, impact driver, {combi/cordless} drill, drill driver, impact wrench | taladro, trapano, avvitatore, akkuschrauber, bohrmaschine, boormachine | 44
 perforateur, burineur, marteau {piqueur/perforateur} | hammer drill | | 70
 meuleuse, disqueuse | angle grinder | | 32
 ponceuse, polisseuse | sander | | 28
@@ -116,6 +129,12 @@ niveau laser, télémètre | laser level | | 45
 nettoyeur haute pression, karcher | pressure washer | | 60
 groupe électrogène | generator | | 200
 bétonnière | cement mixer | | 150
+pack d'outils sans fil, {pack/kit/lot/ensemble} + {machines/outils} + 18 v | power tool kit, combo kit | | 170
+plaque vibrante, pilonneuse | plate compactor | | 380
+scie à carrelage, {carrelette/coupe carrelage} électrique, découpeuse | wet tile saw | | 90
+girafe, ponceuse girafe | drywall sander | | 75
+pompe à peinture, airless | paint sprayer | | 170
+cloueur à gaz | gas nailer | | 260
 
 # tool
 outil, outillage, marteau, pince, tournevis, clé, scie, serre joint, truelle, lime, foret, douilles, niveau, hache, auge | hand tool, tool, spanner | herramientas | 13 | vague x2
@@ -126,11 +145,10 @@ multimètre, testeur, wattmètre, fer à souder, chalumeau | multimeter, solderi
 aspirateur de chantier, aspirateur + {chantier/eau et poussière} | workshop vacuum | | 50
 lève-plaque, étais, malaxeur, tarière | drywall lift | | 70
 détecteur de métaux | metal detector | | 160
-échelle, escabeau | ladder | | 55
+échelle, escabeau | ladder, step ladder | escalera, leiter | 55
 échafaudage | scaffold tower | | 230
 carrelette, coupe carrelage | tile cutter | | 30
-diable, transpalette, tréteaux, chariot | sack truck | | 30
-porte [d entrée/de garage], fenêtre, volet, velux, baie vitrée | door, window | | 55
+diable, tréteaux, chariot | sack truck | | 30
 portail, portillon, clôture, grillage, barrière, garde corps | gate, fence | | 140
 carrelage, parquet, tuiles, pavés, parpaings, briques, lambris, placo, isolant, laine de {verre/roche}, planches, plan de travail, poutre | building materials, tiles, flooring | | 70 | x20
 robinet, mitigeur, {colonne/pommeau} de douche | tap | | 25
@@ -142,9 +160,23 @@ poêle à bois, insert, cheminée | wood burner, wood stove | | 260
 poêle à granulés, poêle à pellets, chaudière, pompe à chaleur | pellet stove, boiler | | 600
 panneau solaire | solar panel | | 90
 bois de chauffage, stère | firewood | | 70
+pont élévateur | car lift | | 1300
+chèvre d'atelier, grue d atelier, presse hydraulique, démonte pneu, équilibreuse | engine hoist, workshop press | | 150
+transpalette | pallet truck | | 150
+coffret de douilles, coffret [à] {cliquet/douilles}, clé dynamométrique, jeu de clés | socket set, torque wrench | | 35
+motorisation de portail, motorisation [de] [porte de] garage, moteur [de] portail, motorisation | gate opener, garage door opener | | 160
+volet roulant | roller shutter | | 90
+porte d'entrée, porte {de garage/blindée/fenêtre}, baie vitrée, verrière | front door, garage door, patio door | | 180
+porte, bloc porte, fenêtre, volet, velux | door, window | | 50
+escalier | staircase | | 280
+radiateur en fonte, radiateur {chauffage central/acier} | cast-iron radiator | | 60
+cheminée décorative, cheminée {électrique/éthanol/bio éthanol} | electric fireplace | | 70
+borne de recharge, wallbox | EV charger, ev charging station | | 320
+câble de recharge Type 2, câble [de] recharge + {voiture/véhicule/kw} | EV charging cable | | 100
+onduleur solaire, micro onduleur, convertisseur, kit solaire | solar inverter | | 170
 
 # garden | garden-machine
-tondeuse [à gazon/thermique/tractée] | lawn mower, mower | cortacesped | 110
+tondeuse [à gazon/thermique/tractée] | lawn mower, mower, {petrol/cordless} mower, lawnmower | cortacesped, tosaerba, rasenmaher, grasmaaier | 110
 tondeuse électrique, tondeuse [à gazon] + {électrique/filaire} | electric mower | | 50
 robot tondeuse, tondeuse robot, ~robot | robot mower | | 360
 tracteur tondeuse, [tondeuse] autoportée | ride-on mower | | 950
@@ -156,59 +188,96 @@ broyeur [de végétaux], fendeuse, fendeur, scarificateur | garden shredder, log
 robot de piscine | pool robot | | 230
 
 # garden
-salon de jardin | garden furniture [set], patio set | | 140
-table de jardin | garden table | | 55
+salon de jardin, {ensemble/mobilier} de jardin | garden furniture [set], patio set, {garden/outdoor/rattan} {sofa/set}, {outdoor/patio} furniture, bistro set | | 150
+table de jardin, table {extérieure/de terrasse} | garden table, {patio/outdoor/picnic} table | | 65
 transat, chaise longue, bain de soleil, hamac, {chaise/fauteuil} de jardin | sun lounger, hammock | | 27
 parasol, voile d ombrage | parasol | | 35
-tonnelle, barnum, pergola, serre, store banne | gazebo, greenhouse | | 95
-abri de jardin, cabane, poulailler | garden shed, shed, playhouse | | 120
-barbecue, plancha, brasero, four à pizza | barbecue, bbq, pizza oven | | 60
+tonnelle, barnum, serre | gazebo, greenhouse | | 95
+barbecue, brasero | barbecue, bbq, {gas/charcoal} {grill/bbq}, fire pit | barbacoa | 60
 spa [gonflable], jacuzzi | hot tub | | 250
 piscine | swimming pool | | 100
 pompe, filtre à sable, pulvérisateur | pump | | 40
-brouette, composteur, récupérateur d eau, cuve | wheelbarrow, water butt | | 35
+brouette, composteur | wheelbarrow | | 35
 pot de fleurs, jardinière, cache pot | planter, plant pot | | 12 | x2
-plante, arbuste, cactus, bouture, palmier, plants, bonsaï, monstera, graines | plant | | 12
+plante, arbuste, cactus, monstera | plant, houseplant | planta, pianta, pflanze | 14
 pelle, râteau, bêche, fourche, pioche, sécateur, arrosoir | spade, rake | | 11
+cuve à eau, cuve [ibc], récupérateur d eau | water tank, water butt, ibc tank | | 55
+four à pizza | pizza oven | | 150
+plancha [gaz] | plancha, griddle | | 85
+kamado | kamado grill | | 420
+pergola, carport, store banne | pergola, awning | | 220
+abri de jardin, chalet de jardin | garden shed, shed, summer house | | 280
+cabane pour enfant, cabane, maisonnette | playhouse | | 75
+poulailler | chicken coop | | 80
+ruche | beehive | | 60
+pompe à chaleur de piscine, pompe à chaleur + piscine | pool heat pump | | 400
+parasol chauffant, chauffage de terrasse | patio heater | | 70
+parasol déporté | cantilever parasol | | 85
+tuyau d'arrosage, dévidoir, enrouleur | garden hose, hose reel | | 22
+graines, bouture, bulbes | seeds, cuttings | | 4
+olivier, palmier, citronnier, bonsaï | olive tree, bonsai | | 55
+tonneau, fût, barrique | barrel | | 50
+nichoir, mangeoire | bird box, bird feeder | | 10
 
 # baby | pram
-poussette, landau | pram, pushchair, stroller, buggy | carrito, passeggino, kinderwagen | 65
+poussette, landau | pram, pushchair, stroller, buggy | carrito, passeggino, kinderwagen, cochecito, buggy, wandelwagen | 70
 poussette trio, poussette {double/duo/3 en 1/jumeaux} | travel system, double buggy | | 140
 poussette canne | umbrella stroller | | 30
 
 # baby | child-seat
-siège auto, cosy, coque bébé | child car seat, car seat | | 50
+siège auto, cosy, coque bébé, base isofix | child car seat, car seat, {baby/isofix} car seat | seggiolino, kindersitz, autostoel | 50
 rehausseur | booster seat | | 14
 
 # baby
-lit bébé, lit à barreaux, berceau, cododo, couffin, lit évolutif | cot, crib | cuna | 55
+lit bébé, lit à barreaux, berceau, cododo, couffin, lit évolutif | cot, crib, bassinet, moses basket, cot bed, bedside crib | cuna, culla, lettino, babybett, ledikant | 55
 lit parapluie | travel cot | | 25
 chaise haute, ~chaise | high chair | trona | 32
 table à langer, commode à langer | changing table | | 38
 transat bébé, balancelle, ~transat | baby bouncer, bouncer | | 27
-porte-bébé, écharpe de portage | baby carrier | | 27
+porte-bébé, écharpe de portage, sac [à dos] porte bébé, porte bébé randonnée | baby carrier, baby {sling/wrap} | marsupio neonato, draagzak | 27
 parc bébé, parc, barrière de sécurité | playpen, stair gate | | 28
 babyphone | baby monitor | | 30
 gigoteuse, turbulette, tour de lit, nid d ange, chancelière | baby sleeping bag | | 10
-chauffe-biberon, biberon, stérilisateur, baignoire bébé, tire lait, {matelas à langer/coussin d allaitement} | bottle warmer, breast pump | | 15
+chauffe-biberon, biberon, stérilisateur, baignoire bébé, {matelas à langer/coussin d allaitement} | bottle warmer | | 15
 tapis d'éveil, trotteur, youpala, mobile musical, veilleuse | play mat, baby walker | | 15
+tire-lait | breast pump | | 45
+tour d'observation, tour d apprentissage, [triangle de] pikler, parcours de motricité | learning tower, climbing {triangle/frame} | | 50
+sac à langer | changing bag, {nappy/diaper} bag | | 18
+nacelle | carrycot | | 50
+planche pour poussette, marchepied poussette | buggy board | | 35
+couches lavables | cloth nappies | | 35 | x6
 
 # misc
 aquarium, terrarium | aquarium, fish tank | pecera, acuario | 55 | 80l
 cage, clapier, niche, volière, {caisse/cage/sac} de transport | pet cage, kennel, dog crate | | 30
 arbre à chat, litière, {panier/harnais/collier/manteau} [pour] {chien/chat}, gamelle | cat tree, dog bed | | 20
-fauteuil roulant | wheelchair | | 130
+fauteuil roulant | wheelchair, mobility chair | silla de ruedas | 130
 déambulateur, béquilles | walking frame | | 30
-stylo [plume], trousse, agenda, classeur, cahier | pen, stationery | | 9
 briquet, porte clés, pin, magnet, fève, médaille | keyring, lighter | | 8 | x2
 pièce de monnaie, monnaie, timbre, carte postale | stamp, postcard | | 10 | x3
 machine à écrire | typewriter | | 40
 parapluie | umbrella | | 8
+stylo plume | fountain pen | | 22
+stylo, trousse, agenda, classeur, cahier | pen, stationery | | 8
+scooter électrique PMR, scooter {pmr/senior/médical}, fauteuil roulant électrique | mobility scooter, electric wheelchair | | 750
+lit médicalisé | hospital bed | | 300
+monte-escalier | stairlift | | 900
+distributeur de croquettes, fontaine [à/pour] chat, chatière | pet feeder, pet food feeder, cat flap | comedero | 35
+litière automatique, litière autonettoyante | self-cleaning litter box | | 200
+pièce d'or, napoléon 20 francs, 20 francs or, louis d or | gold coin | | 620
+bouteille de vin, vin, champagne, whisky, cognac, grand cru | bottle of wine | | 35 | vague
+plaque émaillée, enseigne, plaque publicitaire | enamel sign | | 70
+chicha, narguilé | hookah, shisha | | 35
+mannequin de couture, mannequin {vitrine/couture} | dressmaker's dummy | | 45
+table de massage | massage table | | 80
+chevalet | easel | | 25
+bouteille de gaz, consigne [de] gaz | gas bottle | | 15
+cartons de déménagement | moving boxes | | 15 | x15
 
 # misc | | part
 housse, étui, protection, bâche, façade, sacoche [pour] {ordinateur/pc/appareil photo}, pochette [pour] {tablette/ordinateur/pc/ipad/macbook/switch} | case, cover, sleeve, skin | estuche | 11
 support, socle, fixation, pied | stand, mount, holder | soporte | 13
-pièce détachée, pièces, moteur, filtre, lame, courroie, carte électronique, carte imprimante, résistance, châssis, brosse, buse, hélices, embout, tiroir, boîtier de charge, sac aspirateur, capsules, nappe de charge, connecteur de charge, hublot, sonde | spare part, filter, motor, blade, brush | repuesto, piezas, chasis, tapa, guardabarros, placa, cubierta, cepillo, filtro, maneta, freno, recambio | 20
+pièce détachée, pièces, moteur, filtre, lame, courroie, carte électronique, carte imprimante, résistance, châssis, brosse, buse, hélices, embout, tiroir, boîtier de charge, sac aspirateur, capsules, nappe de charge, connecteur de charge, hublot, sonde, lingettes, dosettes, bras, visière | spare part, filter, motor, blade, brush, spares, replacement part | repuesto, piezas, chasis, tapa, guardabarros, placa, cubierta, cepillo, filtro, maneta, freno, recambio, centralita, controladora, escovas, ricambio, ersatzteil, onderdeel | 20
 accessoire | accessory, accessories, attachment | accesorios | 16
 bracelet de montre, bracelet [pour] apple watch, sangle | strap, watch {strap/band} | correa | 11
 boîte vide, boîte seule, carton vide, {boîte/caja} + {vide/vacia} | empty box, box only | caja vacia | 10

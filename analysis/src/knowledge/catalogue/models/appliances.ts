@@ -19,6 +19,10 @@ Companion Touch | 2021 | 999 | 400
 Cookeo [Plus] | 2018 | 229 | 80
 Cookeo Touch [Pro/Mini] | 2020 | 379 | 165
 
+# Ninja | multicooker
+Foodi + {SmartLid/multicuiseur/multicooker} | 2021 | 299 | 145
+Speedi | 2023 | 249 | 110
+
 # Silvercrest | cooking-robot | famous
 {Monsieur/mr} Cuisine [Plus] | 2016 | 229 | 85
 {Monsieur/mr} Cuisine Connect | 2019 | 359 | 160
@@ -31,11 +35,15 @@ Cookeo Touch [Pro/Mini] | 2020 | 379 | 165
 3200 [XL] | 2012 | 299 | 115
 4200 [XL] | 2012 | 379 | 150
 5200 [XL] | 2012 | 449 | 190
+{5100/4100/3100} | 2000 | 350 | 85
+Mini Plus | 2012 | 219 | 85
 
 # Kenwood | stand-mixer
 *Cooking Chef | 2017 | 1199 | 420
 kMix | 2017 | 349 | 130
-Chef [Titanium/XL] | 2017 | 499 | 190
+Chef + XL, major | 2017 | 699 | 270
+Prospero | 2017 | 199 | 70
+Chef [Titanium] | 2017 | 499 | 190
 
 # KitchenAid | stand-mixer
 Artisan | 2010 | 649 | 280
@@ -60,6 +68,9 @@ La Specialista | 2020 | 549 | 290
 [Série] 4300 | 2020 | 599 | 270
 [Série] 5400 | 2020 | 699 | 320
 [Série] 5500 | 2024 | 699 | 390
+[Série] {3300/2300} | 2023 | 499 | 260
+[Série] {1200/800} | 2020 | 299 | 150
+[Série] 4400 | 2024 | 599 | 330
 
 # Krups | bean-to-cup-machine
 Essential | 2016 | 349 | 140
@@ -69,12 +80,32 @@ Evidence | 2018 | 599 | 230
 E6 | 2018 | 899 | 420
 E8 | 2018 | 1199 | 580
 ENA 8 | 2019 | 999 | 450
+*Impressa | 2010 | 999 | 230
+ENA {4/Micro} | 2019 | 749 | 330
+S8 | 2019 | 1599 | 780
+{Z10/Z8/Z6} | 2021 | 2499 | 1300
 
 # Sage | coffee-machine | famous
 Barista Express | 2013 | 699 | 370
 Barista Pro | 2019 | 849 | 470
 Barista Touch | 2018 | 1099 | 620
 Sage Bambino [Plus] | 2019 | 449 | 240
+Sage Oracle [Touch] | 2018 | 2199 | 1050
+Sage Dual Boiler | 2015 | 1299 | 720
+
+# Ninja | coffee-machine
+Luxe Café | 2024 | 549 | 380
+
+# Gaggia | coffee-machine
+Classic [Pro/Evo] | 2019 | 449 | 280
+
+# Rancilio | coffee-machine
+Silvia | 2015 | 649 | 370
+
+# Lelit | coffee-machine
+Anna | 2017 | 549 | 340
+Mara [X] | 2020 | 1199 | 780
+Bianca | 2019 | 2199 | 1500
 
 # Nespresso | pod-coffee-machine | famous
 Essenza [Mini] | 2017 | 99 | 38
@@ -96,6 +127,8 @@ Slushi | 2024 | 349 | 220
 
 # Philips | air-fryer
 Airfryer + XXL | 2019 | 299 | 95
+Airfryer + XL | 2020 | 179 | 62
+Airfryer + {Dual/double} | 2023 | 229 | 105
 
 # Moulinex | air-fryer
 *Easy Fry | 2021 | 129 | 50
@@ -106,6 +139,10 @@ Airfryer + XXL | 2019 | 299 | 95
 # Tefal | electric-grill
 *OptiGrill [Plus] | 2016 | 169 | 58
 *Cake Factory | 2018 | 169 | 55
+
+# Ninja | electric-grill
+Woodfire | 2023 | 399 | 230
+Foodi [Max] Grill | 2020 | 249 | 105
 
 # Philips | beer-dispenser
 *PerfectDraft [Pro] | 2012 | 269 | 140
@@ -120,9 +157,12 @@ V12 | 2021 | 649 | 310
 V15 | 2021 | 749 | 370
 Gen5 [Detect] | 2023 | 949 | 490
 Outsize | 2020 | 799 | 330
+V16 | 2025 | 849 | 620
+Omni-glide | 2021 | 399 | 160
 
 # Dyson | vacuum-cleaner
 [Cinetic] Big Ball | 2016 | 449 | 130
+~DC | 2012 | 399 | 70
 
 # Dyson | hair-straightener | famous faked
 Airwrap | 2019 | 549 | 290
@@ -140,6 +180,7 @@ AM07 | 2014 | 349 | 150
 
 # Shark | hair-straightener
 *FlexStyle | 2022 | 299 | 155
+*SpeedStyle | 2023 | 199 | 95
 
 # ghd | hair-straightener | faked
 Gold | 2018 | 219 | 80
@@ -166,11 +207,18 @@ S8 | 2023 | 699 | 280
 S8 + Ultra, s8 pro ultra | 2023 | 1499 | 540
 Qrevo [Pro] | 2023 | 849 | 380
 Q7 [Max] | 2022 | 449 | 150
+{Q5/Q8} [Pro/Max] | 2023 | 399 | 160
+S8 MaxV [Ultra] | 2024 | 1499 | 650
+Saros [10/Z70] | 2025 | 1499 | 850
+Qrevo {Curv/Edge/Master} | 2024 | 1299 | 620
 
 # Dreame | robot-vacuum
 L10s [Pro] Ultra | 2022 | 999 | 300
 L20 Ultra | 2023 | 1199 | 420
 X40 [Ultra] | 2024 | 1499 | 580
+{D9/D10} [Plus/Max] | 2022 | 299 | 110
+L40 [Ultra] | 2024 | 1099 | 450
+X50 [Ultra] | 2025 | 1499 | 750
 
 # Tineco | floor-washer
 *Floor One | 2022 | 449 | 170
@@ -185,7 +233,7 @@ SpotClean [Pro] | 2019 | 179 | 90
 # Vorwerk | vacuum-cleaner
 [Kobold] VK200 | 2015 | 1300 | 380
 [Kobold] VK7 | 2022 | 1499 | 750
-*Kobold | 2012 | 1000 | 230
+~*Kobold | 2012 | 1000 | 260
 
 # Miele | washing-machine
 W1 | 2018 | 1199 | 450 | 8
@@ -209,6 +257,11 @@ AddWash | 2018 | 599 | 210 | 8
 
 # Philips | shaver
 *Lumea | 2019 | 449 | 180
+*OneBlade | 2020 | 49 | 20
+
+# Braun | shaver
+Series 9 [Pro] | 2021 | 349 | 135
+Silk-épil [9/7] | 2020 | 149 | 48
 
 # Singer | sewing-machine
 Heavy Duty | 2015 | 299 | 155
@@ -216,6 +269,10 @@ Heavy Duty | 2015 | 299 | 155
 # L'Oréal | hair-straightener | famous faked
 SteamPod [3] | 2019 | 249 | 100
 SteamPod 4 | 2022 | 329 | 160
+
+# BaByliss | hair-straightener
+Curl Secret | 2016 | 99 | 25
+Air Wand | 2024 | 149 | 70
 
 # Ecovacs | robot-vacuum
 [Deebot] X1 [Omni] | 2022 | 1499 | 330
@@ -237,15 +294,49 @@ FAB28 | 2015 | 1499 | 620
 # Samsung | cordless-vacuum
 ~Jet | 2021 | 499 | 150
 
+# Bosch | cordless-vacuum
+~Unlimited | 2021 | 399 | 135
+Athlet | 2017 | 249 | 60
+
+# Miele | cordless-vacuum
+*Triflex | 2020 | 599 | 230
+
 # Dreame | floor-washer
 {H12/H11/H13/H14} | 2022 | 449 | 155
+
+# Dyson | floor-washer
+Wash G1 | 2024 | 699 | 280
+
+# Kärcher | floor-washer
+{FC5/FC3} | 2018 | 249 | 80
+FC7 | 2021 | 449 | 190
+{SE 4001/SE 3} | 2018 | 229 | 120
+Puzzi | 2015 | 699 | 400
 
 # Philips | bean-to-cup-machine
 ~*LatteGo | 2020 | 549 | 230
 
+# Melitta | bean-to-cup-machine
+[Caffeo] Solo, purista | 2016 | 349 | 140
+Barista [TS/T] | 2018 | 899 | 380
+
+# Siemens | bean-to-cup-machine
+EQ.6 [Plus] | 2018 | 899 | 320
+EQ.{500/300/3} | 2020 | 599 | 230
+EQ.9 | 2018 | 1599 | 560
+
 # Seb | yoghurt-maker
 *Multi Délices | 2017 | 119 | 42
 
+# SodaStream | soda-maker
+{Duo/Crystal} | 2021 | 139 | 48
+
+# Béaba | baby-food-maker
+*Babycook | 2015 | 139 | 45
+
 # Oral-B | electric-toothbrush
 ~iO | 2021 | 149 | 50
+
+# Philips | steam-generator-iron
+~*PerfectCare | 2019 | 299 | 85
 `;

@@ -45,6 +45,8 @@ Nintendo DS [Lite], ds lite, dsi [xl] | 2006 | 149 | 45
 3DS | 2011 | 249 | 100
 3DS XL | 2012 | 199 | 135
 New {3DS/2DS} [XL] | 2015 | 199 | 185
+Game & Watch | 1982 | 40 | 60
+Game Boy Micro | 2005 | 99 | 190
 
 # Sony | retro-console | famous collectable
 {PlayStation/ps} {1/one} | 1995 | 320 | 50
@@ -59,6 +61,13 @@ Dreamcast | 1999 | 258 | 130
 Sega Saturn | 1995 | 500 | 160
 Game Gear | 1991 | 150 | 85
 
+# SNK | retro-console | famous collectable
+Neo Geo [AES] | 1991 | 500 | 550
+Neo Geo {Mini/Pocket} | 2018 | 129 | 90
+
+# Atari | retro-console | collectable
+2600 | 1981 | 200 | 75
+
 # Sony | handheld-console
 *{PlayStation/ps/ps5} Portal | 2023-11 | 219 | 155
 
@@ -72,6 +81,9 @@ ROG [Xbox] Ally X | 2024-07 | 899 | 620
 
 # Lenovo | handheld-console
 *Legion Go | 2023-11 | 799 | 440
+
+# MSI | handheld-console
+Claw | 2024 | 799 | 400
 
 # Sony | controller | famous
 DualSense, {manette/mando} [sony/de/pour/sans fil] {ps/playstation} 5, ps5 controller | 2020-11 | 75 | 42
@@ -96,12 +108,22 @@ G27 | 2010 | 299 | 105
 T150 | 2015 | 199 | 90
 T248 | 2021 | 349 | 170
 T300 [RS] | 2014 | 399 | 215
+T128 | 2022 | 199 | 100
+TMX | 2016 | 199 | 95
+{T-GT/TS-XW/TS-PC} | 2018 | 699 | 370
+T500 [RS] | 2011 | 499 | 190
+T598 | 2024 | 499 | 370
+
+# Fanatec | racing-wheel
+{CSL/GT} DD [Pro] | 2021 | 699 | 480
 
 # Meta | vr-headset | famous
 Quest 2 | 2020-10 | 349 | 135
 Quest 3 | 2023-10 | 549 | 360
 Quest 3S | 2024-10 | 329 | 220
 Quest Pro | 2022-10 | 1799 | 450
+Oculus Rift [S] | 2019 | 449 | 90
+~Oculus Quest | 2019 | 449 | 100
 
 # Sony | vr-headset | famous
 {PlayStation/ps} VR, casque vr ps4 | 2016 | 399 | 85
@@ -112,4 +134,10 @@ Index | 2019 | 1079 | 420
 
 # Pico | vr-headset
 Pico 4 | 2022 | 429 | 200
+
+# HTC | vr-headset
+Vive [Pro] | 2018 | 799 | 210
+
+# Apple | vr-headset
+Vision Pro | 2024 | 3999 | 2300
 `;

@@ -49,6 +49,8 @@ iPhone 17 | 2025-09 | 969 | 730 | 256
 iPhone Air, iphone 17 air | 2025-09 | 1229 | 760 | 256
 iPhone 17 Pro | 2025-09 | 1329 | 990 | 256
 iPhone 17 Pro Max | 2025-09 | 1479 | 1120 | 256
+iPhone 3[G/GS] | 2008-07 | 509 | 30 | 16
+iPhone 17e | 2026-03 | 719 | 550 | 256
 
 # Samsung | smartphone
 [Galaxy] S6 [Edge] | 2015 | 709 | 38 | 32
@@ -142,6 +144,26 @@ iPhone 17 Pro Max | 2025-09 | 1479 | 1120 | 256
 Galaxy A6 | 2018 | 299 | 45 | 32
 Galaxy A7 | 2018 | 349 | 55 | 64
 Galaxy A8 | 2018 | 499 | 52 | 32
+[Galaxy] S26 | 2026-03 | 999 | 640 | 256
+[Galaxy] S26 Plus | 2026-03 | 1269 | 780 | 256
+*[Galaxy] S26 Ultra | 2026-03 | 1469 | 950 | 256
+Galaxy {S5/S4/S3} [Mini/Neo] | 2014 | 679 | 28 | 16
+[Galaxy] [Z] Fold 2 | 2020-09 | 2020 | 260 | 256
+~[Galaxy] Z Flip | 2020 | 1509 | 150 | 256
+Galaxy A02[s] | 2021 | 149 | 38 | 32
+Galaxy A06 | 2024 | 129 | 62 | 64
+Galaxy A07 | 2025 | 129 | 72 | 64
+Galaxy A30[s] | 2019 | 269 | 55 | 64
+Galaxy A80 | 2019 | 659 | 100 | 128
+Galaxy A9 | 2018 | 599 | 65 | 128
+Galaxy J4 [Plus] | 2018 | 189 | 35 | 32
+Galaxy {M33/M32/M23/M31} | 2022 | 299 | 90 | 128
+[Galaxy] Xcover {4/3}[s] | 2017 | 259 | 38 | 16
+[Galaxy] Xcover 5 | 2021 | 289 | 70 | 64
+[Galaxy] Xcover 6 [Pro] | 2022 | 609 | 170 | 128
+[Galaxy] Xcover 7 | 2024 | 379 | 150 | 128
+Galaxy {Grand/Core} [Prime] | 2014 | 199 | 20 | 16
+Galaxy Note {4/3} | 2014 | 749 | 45 | 32
 
 # Google | smartphone
 Pixel 3[a] | 2018 | 859 | 60 | 64
@@ -163,6 +185,10 @@ Pixel 9 Pro XL | 2024-08 | 1199 | 550 | 128
 Pixel 10 | 2025-08 | 899 | 520 | 128
 Pixel 10 Pro | 2025-08 | 1099 | 680 | 128
 Pixel 10 Pro XL | 2025-08 | 1299 | 790 | 256
+Pixel 2 [XL] | 2017 | 649 | 48 | 64
+Pixel 10a | 2026-03 | 549 | 390 | 128
+Pixel Fold | 2023 | 1899 | 520 | 256
+Pixel 9 Pro Fold | 2024-09 | 1899 | 850 | 256
 
 # Xiaomi | smartphone | famous
 Redmi Note 7 | 2019 | 199 | 45 | 64
@@ -199,6 +225,15 @@ Poco F3 | 2021 | 369 | 120 | 128
 Poco F5 [Pro] | 2023 | 479 | 195 | 256
 Poco F6 [Pro] | 2024 | 499 | 235 | 256
 Poco F7 [Pro] | 2025 | 549 | 320 | 256
+Redmi Note 15 | 2026-01 | 229 | 145 | 128
+Redmi Note 15 Pro [Plus] | 2026-01 | 399 | 250 | 256
+Redmi Note {5/6/4} | 2018 | 199 | 38 | 32
+Redmi {8/7/6}[A] | 2019 | 139 | 33 | 32
+Redmi {A1/A2} | 2022 | 109 | 38 | 32
+Poco {M3/M4/M5}[s] [Pro] | 2022 | 219 | 78 | 128
+Poco {M6/M7} [Pro] | 2024 | 229 | 115 | 256
+Poco {C65/C75/C85} | 2024 | 149 | 70 | 128
+Poco F4 [GT] | 2022 | 429 | 150 | 128
 
 # Xiaomi | smartphone
 Mi 9[T] | 2019 | 449 | 75 | 64
@@ -218,6 +253,15 @@ Xiaomi 14 | 2024-02 | 999 | 410 | 512
 Xiaomi 14 Ultra | 2024-03 | 1499 | 640 | 512
 Xiaomi 15 | 2025-03 | 999 | 520 | 256
 Xiaomi 15 Ultra | 2025-03 | 1499 | 800 | 512
+Mi 8 [Lite/Pro] | 2018 | 499 | 55 | 64
+Mi {A2/A3/A1} [Lite] | 2018 | 249 | 42 | 64
+Mi Note 10 [Lite/Pro] | 2020 | 449 | 105 | 128
+Mi 10[T] Lite | 2020 | 329 | 78 | 128
+Mi 10[T] Pro | 2020 | 649 | 140 | 256
+Mi 11 Ultra | 2021 | 1199 | 320 | 256
+Xiaomi 12 Lite | 2022 | 449 | 130 | 128
+Xiaomi 13 Lite | 2023 | 499 | 160 | 128
+Xiaomi 13 Ultra | 2023 | 1499 | 520 | 512
 
 # Huawei | smartphone
 P20 Lite | 2018 | 369 | 40 | 64
@@ -230,6 +274,16 @@ P40 [Pro] | 2020 | 999 | 165 | 256
 Mate 20 [Pro] | 2018 | 799 | 90 | 128
 Mate 20 Lite | 2018 | 399 | 50 | 64
 P Smart | 2019 | 229 | 45 | 64
+{P10/P9/P8} [Lite/Plus] | 2017 | 399 | 32 | 32
+Mate 10 [Pro/Lite] | 2017 | 699 | 55 | 64
+Mate 30 [Pro] | 2019 | 1099 | 170 | 256
+Mate 40 [Pro] | 2020 | 1199 | 260 | 256
+Mate 50 [Pro] | 2022 | 1199 | 370 | 256
+P50 [Pro] | 2022 | 1199 | 280 | 256
+P60 [Pro] | 2023 | 1199 | 430 | 256
+Nova 5T | 2019 | 429 | 75 | 128
+Nova {9/10/11} [Pro/SE] | 2022 | 499 | 130 | 128
+{Y6/Y5/Y7} | 2019 | 149 | 30 | 32
 
 # OnePlus | smartphone
 OnePlus 6[T] | 2018 | 559 | 70 | 128
@@ -243,6 +297,9 @@ OnePlus 13 | 2025-01 | 1029 | 580 | 256
 Nord [CE] 2 | 2021 | 399 | 105 | 128
 Nord [CE] 3 | 2023 | 449 | 165 | 128
 Nord 4 | 2024 | 499 | 240 | 256
+OnePlus 15 | 2025-11 | 979 | 700 | 256
+Nord 5 | 2025 | 499 | 300 | 256
+OnePlus {5/3/2}[T] | 2017 | 499 | 48 | 64
 
 # Oppo | smartphone
 *Find X3 {Lite/Neo} | 2021 | 449 | 105 | 128
@@ -253,6 +310,16 @@ Reno 6 | 2021 | 499 | 120 | 128
 *Reno 8 | 2022 | 599 | 150 | 256
 Reno 10 | 2023 | 499 | 175 | 256
 Reno 12 | 2024 | 499 | 205 | 256
+{A54/A53/A57/A16/A15/A72/A74}[s] | 2021 | 229 | 62 | 64
+{A78/A79/A94/A96/A98} | 2023 | 319 | 105 | 128
+Reno {4/2} [Pro/Z] | 2020 | 549 | 95 | 128
+Reno 6 Pro | 2021 | 799 | 165 | 256
+Reno 8 Pro | 2022 | 799 | 210 | 256
+Reno 8 Lite | 2022 | 389 | 105 | 128
+Reno 13 [Pro] | 2025 | 549 | 290 | 256
+*Find X2 [Pro/Neo/Lite] | 2020 | 699 | 120 | 256
+*Find X5 Lite | 2022 | 499 | 125 | 256
+*Find X8 [Pro] | 2024-11 | 1199 | 620 | 512
 
 # Honor | smartphone
 Honor 90 | 2023 | 549 | 170 | 256
@@ -262,21 +329,45 @@ Magic 6 Lite | 2024 | 399 | 150 | 256
 Magic 7 Lite | 2025 | 399 | 190 | 256
 Magic 6 Pro | 2024 | 1299 | 470 | 512
 Magic 7 Pro | 2025 | 1299 | 620 | 512
+Honor {9/8/7}[X/A] [Lite] | 2018 | 279 | 42 | 64
+Honor {10/20} [Lite/Pro] | 2019 | 349 | 60 | 128
+Honor 50 [Lite] | 2021 | 499 | 110 | 128
+Honor 70 | 2022 | 549 | 145 | 128
+Honor {200/90/400} Lite | 2024 | 299 | 120 | 256
+Honor 400 | 2025 | 499 | 280 | 256
+Magic 5 Pro | 2023 | 1199 | 350 | 512
+Magic {V2/Vs} | 2024-01 | 1999 | 600 | 512
+Magic V3 | 2024-09 | 1999 | 820 | 512
+{X8/X7/X6}[a/b] | 2023 | 219 | 78 | 128
 
 # Nothing | smartphone
 Phone 1 | 2022 | 469 | 155 | 128
 Phone 2 | 2023 | 679 | 270 | 256
 Phone 2a | 2024 | 349 | 175 | 128
 Phone 3a [Pro] | 2025 | 349 | 240 | 128
+Phone 3 | 2025 | 849 | 480 | 256
+*CMF Phone [1/2] | 2024 | 239 | 125 | 128
 
 # Fairphone | smartphone
 Fairphone 4 | 2021 | 579 | 175 | 128
 Fairphone 5 | 2023 | 699 | 300 | 256
+Fairphone 3 [Plus] | 2019 | 450 | 80 | 64
+Fairphone 6 | 2025 | 599 | 420 | 256
 
 # Sony | smartphone
 Xperia 1 V | 2023 | 1399 | 520 | 256
 Xperia 5 IV | 2022 | 1049 | 280 | 128
 Xperia 10 V | 2023 | 449 | 160 | 128
+Xperia 1 [II] | 2020 | 1199 | 170 | 256
+Xperia 1 III | 2021 | 1299 | 250 | 256
+Xperia 1 IV | 2022 | 1399 | 350 | 256
+Xperia 1 VI | 2024 | 1399 | 680 | 256
+Xperia 5 [II/III] | 2020 | 899 | 170 | 128
+Xperia 5 V | 2023 | 999 | 430 | 128
+Xperia 10 [II/III] | 2020 | 369 | 75 | 128
+Xperia 10 IV | 2022 | 499 | 120 | 128
+Xperia 10 VI | 2024 | 399 | 210 | 128
+Xperia XZ[1/2/3] | 2018 | 699 | 65 | 64
 
 # Apple | ipad
 iPad 2 | 2011 | 489 | 30 | 16
@@ -315,6 +406,9 @@ iPad Pro + 12.9 + {M2/2022} | 2022-10 | 1469 | 690 | 128
 iPad Pro + M4 + [11] | 2024-05 | 1219 | 780 | 256
 iPad Pro + 13 + M4 | 2024-05 | 1569 | 980 | 256
 iPad Pro + M5 + [11] | 2025-10 | 1119 | 930 | 256
+iPad Air + M4 | 2026-03 | 669 | 560 | 128
+iPad mini {1/3} | 2014 | 399 | 38 | 16
+iPad Pro + 13 + M5 | 2025-10 | 1469 | 1200 | 256
 
 # Samsung | tablet
 [Galaxy] Tab A7 [Lite] | 2020 | 229 | 65 | 32
@@ -334,6 +428,12 @@ iPad Pro + M5 + [11] | 2025-10 | 1119 | 930 | 256
 [Galaxy] Tab S10 FE [Plus] | 2025 | 579 | 350 | 128
 [Galaxy] Tab S10 Plus | 2024 | 1119 | 600 | 256
 [Galaxy] Tab S10 Ultra | 2024 | 1339 | 750 | 256
+Galaxy Tab {4/3/2/E} | 2014 | 249 | 26 | 16
+[Galaxy] Tab {S2/S3} | 2016 | 499 | 65 | 32
+[Galaxy] Tab {S4/S5e} | 2019 | 499 | 110 | 64
+[Galaxy] Tab A11 [Plus] | 2025 | 219 | 135 | 64
+[Galaxy] Tab Active | 2020 | 499 | 130 | 64
+[Galaxy] Tab S10 Lite | 2025 | 399 | 250 | 128
 
 # Xiaomi | tablet
 Pad 5 | 2021 | 399 | 155 | 128
@@ -344,10 +444,19 @@ Pad 7 | 2025 | 399 | 260 | 128
 # Lenovo | tablet
 Tab M10 [Plus] | 2021 | 189 | 70 | 64
 Tab P11 [Plus/Pro] | 2021 | 299 | 120 | 128
+Tab M11 | 2024 | 199 | 105 | 128
+Tab P12 | 2023 | 399 | 200 | 128
+Idea Tab [Pro] | 2025 | 299 | 185 | 128
 
 # reMarkable | tablet
 reMarkable 2 | 2020 | 399 | 240
 Paper Pro | 2024 | 649 | 480
+
+# Google | tablet
+Pixel Tablet | 2023 | 679 | 270 | 128
+
+# Amazon | tablet
+*Fire HD | 2021 | 149 | 48 | 32
 
 # Amazon | e-reader
 ~Kindle | 2022 | 109 | 55
@@ -366,6 +475,9 @@ Libra {Colour/color} | 2024 | 229 | 170
 Aura | 2016 | 129 | 45
 Nia | 2020 | 99 | 50
 Sage | 2021 | 289 | 170
+Elipsa | 2021 | 399 | 210
+Forma | 2018 | 279 | 125
+{Glo/Touch} | 2015 | 129 | 38
 
 # Apple | smartwatch
 Watch [Series/S] 3 | 2017 | 369 | 50
@@ -416,24 +528,88 @@ Venu 3[S] | 2023 | 499 | 270
 Instinct [2/2X] | 2022 | 349 | 150
 Vivoactive 4[S] | 2019 | 299 | 90
 Vivoactive 5 | 2023 | 299 | 155
+~*Fenix | 2021 | 699 | 270
+~*Forerunner | 2021 | 349 | 150
+Forerunner {45/35} | 2019 | 199 | 65
+Forerunner {735/935}[XT] | 2017 | 499 | 100
+Forerunner 745 | 2020 | 499 | 155
+Forerunner 570 | 2025 | 549 | 400
+Forerunner 970 | 2025 | 749 | 560
+Enduro [2/3] | 2022 | 999 | 480
+Instinct 3 | 2025 | 449 | 290
+Venu Sq [2] | 2021 | 229 | 85
+Venu 4 | 2025 | 549 | 400
+Vivoactive 3 | 2017 | 299 | 55
+Vivoactive 6 | 2025 | 329 | 230
+Lily [2] | 2022 | 229 | 115
+Fenix 3 | 2015 | 499 | 85
 
 # Huawei | smartwatch
 [Watch] GT 2 [Pro] | 2019 | 229 | 50
 [Watch] GT 3 [Pro] | 2021 | 249 | 85
 [Watch] GT 4 | 2023 | 249 | 110
 [Watch] GT 5 [Pro] | 2024 | 249 | 150
+Watch Fit [2/3/4] | 2023 | 149 | 62
+[Watch] GT 6 [Pro] | 2025 | 279 | 190
 
 # Google | smartwatch
 Pixel Watch | 2022 | 379 | 85
 Pixel Watch 2 | 2023 | 399 | 125
 Pixel Watch 3 | 2024 | 399 | 185
+Pixel Watch 4 | 2025 | 399 | 270
 
 # Xiaomi | smartwatch
 ~*Redmi Watch | 2024 | 69 | 32
+Watch 2 [Pro] | 2024 | 229 | 100
+Watch {S3/S1/S4} | 2024 | 149 | 72
 
 # Coros | smartwatch
 Pace 2 | 2020 | 199 | 100
 Pace 3 | 2023 | 249 | 160
+Apex [2] [Pro] | 2022 | 449 | 220
+Pace Pro | 2024 | 399 | 270
+Vertix [2] | 2021 | 699 | 350
+
+# Suunto | smartwatch
+Suunto 9 [Baro/Peak] | 2020 | 549 | 160
+Suunto 5 [Peak] | 2020 | 329 | 95
+Race [S] | 2023 | 449 | 250
+Vertical | 2023 | 599 | 340
+Ambit [3/2] | 2014 | 399 | 65
+
+# Polar | smartwatch
+Vantage M[2] | 2020 | 279 | 90
+Vantage V[2] | 2020 | 499 | 160
+Vantage V3 | 2023 | 599 | 330
+Grit X [Pro] | 2020 | 429 | 150
+Pacer [Pro] | 2022 | 279 | 130
+Ignite [2/3] | 2021 | 229 | 85
+
+# Withings | smartwatch
+*ScanWatch | 2020 | 299 | 125
+*ScanWatch 2 | 2023 | 349 | 210
+Steel HR | 2018 | 199 | 65
+
+# Fitbit | smartwatch
+Versa [2/3/4] | 2021 | 229 | 65
+Sense [2] | 2021 | 299 | 90
+
+# Amazfit | smartwatch
+T-Rex [2/3/Pro] | 2023 | 249 | 120
+{GTS/GTR} [2/3/4] [Mini/Pro] | 2022 | 169 | 55
+Balance | 2023 | 249 | 115
+
+# Fitbit | fitness-tracker
+Charge {6/5} | 2023 | 159 | 70
+Fitbit Inspire [2/3] | 2022 | 99 | 40
+
+# Oura | smart-ring
+Oura [Ring] [Gen] 3 | 2021 | 329 | 130
+Oura [Ring] [Gen] 4 | 2024 | 399 | 250
+~Oura Ring | 2023 | 349 | 170
+
+# Samsung | smart-ring
+Galaxy Ring | 2024 | 449 | 220
 
 # Motorola | smartphone
 Edge 20 | 2021 | 499 | 115 | 128
@@ -445,4 +621,33 @@ Razr 40 | 2023 | 899 | 280 | 256
 Razr 50 | 2024 | 899 | 390 | 256
 [Moto] G54 | 2023 | 219 | 95 | 256
 [Moto] G84 | 2023 | 299 | 125 | 256
+~Moto E | 2021 | 139 | 42 | 32
+~Moto G | 2022 | 219 | 72 | 128
+~Razr | 2021 | 1399 | 230 | 256
+Razr 40 Ultra | 2023 | 1199 | 360 | 256
+Razr 50 Ultra | 2024 | 1199 | 500 | 512
+Edge 50 {Pro/Ultra} | 2024 | 699 | 300 | 512
+Edge {40/30} {Pro/Ultra} | 2023 | 899 | 270 | 256
+
+# Realme | smartphone
+Realme {8/7/6}[i] [Pro] | 2021 | 249 | 68 | 128
+Realme {9/10}[i] [Pro] [Plus] | 2022 | 299 | 98 | 128
+Realme {12/11} [Pro] [Plus] | 2024 | 399 | 160 | 256
+~GT | 2022 | 549 | 175 | 256
+
+# Asus | smartphone | famous
+Zenfone 8 | 2021 | 699 | 170 | 128
+Zenfone 9 | 2022 | 799 | 270 | 128
+Zenfone 10 | 2023 | 799 | 380 | 256
+ROG Phone 5[s] | 2021 | 799 | 240 | 256
+ROG Phone 6 | 2022 | 1029 | 340 | 256
+ROG Phone 7 | 2023 | 1029 | 460 | 256
+ROG Phone 8 | 2024 | 1099 | 590 | 256
+
+# Crosscall | smartphone
+Core-{X4/M4} | 2020 | 449 | 85 | 32
+Core-{X5/M5} | 2021 | 549 | 150 | 64
+Core-Z5 | 2022 | 799 | 250 | 64
+Action-X5 | 2021 | 499 | 140 | 64
+Trekker | 2018 | 599 | 65 | 64
 `;
