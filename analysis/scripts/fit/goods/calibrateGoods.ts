@@ -1,6 +1,6 @@
 import { toMajorUnits } from '@analyser/contract/rules/money';
 import { REFERENCE_YEAR, yearOf } from '../../../src/pricing/goods/age.ts';
-import { spreadGroup, USUAL_SPREADS, type Calibration } from '../../../src/pricing/goods/estimateGoods.ts';
+import { spreadGroup, usualSpread, type Calibration } from '../../../src/pricing/goods/estimateGoods.ts';
 import { itemTerms, marketTerms } from '../../../src/pricing/goods/terms.ts';
 import { valueGoods } from '../../../src/pricing/goods/valueGoods.ts';
 import type { PricingInput } from '../../../src/types/estimate.ts';
@@ -41,7 +41,7 @@ const NARROWEST_SPREAD = 0.17;
 function observe({ input, askedCents }: Sample): GoodsObservation[] {
   const { goods } = input.identity;
   if (!goods || goods.newerThanKnown) return [];
-  const { euros, basis } = valueGoods(input, goods);
+  const { euros } = valueGoods(input, goods);
   // An ad from elsewhere sets its own market's level, and never corrects the catalogue.
   const corrections = input.marketplace ? itemTerms(input, goods, euros) : {};
   return [
@@ -49,8 +49,8 @@ function observe({ input, askedCents }: Sample): GoodsObservation[] {
       terms: { ...marketTerms(input, goods, euros), ...corrections },
       target: Math.log(toMajorUnits(askedCents) / euros),
       weight: 0.5 ** (Math.max(0, REFERENCE_YEAR - yearOf(input.asOf)) / HALF_LIFE_YEARS),
-      group: spreadGroup(goods, basis),
-      usualSpread: USUAL_SPREADS[basis.level],
+      group: spreadGroup(goods),
+      usualSpread: usualSpread(goods),
     },
   ];
 }
@@ -62,7 +62,7 @@ function withoutRareWords(observations: GoodsObservation[]): GoodsObservation[] 
 }
 
 function fitSpreads(observations: GoodsObservation[], coefficients: Terms): Calibration['spreads'] {
-  const usualSpreads = new Map(observations.map(({ group, usualSpread }) => [group, usualSpread]));
+  const usualSpreads = new Map(observations.map(row => [row.group, row.usualSpread]));
   const spreads = [...usualSpreads].toSorted().flatMap(([group, usual]) => {
     const errors = observations
       .filter(row => row.group === group)

@@ -2,7 +2,7 @@ import type { Brand, Model } from '../../types/goods.ts';
 import type { Mention, Naming, Phrase } from './AliasIndex.ts';
 import { isNumber, isPlural, keyOf } from './words.ts';
 
-const UNITS = new Set('go to g l kg w v k h hz mm cm ah pouces % an ans mois en x fois ram'.split(' '));
+const UNITS = new Set('go to g l kg w v k h hz mm cm ah pouces % an ans mois en x fois ram d in sim m'.split(' '));
 const SOLD_ALONG = new Set('manettes jeux batteries joycons coques controllers games mandos juegos'.split(' '));
 const VARIANT_SUFFIXES = new Set('pro max ultra lite mini air fe mark'.split(' '));
 const LAST_SEQUEL = 4;

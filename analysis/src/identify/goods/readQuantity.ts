@@ -1,7 +1,10 @@
 import type { Item } from './findItem.ts';
 
-const NUMBER_WORDS = new Map(Object.entries({ deux: 2, trois: 3, quatre: 4, cinq: 5, six: 6, huit: 8, dix: 10, douze: 12 }));
-const LOT_OF = /\b(?:lot|lote|lotto|ensemble|set|pack|bundle|serie de) (?:de |of |di )?(\d{1,3})\b(?! (?:ans|mois|pieces|cm))/;
+const NUMBER_WORDS = new Map(
+  Object.entries({ deux: 2, trois: 3, quatre: 4, cinq: 5, six: 6, huit: 8, dix: 10, douze: 12, two: 2, three: 3, eight: 8 })
+);
+const LOT_OF =
+  /\b(?:lot|lote|lotto|ensemble|set|pack|bundle|serie de) (?:de |of |di )?(\d{1,3})\b(?! (?:ans|mois|pieces?|cm|kg|l|v|go|places|pouces))/;
 const TIMES = /(?<!\d )\bx (\d\d?)$/;
 const VOLUMES = /\b(?:tomes?|t|vol|volumes?) 1 (?:a |au |to )(\d{1,3})\b/;
 const COUNTED = /\b(\d{1,3}) (?:tomes|volumes|vols|albums|livres|books|romans|mangas|bds?|vinyles|records|dvds?|cds?|cartes|cards)\b/;
@@ -21,7 +24,8 @@ export function readQuantity({ kind, model, start }: Item, words: string[]): num
   const title = words.join(' ');
   if (model) return Number(/^lot de (\d\d?) /.exec(title)?.[1]) || (kind.id === 'chair' ? countBefore(words, 1) : null);
   const counted = kind.sector.id === 'media' || kind.id === 'trading-card' ? COUNTED.exec(title) : null;
-  const stated = LOT_OF.exec(title) ?? VOLUMES.exec(title) ?? counted ?? (kind.sector.category === 'other' ? TIMES.exec(title) : null);
+  const stated =
+    LOT_OF.exec(title) ?? VOLUMES.exec(title) ?? counted ?? (kind.sector.category !== 'electronics' ? TIMES.exec(title) : null);
   const count = Number(stated?.[1]) || (start <= 2 ? (countBefore(words, 1) ?? countBefore(words, start)) : null);
   return count ?? (UNCOUNTED_LOT.test(title) ? Math.max(ITEMS_IN_UNCOUNTED_LOT, kind.usualQuantity) : null);
 }

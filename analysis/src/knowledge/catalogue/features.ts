@@ -4,6 +4,8 @@ interface Feature {
   sectorIds: string[];
   /** Runs on the title's words, folded. */
   pattern: RegExp;
+  /** Runs on the description's first words, where only the plainest wording can be trusted. */
+  described?: RegExp;
   factor: number;
 }
 
@@ -28,7 +30,7 @@ export const FEATURES: Feature[] = [
   {
     id: 'cashmere',
     sectorIds: WORN,
-    pattern: /\b(?:cachemire|cashmere|kaschmir|vison|shearling|peau lainee|mouton retourne)\b/,
+    pattern: /(?<!effet |imitation |fausse |faux |facon )\b(?:cachemire|cashmere|kaschmir|vison|shearling|peau lainee|mouton retourne)\b/,
     factor: 2.3,
   },
   { id: 'long', sectorIds: ['clothing'], pattern: /\b(?:long|longue|largo|lungo|midi|maxi)\b/, factor: 1.2 },
@@ -49,7 +51,9 @@ export const FEATURES: Feature[] = [
   {
     id: 'solid-material',
     sectorIds: ['furniture'],
-    pattern: /\b(?:massif|massive|solid|chene|noyer|teck|merisier|marbre|travertin|oak|walnut|teak|marble)\b/,
+    pattern:
+      /(?<!effet |imitation |couleur |coloris |decor )\b(?:massif|massive|solid|chene|noyer|teck|merisier|marbre|travertin|oak|walnut|teak|marble)\b/,
+    described: /\b(?:massif|solid (?:oak|wood|walnut|teak)|en (?:chene|noyer|teck|merisier|marbre))\b/,
     factor: 1.5,
   },
   {
@@ -61,11 +65,14 @@ export const FEATURES: Feature[] = [
   { id: 'induction', sectorIds: ['white'], pattern: /\b(?:cuisiniere|cooker) .{0,40}induction\b/, factor: 1.8 },
   { id: 'carbon', sectorIds: ['cycle'], pattern: /\b(?:carbone?|ultegra|dura ace|di 2)\b/, factor: 2.2 },
   { id: 'professional', sectorIds: ['white', 'kitchen', 'garden'], pattern: /\b(?:professionnel(?:le)?|industriel(?:le)?)\b/, factor: 2 },
+  { id: 'frost-free', sectorIds: ['white'], pattern: /\b(?:no frost|frost free|froid ventile)\b/, factor: 1.25 },
+  { id: 'automatic', sectorIds: ['watch'], pattern: /\b(?:automatique|automatic|mecanique|mechanical)\b/, factor: 1.9 },
   { id: 'heat-pump', sectorIds: ['white'], pattern: /\b(?:pompe a chaleur|heat pump)\b/, factor: 1.5 },
   {
     id: 'sharp-screen',
     sectorIds: ['tv', 'peripheral'],
     pattern: /\b(?:4 k|uhd|[qo]led|w?qhd|1440 p|(?:144|165|180|240) hz)\b/,
+    described: /\b(?:4 k|uhd|(?:144|165|180|240) hz)\b/,
     factor: 1.35,
   },
   { id: 'quantum-dots', sectorIds: ['tv'], pattern: /\b(?:qled|qned|mini led)\b/, factor: 1.35 },

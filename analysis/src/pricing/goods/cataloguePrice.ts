@@ -13,8 +13,10 @@ const LOT_POWER = 0.62;
 /** A part costs more when it belongs to something dear. */
 const USUAL_HOST_PRICE = 200;
 const HOST_POWER = 0.4;
-const CHILD_FACTOR = 0.55;
-const BRAND_POWER_WITH_PARTS = 0.15;
+/** A child's size saves more on a dear item than on a cheap one. */
+const CHILD = { factor: 0.75, atEuros: 5, power: -0.25 };
+/** Where a computer's parts give no year, its range also hints at its age. */
+const BRAND_POWER_WITH_PARTS = { dated: 0.15, undated: 0.7 };
 /** Extras fetch less than they would alone, and never more than a share of the item. */
 const EXTRA_SHARE = 0.5;
 const MOST_FROM_EXTRAS = { model: 0.6, other: 1 };
@@ -44,12 +46,14 @@ export function bundleFactor({ extras, model }: Goods, price: number): number {
 export function cataloguePrice(goods: Goods): number {
   const { kind, model, parts, quantity, forChild, features, hostPrice } = goods;
   const base = parts
-    ? computerPrice(kind, parts) * brandPremium(goods) ** BRAND_POWER_WITH_PARTS
+    ? computerPrice(kind, parts) *
+      brandPremium(goods) ** BRAND_POWER_WITH_PARTS[parts.processor?.year || parts.graphics ? 'dated' : 'undated']
     : (model ?? kind).usedPrice * brandPremium(goods);
   const materials = FEATURES.filter(({ id }) => features.includes(id)).reduce((product, { factor }) => product * factor, 1);
   const lot =
     ((quantity ?? kind.usualQuantity) / kind.usualQuantity) **
     (['furniture', 'motor', 'misc', 'media'].includes(kind.sector.id) || model ? SET_POWER : LOT_POWER);
   const host = ((hostPrice ?? USUAL_HOST_PRICE) / USUAL_HOST_PRICE) ** HOST_POWER;
-  return base * sizeFactor(goods) * materials ** featureWeight(goods) * lot * host * (forChild ? CHILD_FACTOR : 1);
+  const child = forChild ? CHILD.factor * (base / CHILD.atEuros) ** CHILD.power : 1;
+  return base * sizeFactor(goods) * materials ** featureWeight(goods) * lot * host * child;
 }

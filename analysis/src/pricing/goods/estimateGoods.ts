@@ -5,7 +5,7 @@ import type { Estimate, EstimateBasis, PricingInput } from '../../types/estimate
 import type { Goods } from '../../types/goods.ts';
 import { cataloguePrice } from './cataloguePrice.ts';
 import { itemTerms, marketTerms, type Terms } from './terms.ts';
-import { valueGoods } from './valueGoods.ts';
+import { precisionOf, valueGoods } from './valueGoods.ts';
 
 export interface Calibration {
   coefficients: Terms;
@@ -14,7 +14,7 @@ export interface Calibration {
 }
 
 /** Model-labelled, for the groups that no listings cover. */
-export const USUAL_SPREADS: Record<EstimateBasis['level'], number> = { model: 0.24, brand: 0.48, kind: 0.7, language_model: 0.7 };
+const USUAL_SPREADS = { model: 0.24, line: 0.38, parts: 0.38, brand: 0.48, kind: 0.7 };
 const DEAR_FROM_EUROS = { model: 250, other: 60 };
 /** A fault may cost more than it seems, which lowers only the bottom of the range. */
 const DEFECT_DOUBT = 0.9;
@@ -28,10 +28,13 @@ const HIGHEST_FLOOR_SHARE = 0.48;
 const FLOOR_FROM_EUROS: Partial<Record<EstimateBasis['level'], number>> = { model: 110, brand: 250 };
 
 /** Sellers of something dear look up its price, so they agree more. Wear never changes the group, or it could lift the top of a range. */
-export function spreadGroup(goods: Goods, { level }: EstimateBasis): string {
-  const isDear = cataloguePrice(goods) >= DEAR_FROM_EUROS[level === 'model' ? 'model' : 'other'];
-  return `${goods.kind.sector.curve.id}:${level}:${isDear ? 'dear' : 'cheap'}`;
+export function spreadGroup(goods: Goods): string {
+  const precision = precisionOf(goods);
+  const isDear = cataloguePrice(goods) >= DEAR_FROM_EUROS[precision === 'model' ? 'model' : 'other'];
+  return `${goods.kind.sector.curve.id}:${precision}:${isDear ? 'dear' : 'cheap'}`;
 }
+
+export const usualSpread = (goods: Goods): number => USUAL_SPREADS[precisionOf(goods)];
 
 function confidenceOf(spread: number, { level }: EstimateBasis): Confidence {
   if (level === 'kind' || spread > SPREAD_FOR_MEDIUM_CONFIDENCE) return 'low';
@@ -56,7 +59,7 @@ export function estimateGoods(input: PricingInput, { coefficients, spreads }: Ca
   const { euros, basis } = valueGoods(input, goods);
   const terms = Object.entries({ ...marketTerms(input, goods, euros), ...itemTerms(input, goods, euros) });
   const middle = euros * Math.exp(terms.reduce((sum, [term, value]) => sum + value * (coefficients[term] ?? 0), 0));
-  const spread = spreads[spreadGroup(goods, basis)] ?? USUAL_SPREADS[basis.level];
+  const spread = spreads[spreadGroup(goods)] ?? usualSpread(goods);
   const width = Math.exp(spread);
   return {
     lowCents: quotedCents((middle / width) * (basis.defects ? DEFECT_DOUBT : 1)),

@@ -13,6 +13,8 @@ interface Valuation {
   basis: EstimateBasis;
 }
 
+const LEVELS = { model: 'model', line: 'brand', parts: 'brand', brand: 'brand', kind: 'kind' } as const;
+
 /** Even sealed, a private seller must undercut the shops. */
 const MOST_OF_NEW_PRICE = 0.92;
 const LEAST_HEADROOM = 1.05;
@@ -42,9 +44,11 @@ function ageBasis(goods: Goods, ageYears: number | null, asOf: string): Estimate
   return { ageYears: Math.max(0, yearOf(asOf) - goods.model.released), since: 'release' };
 }
 
-function levelOf({ model, brand, parts }: Goods): EstimateBasis['level'] {
-  if (model && !model.broad) return 'model';
-  return brand || parts ? 'brand' : 'kind';
+/** How closely the item was recognised. */
+export function precisionOf({ model, brand, parts }: Goods): keyof typeof LEVELS {
+  if (model) return model.broad ? 'line' : 'model';
+  if (parts) return 'parts';
+  return brand ? 'brand' : 'kind';
 }
 
 export function valueGoods(input: PricingInput, goods: Goods): Valuation {
@@ -59,7 +63,7 @@ export function valueGoods(input: PricingInput, goods: Goods): Valuation {
   return {
     euros: price * Math.min(freshness, headroom(goods)) * defects * bundleFactor(goods, price) * statedPriceFactor(statedNewPrice, price),
     basis: {
-      level: levelOf(goods),
+      level: LEVELS[precisionOf(goods)],
       referenceDate: REFERENCE_DATE,
       newPriceCents: model && !model.broad ? toCents(model.newPrice) : statedNewPrice,
       age: ageBasis(goods, ageYears, asOf),

@@ -96,24 +96,16 @@ Cecotec
 Klarstein
 H.Koenig
 Livoo
+
+# kitchen care | 1.05
 Russell Hobbs
 
 # kitchen | 1.15
-Moulinex
-Seb
-Tefal
-Krups
-Philips
-Bosch
-Lagrange
 Melitta
-Braun
-Riviera & Bar
 Nespresso
 Nutribullet
 SodaStream
 Cosori
-Panasonic
 WMF
 Xiaomi
 Bialetti
@@ -160,23 +152,26 @@ Aigostar
 Essentiel B
 Mandine
 
+# kitchen | 1.3
+Moulinex
+Seb
+Tefal
+Krups
+Philips
+Bosch
+Lagrange
+Braun
+Riviera & Bar
+Panasonic
+
 # care | 1.15
-Rowenta
-Calor
 BaByliss
 Remington
 ~Singer
 Oral-B
-Philips
-Bosch
-Braun
 Hoover
-Electrolux
 Brother
-De'Longhi
-Xiaomi
 Bissell
-Polti
 iRobot, roomba
 Ecovacs
 Tefal
@@ -202,6 +197,22 @@ Terraillon
 Trotec
 Midea
 
+# care | 1.4
+Rowenta
+Philips
+Bosch
+Braun
+De'Longhi
+Calor
+Polti
+Electrolux
+Xiaomi
+Atlantic
+Thermor
+Noirot
+Acova
+Kärcher
+
 # care | 2
 Miele
 ~Shark
@@ -209,15 +220,10 @@ Roborock
 Dreame
 Tineco
 Samsung
-Atlantic
-Thermor
 L'Oréal
-Kärcher
 Pfaff
 Elna
 Daikin
-Noirot
-Acova
 Campa
 Husqvarna
 Narwal

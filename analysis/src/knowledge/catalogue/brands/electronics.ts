@@ -258,6 +258,12 @@ Nacon
 SNK
 Sony
 Microsoft
+Evercade
+Hori
+PowerA
+Turtle Beach
+Razer
+Logitech
 
 # gaming | 3
 Scuf
@@ -396,6 +402,17 @@ KRK
 ~Mission
 Davis Acoustics
 Hifiman
+Schiit
+Topping
+iFi
+SMSL
+Cowon
+Ruark
+Roberts Radio
+Libratone
+Polk Audio
+Canton
+Elac
 
 # audio | 4.5
 Sonos
@@ -420,6 +437,10 @@ RCF
 QSC
 Bluesound
 Nakamichi
+SVS
+~Rel
+Astell & Kern
+Musical Fidelity
 
 # audio | 16
 Devialet

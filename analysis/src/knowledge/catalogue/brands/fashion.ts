@@ -391,14 +391,12 @@ G-Star
 ~Replay
 IKKS
 Massimo Dutti
-Comptoir des Cotonniers
 Scotch & Soda
 Gant
 Napapijri
 Columbia
 Jack Wolfskin
 Lafuma
-Dickies
 Liu Jo
 Minelli
 Clarks
@@ -502,6 +500,7 @@ Bobux
 Tann's
 Liebeskind
 Radley
+Hindbag
 
 # clothing | 2.1 | faked
 Adidas, addidas
@@ -679,6 +678,8 @@ Armani Exchange
 Armani Jeans
 Lauren Ralph Lauren
 See by Chloé
+Comptoir des Cotonniers
+Dickies
 
 # clothing | 3 | faked
 Lacoste
@@ -847,11 +848,8 @@ Elisabetta Franchi
 Moose Knuckles
 New Rock
 Giorgio Armani
-Acne Studios
-Ami Paris
 Comme des Garçons
 Missoni
-Vivienne Westwood
 Jean Paul Gaultier
 Courrèges
 Parajumpers
@@ -911,6 +909,9 @@ Alexander McQueen, mcqueen
 Givenchy
 Jérôme Dreyfuss
 Montblanc
+Ami Paris
+Acne Studios
+Vivienne Westwood
 
 # clothing | 13 | faked
 Prada

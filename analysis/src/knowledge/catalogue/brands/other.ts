@@ -299,10 +299,6 @@ Fermob
 ~Toro
 Iseki
 Pellenc
-Staub
-Pubert
-Makita
-Lafuma
 Napoleon Grills
 Broil King
 Forge Adour
@@ -310,7 +306,13 @@ Le Marquier
 Eno
 Hayward
 Maytronics
+
+# garden | 1.5
+Pubert
+Staub
+Lafuma
 Kettler
+Makita
 
 # cycle | 0.9
 Decathlon

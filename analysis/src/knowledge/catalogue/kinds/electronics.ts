@@ -41,7 +41,7 @@ carte graphique, gpu, geforce, radeon, rtx, gtx | graphics card, video card | [t
 processeur, cpu | processor | procesador | 70
 carte mère | motherboard, main board | placa base, scheda madre, mainboard | 60
 mémoire vive, barrette [de] {ram/mémoire}, {kit/mémoire} ram, ~ram, ddr 4 | memory kit, ram kit | memoria [ram], modulos ram | 30
-SSD, nvme, disque [dur] ssd | SSD | | 45 | 500gb
+SSD, nvme, disque [dur] ssd | SSD | | 50 | 500gb
 disque dur [externe], hdd | hard drive, hard disk | disco duro, festplatte | 30 | 1000gb
 alimentation PC, alimentation {atx/modulaire/corsair} | PC power supply, psu | fuente de alimentacion | 40
 boîtier PC, ~boîtier | PC case | caja pc | 40
@@ -57,13 +57,14 @@ carte d'acquisition, carte {réseau/wifi} | capture card | | 55
 imprimante [multifonction/jet d encre/photo], photocopieur | printer | impresora, stampante, drucker | 35
 imprimante laser, imprimante + laser | laser printer | | 70
 scanner | scanner | escaner | 35
+scanner de diapositives, scanner [de] {négatifs/film/diapo} | film scanner | | 90
 
 # peripheral
 clavier [gamer/mécanique/sans fil] | keyboard | teclado, tastiera, tastatur | 25
 souris [gamer/sans fil] | mouse | raton, maus | 15
 tapis de souris | mouse mat, mouse pad | | 7
 webcam | webcam | | 20
-routeur, modem, répéteur [wifi], box {internet/4g}, cpl, switch {ethernet/réseau} | router, wifi extender, network switch | repetidor, amplificador wifi | 25
+routeur, modem, répéteur [wifi], box {internet/4g}, cpl, switch {ethernet/réseau} | router, wifi extender, network switch | repetidor, amplificador wifi | 28
 NAS, serveur | NAS, server | | 170
 tablette graphique | graphics tablet, drawing tablet | | 50
 station d'accueil, dock, hub usb | docking station | | 35 | accessory
@@ -72,7 +73,7 @@ stylet | stylus | lapiz | 25 | accessory
 cartouche d'encre, toner, encre, cartouches | ink cartridge | cartucho, tinta | 15 | accessory
 système wifi maillé, wifi mesh | mesh wifi, access point | | 85
 étiqueteuse, imprimante {thermique/étiquettes}, plastifieuse, destructeur de documents | label printer, laminator, paper shredder | | 30
-terminal de paiement, tpe, caisse enregistreuse | card reader, cash register | | 50
+terminal de paiement, tpe, caisse enregistreuse, terminal sumup, lecteur de carte bancaire | card reader, cash register | | 50
 
 # maker | printer-3d
 imprimante 3D, imprimante résine | 3D printer | impresora 3d, stampante 3d, 3d drucker | 130
@@ -91,10 +92,12 @@ vidéoprojecteur, rétroprojecteur, projecteur {vidéo/4k/home cinéma}, ~projec
 
 # tv
 box TV, décodeur, chromecast, fire [tv] stick, boîtier {tv/android}, récepteur tnt, apple tv, nvidia shield, freebox | streaming box, tv {box/stick}, smart tv stick, roku | decodificador | 25
-lecteur DVD, lecteur blu ray, magnétoscope, lecteur de disque, graveur dvd | DVD player, blu ray player, vcr, dvd writer | reproductor [dvd] | 25
+lecteur DVD, lecteur blu ray, lecteur de disque, graveur dvd | DVD player, blu ray player, dvd writer | reproductor [dvd] | 25
 support TV, support mural | TV mount, tv bracket | soporte tv | 15 | accessory
 antenne, parabole | aerial | antena | 20
 écran de projection | projector screen | | 55
+magnétoscope | video recorder, vcr | | 45
+lecteur Blu-ray 4K, lecteur + {4k/uhd} | 4K Blu-ray player | | 130
 
 # gaming | home-console
 console de jeux, console, playstation, xbox, x box | games console, console | consola, konsole | 110 | general
@@ -105,6 +108,7 @@ console portable | handheld console | consola portatil | 70
 # gaming | retro-console
 console rétro, console retrogaming | retro console | | 55
 borne d'arcade, bartop | arcade cabinet | | 450
+ordinateur ancien, amstrad, commodore, amiga, atari st, zx spectrum, macintosh, thomson {mo5/to7} | vintage computer | | 160
 
 # gaming | game-controller | accessory
 manette, joystick, stick arcade | controller, gamepad, xbox controller | mando | 28 | supplied
@@ -118,6 +122,7 @@ jeu de console, fifa, [ea] fc {24/25/26/27}, call of duty, gta, assassin creed, 
 jeu Switch 2, mario kart world, donkey kong bananza, jeu [nintendo] switch 2 | Switch 2 game | | 48
 jeu Pokémon ancien, pokemon [version] {émeraude/rubis/saphir/cristal/or/argent/rouge/bleu/jaune/vert feuille/platine/heartgold/soulsilver/noire/blanche}, jeu pokemon + {gba/game boy/ds} | vintage Pokémon game, pokemon {emerald/ruby/sapphire/crystal/red/blue/yellow/platinum} | | 70
 jeu rétro, jeu + {n64/snes/nes/megadrive/master system/dreamcast/super nintendo/nintendo 64} | retro game | | 22
+lot de jeux vidéo, lot [de] jeux + {ps5/ps4/ps3/xbox/switch/wii/ds} | video game bundle, games {bundle/lot} | | 40 | x8
 
 # gaming | | accessory
 cockpit de simulation, playseat, {siège/cockpit} {simracing/de simulation} | sim racing rig, racing seat | | 180
@@ -132,7 +137,7 @@ appareil photo reflex, [boîtier] reflex | DSLR camera, dslr | | 220
 appareil photo hybride, {boîtier/appareil} hybride, boîtier nu, ~boîtier | mirrorless camera | | 480
 appareil photo argentique, [appareil/reflex] argentique, appareil photo + argentique | film camera, 35 mm camera, analog camera | camara analogica | 60
 appareil photo instantané, polaroid, instax | instant camera | | 45
-caméscope | camcorder | videocamara | 70
+caméscope, handycam | camcorder, video camera | videocamara | 90
 
 # photo | camera-lens | accessory
 objectif, téléobjectif, {optique/zoom} + {canon/nikon/sigma/tamron/sony} | camera lens, lens | objetivo, obiettivo, objektiv | 140
@@ -185,11 +190,15 @@ microphone, micro | microphone, mic | microfono | 40 | vague
 contrôleur DJ, platine dj, table de mixage | DJ controller, mixing desk | | 130
 carte son, interface audio | audio interface | | 65
 radio, poste radio, radio réveil, transistor | radio | | 20
-baladeur, lecteur mp3, ipod, walkman | MP3 player | | 40
+baladeur, lecteur mp3 | MP3 player | | 40
 enceinte de sonorisation, sono, enceinte {amplifiée/active/sono} | PA speaker, pa system | | 170
 jeu de lumière, lyre, machine à fumée | stage light, smoke machine | | 50
 machine à karaoké, karaoké | karaoke machine | | 35
 juke-box | jukebox | | 1200
+iPod | iPod | | 55
+walkman | Walkman | | 60
+radio CB, cibi, poste cb, émetteur récepteur | CB radio, ham radio | | 80
+poste de radio ancien, {poste/radio} tsf | vintage radio | | 50
 
 # wearable | smartwatch
 montre connectée, montre {gps/cardio}, {apple/galaxy/huawei/xiaomi} watch, ~montre, montre {de sport/running/multisport}, gear s3 | smartwatch, ~watch, {gps/running/sports} watch | reloj inteligente, ~reloj, reloj + {samsung/xiaomi/huawei/apple/amazfit} | 52
@@ -205,7 +214,7 @@ dashcam | dash cam | | 35
 calculatrice | calculator | calculadora | 25
 téléphone fixe, téléphone sans fil | landline phone | | 15
 talkie-walkie | walkie-talkie | | 25
-assistant vocal, echo {dot/show}, google {home/nest}, alexa | smart speaker | | 25
+assistant vocal, echo {dot/show}, google {home/nest}, alexa, nest {hub/mini/audio} | smart speaker | | 28
 ampoule connectée, philips hue, prise connectée | smart bulb | | 35
 traceur, airtag, smart tag | tracker tag | | 18
 nano-ordinateur, raspberry [pi], arduino | single-board computer | | 45

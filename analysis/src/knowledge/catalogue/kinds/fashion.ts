@@ -14,7 +14,7 @@ manteau de fourrure, {manteau/veste} + {vison/astrakan/renard/lapin} | fur coat,
 # clothing | formal-wear
 costume, smoking, tailleur, costume {2/3} pièces | suit, tuxedo | traje, completo, abito uomo, anzug, kostuum, pak, herrenanzug, hosenanzug, fato, maatpak | 38
 blazer, veste de costume | blazer | americana, sakko, colbert | 12
-robe de mariée | wedding dress | vestido de novia, abito da sposa, brautkleid, trouwjurk | 170
+robe de mariée | wedding dress, bridal gown | vestido de novia, abito da sposa, brautkleid, trouwjurk | 220
 robe de soirée, robe de {cocktail/cérémonie/bal} | evening dress, prom dress | vestido [de] {fiesta/noche}, abendkleid, galajurk | 20
 
 # clothing | sports-jersey
@@ -106,4 +106,5 @@ collier, pendentif, sautoir, chaîne [en] {or/argent}, ras de cou, médaillon | 
 bracelet, jonc, gourmette | bracelet, bangle | pulsera, bracciale, armband | 10
 boucles d'oreilles, créoles, puces d oreilles | earrings | pendientes, orecchini, ohrringe, oorbellen, brincos, ohrstecker | 8
 bijou, broche, charm | jewellery, jewelry, brooch | joya, gioielli, schmuck | 9
+collier de perles de culture, {collier/bracelet} + {perles de culture/perle de tahiti} | cultured pearl necklace | | 120
 `;

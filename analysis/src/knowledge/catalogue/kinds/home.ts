@@ -4,7 +4,7 @@
  */
 export const HOME_KINDS = `
 # furniture | sofa
-canapé, divan, salon {cuir/marocain/oriental/complet}, canapé {2/3/4} places, salon [en] cuir | sofa, couch, settee, loveseat, chesterfield | divano, zetel, bankstel | 170 | 3seat
+canapé, divan, salon {cuir/marocain/oriental/complet}, canapé {2/3/4} places, salon [en] cuir, canapé chesterfield | sofa, couch, settee, loveseat | divano, zetel, bankstel | 170 | 3seat
 canapé d'angle, canapé panoramique, canapé [convertible] + angle | corner sofa, {l shaped/l shape/sectional/modular} {sofa/couch}, corner couch, sectional | ecksofa, hoekbank, divano angolare | 320
 canapé convertible, canapé lit, convertible, canapé + convertible, rapido | sofa bed, sleeper sofa | sofa cama, divano letto, schlafsofa, slaapbank | 220
 clic-clac, bz, banquette, futon, canapé [lit] {bz/clic clac} | futon | | 80
@@ -25,7 +25,7 @@ table de chevet, chevet, table de nuit | bedside table, nightstand, bedside {cab
 table d'appoint, guéridon, bout de canapé, sellette, tables gigognes, desserte | side table, {end/nesting} table, nest of tables, bar cart, kitchen trolley | | 27
 table haute, mange debout, bar | bar table | | 60 | vague
 console d'entrée, meuble console, console {bois/en bois/extensible/ancienne}, ~console, console + {art déco/style/marbre/chêne/tiroir/verre/fer forgé/louis} | console table | | 60
-chaise | chair, dining chair | silla, sedia, sedie, stuhl, stuhle, stoel, stoelen | 20
+chaise | chair, dining chair, four [oak/wooden/pine/matching/vintage] [dining/kitchen] chairs | silla, sedia, sedie, stuhl, stuhle, stoel, stoelen | 20
 chaise de bureau, {fauteuil/siège} {de bureau/ergonomique}, {chaise/fauteuil/siège} {gamer/gaming} | office chair, {desk/gaming} chair | | 50
 tabouret [de bar], chaise de bar | stool | | 17
 banc | bench | | 42
@@ -57,6 +57,8 @@ meuble de métier, comptoir, établi ancien, billot, meuble {d imprimeur/à clap
 meuble bar | drinks cabinet | | 90
 lit d'appoint, lit pliant | folding bed, guest bed | | 40
 fauteuil suspendu, fauteuil oeuf | hanging chair, egg chair | | 110
+armoire ancienne, armoire {normande/bretonne/parisienne/lorraine} | antique wardrobe | | 170
+bureau d'écolier, pupitre d écolier, bureau enfant | school desk, kids desk | | 38
 
 # home
 lampe [de chevet/de bureau/à poser] | lamp, {table/desk/bedside} lamp | lampara, lampada | 16
@@ -75,7 +77,7 @@ vase, soliflore, jarre | vase | | 15
 statue, statuette, sculpture, buste | statue | | 30
 bibelot, décoration, déco, bonbonnière, cendrier, tirelire, masque, bronze, étain, cuivre, porcelaine, faïence, céramique, cristal, laiton, amphore, coupelle, vide poche | ornament, home decor | | 14 | vague
 bougeoir, photophore, bougie, candélabre, chandelier + {branches/bougies/laiton/argenté} | candle holder, candle, candlestick | | 10
-sapin de Noël, sapin artificiel, crèche, santons | Christmas tree | | 22
+sapin de Noël, sapin artificiel, crèche, santons | Christmas tree | | 30
 rideau, voilage, store, voile + fenêtre | curtain, blind | cortina | 18 | x2
 tringle | curtain pole | | 10
 coussin, oreiller, traversin, housse de coussin, taie | cushion, pillow | | 8
@@ -86,7 +88,7 @@ couverture, plaid, {couvre/dessus de/jeté de} lit, boutis | blanket, bedspread 
 nappe, {chemin/set} de table, napperon, torchon | tablecloth | | 10
 serviette, drap de {bain/plage} | towel | | 8
 tissu, coupon, pelote, mercerie, canevas, point de croix, broderie | fabric, yarn | | 10 | vague
-service de table, service [de] vaisselle, vaisselle, ménagère, service [de/en] {porcelaine/gien/limoges} | dinner set, crockery, dinnerware | vajilla | 40
+service de table, service [de] vaisselle, vaisselle, service [de/en] {porcelaine/gien/limoges} | dinner set, crockery, dinnerware | vajilla | 40
 service à café, service à thé, service à {liqueur/punch/dessert/gâteau/bière/orangeade}, service à {sucre/fondue/poisson/cocktail} | tea set | | 13
 assiette | plate | | 17 | x6
 verre, flûte à champagne, coupe, chope, verrine | drinking glass, wine glasses, glasses | | 12 | x6 vague
@@ -111,6 +113,9 @@ globe terrestre, mappemonde, baromètre | globe, barometer | | 25
 papier peint | wallpaper | | 20 | x2
 peau de vache, peau de mouton | cowhide, sheepskin | | 60
 soin du visage, sérum, shampoing, crème {visage/hydratante} | skincare, face cream | | 13
+ménagère | cutlery set, canteen of cutlery | | 60
+plante artificielle, {olivier/arbre/palmier/fleurs} {artificiel/artificielle} | artificial plant, {artificial/faux} {tree/flowers} | | 25
+tapis d'Orient, tapis {berbère/persan/kilim/beni ouarain/fait main} | oriental rug, {persian/berber/moroccan} rug | | 110
 
 # tool | power-tool
 perceuse [visseuse], visseuse, boulonneuse, clé à chocs | drill, impact driver, {combi/cordless} drill, drill driver, impact wrench | taladro, trapano, avvitatore, akkuschrauber, bohrmaschine, boormachine | 44
@@ -121,7 +126,7 @@ scie sauteuse, scie sabre | jigsaw saw, reciprocating saw | | 28
 scie circulaire, scie plongeante | circular saw | | 48
 scie à onglet, scie {sur table/radiale/à ruban/à bûches} | mitre saw, table saw | | 95
 rabot, défonceuse, lamelleuse, affleureuse, rainureuse | planer | | 35
-raboteuse, dégauchisseuse, combiné à bois, tour à {bois/métaux}, perceuse à colonne | lathe, thicknesser | | 220
+raboteuse, dégauchisseuse, combiné à bois, tour à {bois/métaux}, perceuse à colonne, machine à bois, combiné [à] bois, combinée, toupie à bois | lathe, thicknesser, woodworking machine | | 330
 compresseur | air compressor | compresor | 75
 poste à souder | welder | | 85
 cloueur, agrafeuse, décapeur, pistolet à peinture, outil multifonction | nail gun, multi tool | | 32
@@ -140,24 +145,24 @@ cloueur à gaz | gas nailer | | 260
 outil, outillage, marteau, pince, tournevis, clé, scie, serre joint, truelle, lime, foret, douilles, niveau, hache, auge | hand tool, tool, spanner | herramientas | 13 | vague x2
 caisse à outils, {boîte/mallette/coffret} [à/d] outils | toolbox | | 30
 servante [d atelier], établi | workbench, tool chest | | 110
-étau, enclume, palan, treuil, cric | vice, winch | | 42
+étau | vice | | 42
 multimètre, testeur, wattmètre, fer à souder, chalumeau | multimeter, soldering iron | | 22
 aspirateur de chantier, aspirateur + {chantier/eau et poussière} | workshop vacuum | | 50
-lève-plaque, étais, malaxeur, tarière | drywall lift | | 70
+lève-plaque | drywall lift | | 70
 détecteur de métaux | metal detector | | 160
 échelle, escabeau | ladder, step ladder | escalera, leiter | 55
-échafaudage | scaffold tower | | 230
+échafaudage | scaffold tower | | 320
 carrelette, coupe carrelage | tile cutter | | 30
 diable, tréteaux, chariot | sack truck | | 30
-portail, portillon, clôture, grillage, barrière, garde corps | gate, fence | | 140
+portail, portillon, barrière, garde corps | gate | | 140
 carrelage, parquet, tuiles, pavés, parpaings, briques, lambris, placo, isolant, laine de {verre/roche}, planches, plan de travail, poutre | building materials, tiles, flooring | | 70 | x20
 robinet, mitigeur, {colonne/pommeau} de douche | tap | | 25
 lavabo, vasque, évier, wc, lave mains | sink, basin | | 38
-baignoire, {paroi/cabine/receveur/porte} de douche, receveur | bathtub, shower screen | | 75
+baignoire | bathtub | | 75
 quincaillerie, vis, serrure, poignée, raccord, charnière, collier de serrage, verrou, cadenas, boulons, tuyau, joint, poignée de porte, visserie | hardware, screws, padlock | | 12 | x4 vague
 disjoncteur, interrupteur, prise, tableau électrique, rallonge, câble électrique, transformateur, contacteur, gaine, différentiel | circuit breaker, socket | | 14 | x2
 poêle à bois, insert, cheminée | wood burner, wood stove | | 260
-poêle à granulés, poêle à pellets, chaudière, pompe à chaleur | pellet stove, boiler | | 600
+poêle à granulés, poêle à pellets | pellet stove | | 600
 panneau solaire | solar panel | | 90
 bois de chauffage, stère | firewood | | 70
 pont élévateur | car lift | | 1300
@@ -173,7 +178,20 @@ radiateur en fonte, radiateur {chauffage central/acier} | cast-iron radiator | |
 cheminée décorative, cheminée {électrique/éthanol/bio éthanol} | electric fireplace | | 70
 borne de recharge, wallbox | EV charger, ev charging station | | 320
 câble de recharge Type 2, câble [de] recharge + {voiture/véhicule/kw} | EV charging cable | | 100
-onduleur solaire, micro onduleur, convertisseur, kit solaire | solar inverter | | 170
+onduleur solaire, micro onduleur, convertisseur | solar inverter | | 170
+mini-pelle | mini digger, mini excavator | | 11000
+gyrobroyeur, charrue, herse, girobroyeur | flail mower, plough | | 750
+chariot élévateur | forklift | | 4500
+conteneur maritime, container, algeco | shipping container | | 1900
+chaudière | boiler | | 480
+pompe à chaleur | heat pump | | 1300
+paroi de douche, {cabine/receveur/porte} de douche, receveur | shower screen, shower {tray/enclosure} | | 80
+étais | support props | | 60 | x5
+malaxeur | paddle mixer | | 50
+enclume | anvil | | 170
+palan, treuil | hoist, winch | | 70
+cric, chandelles | trolley jack, car jack | | 35
+clôture, grillage | fence, fence panels | | 60 | x4
 
 # garden | garden-machine
 tondeuse [à gazon/thermique/tractée] | lawn mower, mower, {petrol/cordless} mower, lawnmower | cortacesped, tosaerba, rasenmaher, grasmaaier | 110
@@ -182,22 +200,26 @@ robot tondeuse, tondeuse robot, ~robot | robot mower | | 360
 tracteur tondeuse, [tondeuse] autoportée | ride-on mower | | 950
 tronçonneuse, élagueuse | chainsaw | motosierra | 90
 débroussailleuse | brush cutter | | 85
-taille-haie, coupe bordure, rotofil, souffleur | hedge trimmer, strimmer, leaf blower | | 42
+taille-haie | hedge trimmer | | 42
 motoculteur, motobineuse | rotavator, tiller | | 210
-broyeur [de végétaux], fendeuse, fendeur, scarificateur | garden shredder, log splitter | | 110
+broyeur [de végétaux] | garden shredder | | 110
 robot de piscine | pool robot | | 230
+fendeur de bûches, fendeuse, fendeur | log splitter | | 260
+scarificateur | scarifier | | 80
+coupe-bordure, rotofil | strimmer, grass trimmer | | 35
+souffleur, aspirateur souffleur | leaf blower | | 45
+tarière | earth auger | | 120
 
 # garden
 salon de jardin, {ensemble/mobilier} de jardin | garden furniture [set], patio set, {garden/outdoor/rattan} {sofa/set}, {outdoor/patio} furniture, bistro set | | 150
 table de jardin, table {extérieure/de terrasse} | garden table, {patio/outdoor/picnic} table | | 65
 transat, chaise longue, bain de soleil, hamac, {chaise/fauteuil} de jardin | sun lounger, hammock | | 27
 parasol, voile d ombrage | parasol | | 35
-tonnelle, barnum, serre | gazebo, greenhouse | | 95
+tonnelle, barnum | gazebo | | 95
 barbecue, brasero | barbecue, bbq, {gas/charcoal} {grill/bbq}, fire pit | barbacoa | 60
-spa [gonflable], jacuzzi | hot tub | | 250
-piscine | swimming pool | | 100
+piscine | swimming pool | | 130
 pompe, filtre à sable, pulvérisateur | pump | | 40
-brouette, composteur | wheelbarrow | | 35
+brouette | wheelbarrow | | 35
 pot de fleurs, jardinière, cache pot | planter, plant pot | | 12 | x2
 plante, arbuste, cactus, monstera | plant, houseplant | planta, pianta, pflanze | 14
 pelle, râteau, bêche, fourche, pioche, sécateur, arrosoir | spade, rake | | 11
@@ -218,6 +240,18 @@ graines, bouture, bulbes | seeds, cuttings | | 4
 olivier, palmier, citronnier, bonsaï | olive tree, bonsai | | 55
 tonneau, fût, barrique | barrel | | 50
 nichoir, mangeoire | bird box, bird feeder | | 10
+serre [de jardin] | greenhouse, polytunnel | | 150
+composteur | compost bin | | 28
+spa gonflable, spa, jacuzzi | hot tub | | 270
+spa rigide, {spa/jacuzzi} + {rigide/encastrable/acrylique} | hard-shell hot tub | | 2600
+sauna | sauna | | 950
+pressoir, broyeur à fruits | fruit press | | 170
+couveuse | egg incubator | | 70
+bâche de piscine, bâche à {bulles/barres} | pool cover | | 70
+balancelle de jardin | garden swing seat | | 80
+banc de jardin | garden bench | | 60
+coffre de jardin | garden storage box | | 50
+carré potager | raised bed | | 30
 
 # baby | pram
 poussette, landau | pram, pushchair, stroller, buggy | carrito, passeggino, kinderwagen, cochecito, buggy, wandelwagen | 70
@@ -232,7 +266,7 @@ rehausseur | booster seat | | 14
 lit bébé, lit à barreaux, berceau, cododo, couffin, lit évolutif | cot, crib, bassinet, moses basket, cot bed, bedside crib | cuna, culla, lettino, babybett, ledikant | 55
 lit parapluie | travel cot | | 25
 chaise haute, ~chaise | high chair | trona | 32
-table à langer, commode à langer | changing table | | 38
+table à langer, commode à langer | changing table, changing {unit/station} | | 38
 transat bébé, balancelle, ~transat | baby bouncer, bouncer | | 27
 porte-bébé, écharpe de portage, sac [à dos] porte bébé, porte bébé randonnée | baby carrier, baby {sling/wrap} | marsupio neonato, draagzak | 27
 parc bébé, parc, barrière de sécurité | playpen, stair gate | | 28
@@ -249,8 +283,8 @@ couches lavables | cloth nappies | | 35 | x6
 
 # misc
 aquarium, terrarium | aquarium, fish tank | pecera, acuario | 55 | 80l
-cage, clapier, niche, volière, {caisse/cage/sac} de transport | pet cage, kennel, dog crate | | 30
-arbre à chat, litière, {panier/harnais/collier/manteau} [pour] {chien/chat}, gamelle | cat tree, dog bed | | 20
+cage, clapier, niche, volière, {caisse/cage/sac} de transport | pet cage, kennel, dog crate, {rabbit/hamster/bird/guinea pig} {cage/hutch}, {pet/cat/dog} {carrier/cage} | | 36
+arbre à chat, litière, {panier/harnais/collier/manteau} [pour] {chien/chat}, gamelle, griffoir | cat tree, dog bed, {cat/scratching} {post/tower}, cat scratcher | | 25
 fauteuil roulant | wheelchair, mobility chair | silla de ruedas | 130
 déambulateur, béquilles | walking frame | | 30
 briquet, porte clés, pin, magnet, fève, médaille | keyring, lighter | | 8 | x2
@@ -273,12 +307,22 @@ table de massage | massage table | | 80
 chevalet | easel | | 25
 bouteille de gaz, consigne [de] gaz | gas bottle | | 15
 cartons de déménagement | moving boxes | | 15 | x15
+tour de potier | pottery wheel | | 400
+four de potier, four {céramique/à céramique/poterie} | kiln | | 1100
+métier à tisser, rouet | weaving loom, spinning wheel | | 110
+matériel de dessin, {feutres/crayons/pastels/pinceaux} | art supplies | | 20
+cigarette électronique | vape | | 22
+appareil auditif, prothèses auditives | hearing aid | | 280
+militaria, casque {militaire/adrian}, baïonnette, sabre | militaria | | 80
+minéraux, améthyste, géode, fossile | mineral specimen, fossil | | 25
+extincteur, détecteur de fumée | fire extinguisher, smoke alarm | | 18
+décoration de mariage, déco [de] mariage, arche [de] mariage | wedding decorations | | 40 | x10
 
 # misc | | part
 housse, étui, protection, bâche, façade, sacoche [pour] {ordinateur/pc/appareil photo}, pochette [pour] {tablette/ordinateur/pc/ipad/macbook/switch} | case, cover, sleeve, skin | estuche | 11
-support, socle, fixation, pied | stand, mount, holder | soporte | 13
-pièce détachée, pièces, moteur, filtre, lame, courroie, carte électronique, carte imprimante, résistance, châssis, brosse, buse, hélices, embout, tiroir, boîtier de charge, sac aspirateur, capsules, nappe de charge, connecteur de charge, hublot, sonde, lingettes, dosettes, bras, visière | spare part, filter, motor, blade, brush, spares, replacement part | repuesto, piezas, chasis, tapa, guardabarros, placa, cubierta, cepillo, filtro, maneta, freno, recambio, centralita, controladora, escovas, ricambio, ersatzteil, onderdeel | 20
+support, socle, fixation, pied | stand, mount, holder, wall {bracket/mount} | soporte | 13
+pièce détachée, pièces, moteur, filtre, lame, courroie, carte électronique, carte imprimante, résistance, châssis, brosse, buse, hélices, embout, tiroir, boîtier de charge, sac aspirateur, nappe de charge, connecteur de charge, hublot, sonde, lingettes, dosettes, bras, visière, maillon, lunette de rechange, porte filtre, bac à poussière, tube aspirateur, cuve de rechange, coussinets, capsules [de] café, range capsules | spare part, filter, motor, blade, brush, spares, replacement part, faceplate, wand, ear {pads/tips}, lens {cap/hood}, propellers, keycaps, nozzle, portafilter, tamper, bezel, lanyard, thumb grips | repuesto, piezas, chasis, tapa, guardabarros, placa, cubierta, cepillo, filtro, maneta, freno, recambio, centralita, controladora, escovas, ricambio, ersatzteil, onderdeel | 20
 accessoire | accessory, accessories, attachment | accesorios | 16
 bracelet de montre, bracelet [pour] apple watch, sangle | strap, watch {strap/band} | correa | 11
-boîte vide, boîte seule, carton vide, {boîte/caja} + {vide/vacia} | empty box, box only | caja vacia | 10
+boîte vide, boîte seule, carton vide, {boîte/caja} + {vide/vacia}, dustbag | empty box, box only, dust bag | caja vacia | 10
 `;

@@ -29,7 +29,7 @@ gyroroue, monoroue | electric unicycle | | 500
 trottinette, trotinette, patinette | kick scooter | | 28
 hoverboard, overboard, gyropode | hoverboard | | 50
 skateboard, skate, longboard | skateboard | | 35
-rollers, patins [à roulettes/à glace] | roller skates, ice skates | | 20
+rollers, patins [à roulettes] | roller skates, inline skates, rollerblades | | 24
 haltères réglables, haltères + réglables | adjustable dumbbells | | 120 | x2
 barre olympique, barre de musculation | barbell | | 90
 sac de randonnée, sac à dos + {randonnée/trek/trekking/rando} | hiking backpack, trekking backpack | | 40
@@ -59,18 +59,32 @@ trampoline | trampoline | | 80
 balançoire, portique, toboggan | swing set, garden slide | | 50
 auvent | camping awning, caravan awning | | 220
 trottinette freestyle, trottinette + freestyle | freestyle kick scooter, stunt scooter | | 65
+panier de basket | basketball hoop | | 70
+barre de traction, chaise romaine | pull-up bar | | 30
+arc à poulies | compound bow | | 380
+bouée tractée, ski nautique | towable tube, water skis | | 85
+kayak gonflable, {kayak/canoë} + gonflable | inflatable kayak | | 160
+annexe gonflable, bateau gonflable | inflatable dinghy | | 230
+château gonflable, structure gonflable | bouncy castle | | 160
+tapis de gymnastique, airtrack, poutre de gym, tatami | gymnastics mat | | 65
+kimono de judo, kimono {judo/karaté}, judogi | martial arts suit | | 15
+patins à glace | ice skates | | 28
+masque de ski | ski goggles | | 22
 
 # cycle | | accessory
 tenue de cyclisme, cuissard, {maillot/chaussures} de {vélo/cyclisme/vtt} | cycling kit | | 25
 remorque vélo | bike trailer | | 90
 porte-vélos | bike rack, bike carrier | | 80
 siège vélo, {siège/porte} {bébé/enfant} [pour] vélo, siège enfant | child bike seat | | 25
-pièce de vélo, pédales, pédalier, dérailleur, guidon, antivol, porte bagage, garde boue, selle, potence, cassette shimano, roues + {vélo/vtt}, pneu + {vélo/vtt}, {selle/roue/pneu/panier/cadre/fourche/pompe/compteur} [de/pour/à] {vélo/vtt} | bike part, bike {lock/saddle/wheel} | | 22 | x2
+pièce de vélo, pédales, pédalier, dérailleur, guidon, antivol, porte bagage, garde boue, selle, potence, cassette shimano, roues + {vélo/vtt}, pneu + {vélo/vtt}, {roue/pneu/panier/cadre/pompe/compteur} [de/pour/à] {vélo/vtt}, fourche [de] vélo | bike part, bike {lock/wheel/pump/lights} | | 22 | x2
 roues de vélo, paire de roues + {vélo/route/vtt/carbone/700}, roues carbone | bike wheelset, wheelset, carbon wheels | | 150 | x2
 groupe de transmission, groupe {shimano/sram/campagnolo}, capteur de puissance | groupset, power meter | | 220
 batterie de vélo électrique, batterie [de/pour] {vélo/vae}, powerpack | e-bike battery | | 220
 sacoches de vélo, sacoche [pour] vélo | panniers, bike bag | | 30 | x2
 gonfleur, compresseur portable | tyre inflator | inflador | 25
+selle de vélo, selle [de/pour] {vélo/vtt} | bike saddle | | 25
+fourche de VTT, fourche + {rockshox/fox/vtt} | suspension fork | | 170
+pied d'atelier | bike repair stand | | 45
 
 # sport | fitness-machine
 tapis de course, tapis de marche | treadmill, walking pad | cinta de correr | 180
@@ -92,7 +106,7 @@ chaussures de ski, {boots/bottes/chaussures} [de] {snowboard/snow} | ski boots |
 casque de vélo, casque [de/d] {vtt/ski/équitation/trottinette}, bombe équitation, ~casque | bike helmet, ski helmet, ~helmet | | 20
 
 # sport
-haltères, kettlebell, disques de {musculation/fonte}, poids, barre de traction | dumbbells, weights, dumbbell, kettlebells, weight plates | mancuernas, manubri, hanteln | 35 | x2
+haltères, kettlebell, disques de {musculation/fonte}, poids | dumbbells, weights, dumbbell, kettlebells, weight plates | mancuernas, manubri, hanteln | 35 | x2
 raquette [de tennis/de badminton] | racket, racquet, tennis racket | | 30
 raquette de padel | padel racket | pala [de] padel | 60
 table de ping-pong, table de tennis de table | table tennis table | | 130
@@ -102,11 +116,11 @@ flipper | pinball machine | | 2600
 tente | tent, camping tent | tienda de campana, tenda, zelt | 70
 tente de toit | roof tent | | 950
 paddle, stand up paddle | paddle board | | 160
-kayak, canoë | kayak | | 200
+kayak, canoë | kayak | | 320
 planche de surf, surf, planche à voile | surfboard | | 210
 combinaison de plongée, combinaison {néoprène/de surf}, gilet de sauvetage | wetsuit | | 40
-palmes, masque de {ski/plongée}, bâtons, tapis de {yoga/sol}, gants de boxe, ballon | fins, goggles, yoga mat | | 12
-sac de frappe, panier de basket | punch bag, basketball hoop | | 45
+palmes, bâtons, tapis de {yoga/sol}, gants de boxe, ballon, masque de plongée | fins, goggles, yoga mat | | 12
+sac de frappe | punch bag | | 45
 canne à pêche, moulinet, canne | fishing rod | | 32
 selle d'équitation, selle + {cheval/poney/mixte/dressage/obstacle}, ~selle | saddle, horse saddle | | 250
 boules de pétanque | petanque balls | | 45 | x3
@@ -149,7 +163,7 @@ guitare [acoustique/folk/électro acoustique] | guitar, acoustic guitar | guitar
 guitare classique | classical guitar | | 55
 guitare électrique, guitare + électrique | electric guitar | | 170
 guitare basse, basse électrique, ~basse | bass guitar | | 180
-ukulélé, banjo, mandoline | ukulele | | 35
+ukulélé | ukulele | | 40
 
 # music | piano
 piano [droit] | piano, upright piano | | 600
@@ -159,13 +173,15 @@ synthétiseur, synthé, clavier {arrangeur/maître/midi/piano}, ~clavier | synth
 
 # music | wind-instrument
 saxophone, saxo | saxophone, sax | | 380
-trompette, trombone, cornet | trumpet | | 170
-clarinette, hautbois | clarinet | | 230
+trompette, cornet | trumpet | | 170
+clarinette | clarinet | | 230
 flûte traversière | flute | | 160
+trombone | trombone | | 320
+hautbois | oboe | | 1100
 
 # music
 violon | violin | | 140
-violoncelle, contrebasse | cello | | 700
+violoncelle | cello | | 700
 accordéon | accordion | | 420
 batterie acoustique, batterie {électronique/complète}, ~batterie | drum kit, drums | | 260
 ampli guitare, ampli basse, ~ampli | guitar amp, guitar amplifier, ~amp | | 90
@@ -178,6 +194,9 @@ orgue, harmonium | organ | | 180
 harpe | harp | | 1100
 tuba, cor d harmonie, euphonium, basson | French horn | | 650
 pupitre, métronome, accordeur, {stand/pied/support} [de] {guitare/clavier/micro}, banquette [de] piano | music stand, piano stool | | 20
+contrebasse | double bass | | 1300
+banjo, mandoline | banjo, mandolin | | 150
+guitare enfant | child's guitar | | 30
 
 # toy | building-set | dominant
 Lego, duplo | Lego | | 28
@@ -189,7 +208,7 @@ display de cartes, display {pokemon/one piece/scellé} | booster box | | 200
 carte gradée, {carte/dracaufeu/pikachu} + {psa/pca/cgc} | graded card, {card/charizard} + {psa/cgc} | | 85
 
 # toy | toy | dominant
-Playmobil, sylvanian | Playmobil | | 22
+Playmobil | Playmobil | | 25
 jouet, tiptoi, beyblade, toupie, pat patrouille | toy, paw patrol | juguete, giocattolo, spielzeug, speelgoed, brinquedo | 10
 miniature, maquette, hot wheels, majorette, dinky toys, norev, solido, burago | scale model, diecast, model car | | 17
 
@@ -199,7 +218,7 @@ peluche, doudou | soft toy, plush, teddy bear, cuddly toy, stuffed animal | kusc
 poupée, poupon, barbie, {poussette/landau/lit/vêtements} [de/pour] {poupée/poupon} | doll | muneca, bambola, puppe | 13
 maison de poupée, cuisine {enfant/en bois}, cuisinière enfant, dînette, établi enfant, cheval à bascule, {maison/camping car} [de] barbie | doll's house, play kitchen | | 28
 jeu de société, jeu [de cartes/de plateau/éducatif/d échecs], monopoly, scrabble, échiquier, cluedo, trivial pursuit, dobble, unlock, la bonne paye | board game, game, card game, chess set | juego de mesa, gioco da tavolo, brettspiel, bordspel | 14 | general
-puzzle | jigsaw puzzle | | 6
+puzzle | jigsaw puzzle | | 7
 jeu de construction, kapla, meccano | construction set | | 18
 voiture télécommandée, {voiture/avion/bateau/hélicoptère} {rc/radiocommandée/télécommandé}, traxxas | RC car, remote control car | | 40
 voiture électrique enfant, {voiture/moto/quad} électrique [pour] enfant, {tracteur/kart/voiture} à pédales | ride-on car | | 75
@@ -211,19 +230,24 @@ statuette de collection, {figurine/statue} [en] résine, hot toys, tsume, myth c
 poupée reborn, [bébé] reborn | reborn doll | | 70
 circuit de billes, gravitrax, {circuit/train} [en] bois | marble run, wooden train set | | 28
 tablette enfant, storio, kidizoom, lexibook | kids' electronic toy | | 22
+Sylvanian Families, sylvanian | Sylvanian Families | | 28
+tamagotchi, furby | Tamagotchi | | 28
+maquette de bateau, maquette + {bateau/voilier/navire/bois} | model ship | | 55
+tipi, tente enfant, piscine à balles | play tent, ball pit | | 22
 
 # media | book
 livre, roman, poche, dictionnaire, encyclopédie, manuel, guide, recettes, biographie, atlas, beau livre, bouquin | book, novel, paperback, textbook, cookbook, hardback | libro, libri, buch, boek, livro | 4.4
 bande dessinée, bd, comics, tintin, astérix, lucky luke, spirou, gaston lagaffe, blake et mortimer | comic book, graphic novel | fumetto, stripboek | 7
 manga, tome, {naruto/one piece/dragon ball/demon slayer/jujutsu kaisen/my hero academia/berserk/bleach/death note/attaque des titans} + {tome/intégrale/volume/collection} | manga | | 5
 revue, magazine, journal, partition, catalogue | magazine | | 4
-coffret de livres, {intégrale/coffret/collection} harry potter | book box set, harry potter books | | 32
+coffret de livres, {intégrale/coffret/collection} harry potter | book box set, harry potter books, harry potter + {set/collection/books/hardback}, {book/box} set | | 32
 manuel universitaire, livre + {médecine/droit/prépa/ecn/pass}, code civil | university textbook | | 14
 
 # media
 vinyle, {33/45} tours, lp, disque vinyle, ~disque | vinyl record, vinyl, records | vinilo, vinile, schallplatte | 13
 CD, album, cassette, k7 | CD | | 5
-DVD, blu ray, vhs, coffret dvd | DVD | | 4
+DVD, blu ray, vhs | DVD | | 4
+coffret DVD, {coffret/intégrale} + {dvd/blu ray} | DVD box set, dvd boxset | | 14
 
 # misc | ticket
 billet, place [de/pour] {concert/match/spectacle/festival}, pass {festival/3 jours/4 jours}, places, entrées | ticket | entradas | 65 | vague

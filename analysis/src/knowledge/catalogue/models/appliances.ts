@@ -117,9 +117,9 @@ Lattissima | 2017 | 299 | 95
 Creatista [Plus/Pro] | 2017 | 499 | 230
 
 # Ninja | air-fryer
-Foodi [Max], dual zone, af 300, af 400 | 2021 | 229 | 115
 [Foodi] FlexDrawer, foodi flex, af 500 | 2023 | 269 | 150
 [Ninja] Double Stack | 2024 | 269 | 155
+Foodi [Max], dual zone, af 300, af 400, ninja + {9.5 l/7.6 l/double tiroir/2 tiroirs} | 2021 | 229 | 112
 
 # Ninja | ice-cream-maker
 Creami | 2022 | 229 | 140
@@ -277,9 +277,6 @@ Air Wand | 2024 | 149 | 70
 # Ecovacs | robot-vacuum
 [Deebot] X1 [Omni] | 2022 | 1499 | 330
 [Deebot] T20 [Omni] | 2023 | 1099 | 330
-
-# Ninja | air-fryer
-Ninja + {9.5 L/7.6 l/double/2 tiroirs} | 2021 | 249 | 125
 
 # Kärcher | steam-cleaner
 SC2 | 2017 | 129 | 58

@@ -141,6 +141,7 @@ Tufton | 2019 | 449 | 240
 Boom [3/2] | 2018 | 149 | 52
 Megaboom [3] | 2018 | 199 | 75
 Wonderboom [3/2] | 2019 | 99 | 38
+*Hyperboom | 2020 | 399 | 210
 
 # Sonos | speaker
 One [SL] | 2017 | 229 | 115
@@ -319,6 +320,9 @@ Halo [Plus] | 2021 | 799 | 400
 # Samsung | projector
 [The] Freestyle | 2022 | 799 | 320
 
+# Nebula | projector
+Capsule [II/3] | 2019 | 399 | 150
+
 # Sony | headphones | famous
 Pulse 3D | 2020 | 99 | 45
 Pulse Elite | 2024 | 149 | 90
@@ -359,7 +363,20 @@ Solo 5 | 2015 | 279 | 100
 [Smart] Soundbar {900/Ultra} | 2021 | 999 | 520
 SoundTouch 300 | 2016 | 799 | 260
 
+# Sennheiser | soundbar
+Ambeo | 2020 | 1999 | 850
+
 # Sonos | amplifier
 Sonos Amp | 2019 | 799 | 520
 Connect[ Amp] | 2012 | 499 | 150
+
+# Apple | ipod
+iPod Classic | 2007 | 249 | 125
+iPod Nano | 2010 | 159 | 45
+iPod Shuffle | 2010 | 55 | 25
+iPod Touch | 2015 | 229 | 60
+
+# Denon | hi-fi-system
+*Ceol | 2018 | 549 | 240
+D-M{41/40/39} | 2017 | 379 | 170
 `;

@@ -377,6 +377,16 @@ Edge 1030 [Plus] | 2019 | 599 | 240
 Edge 1040 | 2022 | 599 | 380
 Edge Explore [2] | 2022 | 299 | 160
 
+# Google | smart-speaker | famous
+Nest Hub [2] | 2021 | 99 | 45
+Nest Audio | 2020 | 99 | 48
+{Nest/Google Home} Mini | 2019 | 59 | 18
+
+# Amazon | smart-speaker | famous
+Echo Dot | 2022 | 65 | 24
+Echo Show [5/8] | 2021 | 109 | 50
+Echo Studio | 2019 | 219 | 120
+
 # Epson | printer
 ~*EcoTank | 2021 | 249 | 120
 
@@ -398,7 +408,7 @@ DS220 Plus | 2020 | 359 | 260
 DS224 Plus | 2023 | 379 | 300
 {DS720/DS723} Plus | 2021 | 499 | 350
 {DS918/DS418/DS420} [Plus] | 2018 | 549 | 340
-{DS920/DS923/DS423} Plus | 2021 | 619 | 480
+{DS920/DS923/DS423} Plus | 2021 | 619 | 430
 
 # Wacom | graphics-tablet
 *Intuos | 2018 | 89 | 40

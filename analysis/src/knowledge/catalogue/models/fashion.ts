@@ -39,6 +39,9 @@ Killshot | 2010 | 100 | 42
 SB Dunk, dunk sb | 2002 | 130 | 78
 Nike + Initiator | 2023 | 85 | 40
 
+# Nike | trainers | faked collectable
+Dunk [Low] + {Travis Scott/Off-White} | 2020 | 170 | 650
+
 # Jordan | trainers | faked
 [Air] Jordan 1 [Mid/Low], aj1 | 1985 | 140 | 55
 [Air] Jordan 1 + High | 1985 | 190 | 90
@@ -590,6 +593,15 @@ Première | 1987 | 5500 | 2500
 # Orient | watch
 Bambino | 2012 | 280 | 140
 {Kamasu/Mako} | 2018 | 300 | 165
+
+# Audemars Piguet | watch | famous faked collectable
+Royal Oak | 1972 | 30000 | 33000
+Royal Oak Offshore | 1993 | 35000 | 20000
+
+# Patek Philippe | watch | faked collectable
+Nautilus | 1976 | 36000 | 85000
+*Aquanaut | 1997 | 25000 | 48000
+*Calatrava | 1932 | 32000 | 16000
 
 # Cartier | bracelet | faked collectable
 Love | 1969 | 7900 | 4900

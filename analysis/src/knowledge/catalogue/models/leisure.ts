@@ -107,6 +107,7 @@ Allez | 2020 | 1200 | 600
 *Tarmac | 2020 | 5000 | 2400
 Roubaix | 2019 | 3300 | 1400
 *Diverge | 2021 | 2600 | 1350
+S-Works + [Tarmac/Aethos/Venge/Roubaix] | 2021 | 12500 | 5500
 
 # Specialized | mountain-bike | famous
 Rockhopper | 2020 | 750 | 360

@@ -543,6 +543,9 @@ Vivoactive 3 | 2017 | 299 | 55
 Vivoactive 6 | 2025 | 329 | 230
 Lily [2] | 2022 | 229 | 115
 Fenix 3 | 2015 | 499 | 85
+Descent | 2021 | 1099 | 520
+Tactix | 2022 | 1099 | 580
+Approach | 2021 | 399 | 200
 
 # Huawei | smartwatch
 [Watch] GT 2 [Pro] | 2019 | 229 | 50

@@ -429,6 +429,9 @@ Neo 2 | 2025 | 239 | 200
 # Olympus | camera
 [Tough] TG-{6/5/7} | 2019 | 479 | 310
 
+# Kodak | camera
+*PixPro | 2022 | 129 | 80
+
 # Parrot | drone | famous
 Anafi | 2018 | 699 | 260
 Bebop [2] | 2015 | 549 | 120

@@ -179,4 +179,7 @@ Daikin | 480
 # air-purifier
 Philips | 100
 Dyson | 260
+
+# clothes-steamer
+SteamOne | 60
 `;

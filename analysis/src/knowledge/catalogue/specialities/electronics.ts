@@ -76,7 +76,7 @@ Swarovski | 1300
 
 # telescope
 Sky-Watcher | 260
-Celestron | 280
+Celestron | 330
 ZWO, seestar | 450
 Vaonis | 1200
 Unistellar | 1500
@@ -154,4 +154,25 @@ Casio | 30
 
 # smartphone
 Asus ROG | 260
+
+# film-scanner
+Reflecta | 120
+Plustek | 180
+Nikon | 500
+
+# cb-radio
+~President | 100
+Yaesu | 330
+Icom | 450
+
+# card-reader
+Zettle | 25
+SumUp | 35
+Ingenico | 70
+
+# ssd
+Samsung | 70
+
+# projector
+~Nebula | 170
 `;

@@ -116,6 +116,7 @@ Cartier | 550
 Pandora | 45
 
 # watch
+~Lip | 170
 Gucci | 300
 Mauboussin | 300
 Dior | 700
@@ -124,4 +125,46 @@ Montblanc | 1100
 Louis Vuitton | 1600
 Bulgari | 2000
 Chanel | 2200
+
+# scarf
+Acne Studios | 110
+Burberry | 130
+Hermès | 180
+Louis Vuitton | 230
+
+# belt
+Gucci | 170
+Louis Vuitton | 240
+
+# swimsuit
+Vilebrequin | 55
+Eres | 95
+
+# trousers
+Carhartt | 35
+
+# jacket
+The North Face | 50
+Carhartt | 70
+Patagonia | 75
+Barbour | 110
+Arc'teryx | 190
+Stone Island | 230
+
+# sweatshirt
+Carhartt | 30
+Stüssy | 55
+~Supreme | 90
+Stone Island | 100
+
+# coat
+Comptoir des Cotonniers | 55
+Maje | 105
+Ba&sh | 120
+Sézane | 160
+Max Mara | 220
+Burberry | 300
+
+# sandals
+K.Jacques | 75
 `;

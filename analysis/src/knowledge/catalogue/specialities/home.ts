@@ -62,6 +62,7 @@ Vitra | 420
 Herman Miller | 480
 
 # armchair
+IKEA | 55
 BoConcept | 400
 Stressless | 450
 Roche Bobois | 450
@@ -148,8 +149,8 @@ Intex | 230
 MSpa | 250
 
 # swimming-pool
-Intex | 110
-Bestway | 110
+Intex | 140
+Bestway | 140
 
 # aquarium
 Exo Terra | 70
@@ -187,4 +188,17 @@ BabyBjörn | 55
 Ergobaby | 60
 Deuter | 110
 Osprey | 170
+
+# pottery-wheel
+Shimpo | 850
+
+# solar-panel
+Beem | 320
+Sunology | 380
+
+# mini-digger
+Yanmar | 14000
+Bobcat | 14000
+Kubota | 15000
+Takeuchi | 16000
 `;

@@ -111,4 +111,42 @@ Bally | 3300
 
 # drum-kit
 ~Roland | 650
+
+# compound-bow
+Hoyt | 550
+Mathews | 700
+
+# accordion
+Hohner | 550
+Saltarelle | 1700
+Castagnari | 2200
+
+# kayak
+Rotomod, rtm | 430
+Prijon | 650
+Hobie | 1500
+
+# bike-saddle
+Selle Italia | 45
+Fizik | 50
+Brooks | 70
+
+# pool-table
+René Pierre | 1100
+Billards Montfort | 1800
+Toulet | 2400
+Chevillotte | 2600
+
+# table-football
+~Stella | 900
+Petiot | 1000
+Sulpie | 1700
+
+# padel-racket
+Kuikma | 45
+~Head | 90
+Babolat | 110
+Bullpadel | 110
+Adidas | 110
+Nox | 120
 `;
