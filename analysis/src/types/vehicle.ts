@@ -15,6 +15,8 @@ export interface Generation {
   /** Null while on sale. */
   toYear: number | null;
   powerHp: number;
+  /** The engine size that the price is for, where the model comes in several. */
+  displacementCc: number | null;
   /** Euros: the list price of a mid-range version halfway through its run or, for a collectable, today's value. */
   price: number;
   collectable: boolean;
@@ -42,6 +44,8 @@ export interface VehicleMake {
   aliases: string[];
   /** What it mostly builds. */
   kind: VehicleKind;
+  /** Its new prices over those usual for its kind, for a model that the tables lack. */
+  priceLevel: number;
   models: VehicleModel[];
 }
 
@@ -65,6 +69,8 @@ export interface Vehicle {
   trims: string[];
   /** Sold by a dealer, going by the site or by the ad's own offers. */
   professional: boolean;
+  /** The seller wrote next to nothing beyond the vehicle's name. */
+  undescribed: boolean;
 }
 
 export type VehicleIdentity = Identity & { vehicle: Vehicle };

@@ -1,7 +1,7 @@
 import { PRICE_PRIORS, SPREAD_PRIORS } from '../../../src/knowledge/catalogue/vehicles/carPriors.ts';
 import { isCarKind } from '../../../src/knowledge/catalogue/vehicles/kinds.ts';
 import { carTerms, spreadTerms } from '../../../src/pricing/vehicles/carTerms.ts';
-import { runningValue } from '../../../src/pricing/vehicles/marketLevels.ts';
+import { runningValue } from '../../../src/pricing/vehicles/runningValue.ts';
 import { profileOf, type Profile } from '../../../src/pricing/vehicles/profile.ts';
 import { valueVehicle, type Calibration } from '../../../src/pricing/vehicles/valueVehicle.ts';
 import type { Vehicle } from '../../../src/types/vehicle.ts';
@@ -33,7 +33,7 @@ const PENALTIES: [RegExp, number][] = [
   [/^ageing:/, 500],
   [/^usage:/, 1000],
   [/^(age|mileage):/, 100],
-  [/^(otherSite|professional|wetBelt)$|^date:/, 150],
+  [/^(otherSite|professional|wetBelt|privateWetBelt|frenchSports)$|^date:/, 150],
   [/^trim:/, 15],
   [/^(make|model|generation):/, 4],
 ];
@@ -53,7 +53,7 @@ function priceObservation({ profile, onOurSites, euros }: Car): Observation {
   const { level, wear } = carTerms(profile, onOurSites);
   const terms = addUp([level, ...wear]);
   const depreciated = profile.reference.price * Math.exp(predict(PRICE_PRIORS, terms));
-  const expected = runningValue(profile.today) + depreciated;
+  const expected = runningValue(profile) + depreciated;
   const sensitivity = depreciated / expected;
   return {
     terms: Object.fromEntries(Object.entries(terms).map(([name, value]) => [name, value * sensitivity])),

@@ -6,8 +6,8 @@ const ROMAN_NUMERALS = ['i', 'ii', 'iii', 'iv', 'v', 'vi', 'vii', 'viii'];
 /** "R-Line" and "pack AMG" dress an ordinary car as the fast one. */
 const LOOKALIKE = / (?:(?:pack|look|kit|style|jantes|volant) \S+|\S+ (?:line|ligne|design|dynamic|paket|tronic)|s s)(?= )/g;
 const LEAST_SHARE_OF_VERSION_POWER = 0.85;
-/** Stock is still registered for a while after production ends. */
-const LATE_REGISTRATION_YEARS = 3;
+/** A convertible or a budget version can outlive its generation by this long. */
+const LATE_REGISTRATION_YEARS = 7;
 
 const spaced = (tokens: string[]): string => ` ${tokens.join(' ')} `;
 

@@ -31,6 +31,7 @@ export function kindOf(
   spoken: VehicleKind | null
 ): VehicleKind {
   if (model) return spoken === 'camper' && model.kind === 'van' ? spoken : model.kind;
+  if (spoken === 'van' && make?.kind === 'camper') return make.kind;
   if (spoken && spoken !== 'car') return spoken;
   // Only riders give an engine's size in cubic centimetres: "Honda 125".
   const mayBeRidden = !make || (make.kind === 'car' && make.models.some(({ kind }) => RIDDEN.includes(kind)));

@@ -22,6 +22,10 @@ const YEAR = /^20[0-2]\d$/;
 const DESCRIPTION_OPENING = 160;
 /** With no make beside it, an everyday word or a number names a model only among the first tokens. */
 const BARE_NAME_REACH = 3;
+const ENGINE_LETTERS = /^(?:x?[dei]a?|c[di]|tds?|ti)$/;
+const SMALL_ENGINE = /^(?:50|125)$/;
+const POWER_OR_DISTANCE = /^(?:ch|cv|hp|th|eme|ans|\d{3})$/;
+const STRONGEST_125_HP = 45;
 
 /** Riders say "600 Hornet" as readily as "Hornet 600". */
 function spellings({ aliases, kind }: VehicleModel): string[] {
@@ -39,9 +43,25 @@ interface Mention {
 
 const isFullerName = (model: VehicleModel | null, than: VehicleModel): boolean => model?.name.startsWith(`${than.name} `) ?? false;
 
+/** A learner's "Scrambler 125" is not the big bike of that name. */
+function isTooBig({ kind, generations }: VehicleModel, tokens: string[]): boolean {
+  const isSmallEngine = tokens.some((token, index) => SMALL_ENGINE.test(token) && !POWER_OR_DISTANCE.test(tokens[index + 1] ?? ''));
+  return (
+    isSmallEngine &&
+    (kind === 'motorbike' || kind === 'cruiser') &&
+    generations.every(each => each.powerHp > STRONGEST_125_HP && !each.displacementCc)
+  );
+}
+
+/** With no make, "320d" is a BMW, but "125" or "530" alone is as likely an engine's size. */
+function isBareFigure({ model, start, end }: Mention, tokens: string[]): boolean {
+  const written = tokens.slice(start, end).join('');
+  return /^\d+$/.test(written) && written !== model.name && !ENGINE_LETTERS.test(tokens[end] ?? '');
+}
+
 function mentionsIn(tokens: string[], spoken: VehicleKind | null): Mention[] {
   const mentions = MODELS.findAll(tokens).flatMap(({ values, start, end }) =>
-    values.filter(model => canBe(spoken, model)).map(model => ({ model, start, end }))
+    values.filter(model => canBe(spoken, model) && !isTooBig(model, tokens)).map(model => ({ model, start, end }))
   );
   // In "2008 Golf" and "2008 Peugeot 207", the number is a year.
   const opensWithYear =
@@ -61,7 +81,10 @@ function nameIn(tokens: string[], knownMakes: VehicleMake[], spoken: VehicleKind
   const first =
     mentions.find(mention => isOfStatedMake(mention) && !repeatsMake(mention)) ??
     mentions.find(
-      mention => isOfStatedMake(mention) || mention.model.unmistakable || (makes.length === 0 && mention.start <= BARE_NAME_REACH)
+      mention =>
+        isOfStatedMake(mention) ||
+        mention.model.unmistakable ||
+        (makes.length === 0 && mention.start <= BARE_NAME_REACH && !isBareFigure(mention, tokens))
     );
   if (!first) return { make: makes[0] ?? null, model: null, makeStated: makes.length > 0, titlePosition: makePosition, following: [] };
   const found = mentions.find(({ model }) => model.make === first.model.make && isFullerName(model, first.model)) ?? first;

@@ -4,6 +4,6 @@ const UPKEEP =
 
 /** Whether the figure at `index` dates a repair, an inspection or a purchase ("distribution faite à 120 000 km"), and not the vehicle. */
 export function isAboutUpkeep(text: string, index: number): boolean {
-  const clauses = text.slice(Math.max(0, index - CLAUSE_REACH), index).split(/[,.;!] |\n| [-/|] |\b(?:ok|neu(?:f|ve)s?) $/);
+  const clauses = text.slice(Math.max(0, index - CLAUSE_REACH), index).split(/[,.;!] |\n| [-/|] |\b(?:ok|neu(?:f|ve)s?) (?=$|\d{5})/);
   return UPKEEP.test(clauses.at(-1) ?? '');
 }

@@ -42,7 +42,7 @@ const POWER_BY_BADGE = new RegExp(
 const KILOWATTS = /(?<![\d.,])(\d{2,3}) ?kw\b/;
 const FISCAL_POWER = /(?<![\d.,])(\d{1,2}) ?(?:cv|chevaux fiscaux)\b/g;
 const CUBIC_CENTIMETRES = /(?<!\d)(\d{2,4}) ?(?:cc|cm3)(?![a-z])/;
-const USUAL_DISPLACEMENT = /(?<!\d)(50|110|125|[2-9][05]0|1[0-3]00)(?!\d| ?(?:km|€|\d{3}\b))/;
+const USUAL_DISPLACEMENT = /(?<!\d)(50|65|85|110|125|[1-9]50|[2-9]00|1[0-8]00)(?!\d| ?(?:km|€|(?:c[hv]|h)\b|\d{3}\b))/;
 const HP_PER_KW = 1.36;
 /** Sellers write "cv" for both powers: below this it is the fiscal one. */
 const LOWEST_DIN_HP = 40;

@@ -9,6 +9,8 @@ const WITH_UNIT = new RegExp(
 const AFTER_LABEL = new RegExp(
   String.raw`(?:kilometrage|mileage|compteur|(?<=^|\D |\n|\b(?:19|20)\d\d )kms?(?=[ :]+\d{2,3} ?\d{3}))(?: actuel| reel| de)?[ :]{1,4}${NUMBER} ?(k\b)? ?(miles)?`
 );
+/** In a vehicle's ad, a round figure of six digits needs no unit. */
+const WITHOUT_UNIT = /(?<![\w.,-])([1-4]\d\d[05]00)(?![\w-]| ?(?:€|eur|[a-z]{1,3}h\b|lm|lumen))/g;
 const KM_PER_MILE = 1.609;
 const HIGHEST_KM = 900_000;
 
@@ -17,16 +19,21 @@ function kilometresOf([, digits = '', thousands, miles]: RegExpMatchArray): numb
   return Math.round(figure * (thousands && figure < 1000 ? 1000 : 1) * (miles ? KM_PER_MILE : 1));
 }
 
+function highestReading(pattern: RegExp, text: string): number | null {
+  const readings = [...text.matchAll(pattern)].filter(match => !isAboutUpkeep(text, match.index)).map(kilometresOf);
+  return readings.length > 0 ? Math.max(...readings) : null;
+}
+
 function mileageIn(text: string): number | null {
   const labelled = AFTER_LABEL.exec(text);
-  if (labelled) return kilometresOf(labelled);
-  const readings = [...text.matchAll(WITH_UNIT)].filter(match => !isAboutUpkeep(text, match.index)).map(kilometresOf);
-  return readings.length > 0 ? Math.max(...readings) : null;
+  return labelled ? kilometresOf(labelled) : highestReading(WITH_UNIT, text);
 }
 
 export function readMileage(attribute: string | undefined, title: string, description: string): number | null {
   const stated = IN_ATTRIBUTE.exec(attribute ?? '');
-  const km = stated ? kilometresOf(stated) : (mileageIn(title) ?? mileageIn(description));
+  const km = stated
+    ? kilometresOf(stated)
+    : (mileageIn(title) ?? mileageIn(description) ?? highestReading(WITHOUT_UNIT, `${title}\n${description}`));
   return km !== null && km <= HIGHEST_KM ? km : null;
 }
 

@@ -54,7 +54,7 @@ function groupTerms({ vehicle: { kind, make, model, fuel, professional, register
     [`kind:${kind}`]: 1,
     ...(make && { [`make:${make.name}`]: 1 }),
     ...(model && { [`model:${model.make} ${model.name}`]: 1 }),
-    ...(fuel && { [`fuel:${fuel}`]: 1 }),
+    ...(fuel ? { [`fuel:${fuel}`]: 1 } : { 'fuel:petrol': 0.5, 'fuel:diesel': 0.5 }),
     listPrice: Math.log(reference.price / USUAL_NEW_PRICE),
     // Ads from other sites are mostly dealers' stock, which is younger than an age guessed from its mileage.
     ...(onOurSites ? { professional: Number(professional) } : { otherSite: 1, undatedStock: Number(registered === null) }),
@@ -82,7 +82,10 @@ export function carTerms(profile: Profile, onOurSites: boolean): CarTerms {
     ...groups,
     ...dates,
     ...power,
-    wetBelt: Number(hasWetBelt(profile)),
+    // With no dealer's warranty, the buyer bears the belt's whole risk.
+    ...(hasWetBelt(profile) && { wetBelt: 1, privateWetBelt: Number(onOurSites && !vehicle.professional) }),
+    // The French tax on a first registration makes fast cars dearer than abroad.
+    frenchSports: Number(onOurSites && vehicle.kind === 'sports'),
     // Electric cars follow a market of their own, moved by subsidies and cuts in list prices.
     ...(fuel === 'electric' && { ...scaled('electric', dates, 1), electricVersion: Number(!model?.electric) }),
     ...(model && reference.generation && { [`generation:${model.make} ${model.name} ${reference.generation.fromYear}`]: 1 }),

@@ -25,6 +25,7 @@ const vehicleOf = (model, facts) => ({
   model,
   trims: [],
   professional: false,
+  undescribed: false,
   ...facts,
 });
 const named = (name, facts) =>
@@ -105,10 +106,26 @@ describe('estimateVehicle', () => {
     expect(middle(CLIO) - middle(CLIO, { signals: [defect('major', { repairCostCents: 80_000 })] })).toBeCloseTo(800, -2.3);
   });
 
-  test('sets a floor far under the range, and none for a cheap, undated or dead car', () => {
+  test('allows for a missing inspection', () => {
+    const signals = [{ ...defect('inspection'), code: 'missing_papers' }];
+    expect(middle(CLIO, { signals })).toBeLessThan(middle(CLIO) - 300);
+  });
+
+  test('follows the engine size where a name covers several', () => {
+    const [small, large] = [125, 750].map(displacementCc => middle(named('Shadow', { registered: 2005.5, displacementCc })));
+    expect(large).toBeGreaterThan(small * 1.5);
+  });
+
+  test('gives an undated car the floor of the oldest that it can be', () => {
+    const floorOf = registered => estimate(named('Captur', { registered, mileageKm: 60_000 })).floorCents;
+    expect(floorOf(null)).toBe(floorOf(2013.5));
+    expect(floorOf(null)).toBeLessThan(floorOf(2021.5));
+  });
+
+  test('sets a floor far under the range, and none for a cheap or dead car, or one with no figures', () => {
     expect(estimate(CLIO).floorCents / 100 / middle(CLIO)).toBeCloseTo(0.5, 1);
     expect(estimate(named('206', { registered: 2001.5, mileageKm: 280_000 })).floorCents).toBeNull();
-    expect(estimate({ ...CLIO, registered: null }).floorCents).toBeNull();
+    expect(estimate({ ...CLIO, registered: null, mileageKm: null }).floorCents).toBeNull();
     expect(estimate(CLIO, { signals: [defect('dead')] }).floorCents).toBeNull();
   });
 });
@@ -127,6 +144,7 @@ describe('for any vehicle but a collectable', () => {
       powerHp: fc.option(fc.integer({ min: 50, max: 500 })),
       fuel: fc.constantFrom(null, 'petrol', 'diesel', 'hybrid', 'electric'),
       professional: fc.boolean(),
+      undescribed: fc.boolean(),
     })
     .map(({ index, ...facts }) => {
       const { model, generation } = generations[index];

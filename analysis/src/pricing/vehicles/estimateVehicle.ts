@@ -5,7 +5,7 @@ import { VEHICLE_REFERENCE_DATE } from '../../knowledge/catalogue/vehicles/makes
 import type { Estimate, EstimateBasis, PricingInput } from '../../types/estimate.ts';
 import type { Fact } from '../../types/passage.ts';
 import type { Vehicle } from '../../types/vehicle.ts';
-import { applyState } from './applyState.ts';
+import { applyState, lowersValue } from './applyState.ts';
 import { profileOf, type Profile } from './profile.ts';
 import { valueVehicle, type Calibration, type Valuation } from './valueVehicle.ts';
 
@@ -14,8 +14,8 @@ const SITE_ESTIMATE_WEIGHT = 0.65;
 const LOWEST_EUROS = 100;
 const CLASSIC_AGE_YEARS = 40;
 const WIDEST_SPREAD = { high: 0.2, medium: 0.36 };
-/** A price is implausible under this share of the range's low end. Cheap vehicles do get sold for next to nothing. */
-const FLOOR = { shareOfLow: 0.62, fromEuros: 2500, widestSpread: 0.4 };
+/** A price is implausible under both this share of the range's low end and this many spreads. Cheap vehicles do get sold for next to nothing. */
+const FLOOR = { shareOfLow: 0.62, spreads: 3, fromEuros: 1100 };
 
 /** The seller's latest figure stands. A document gives a past mileage, so it counts only when it is higher. */
 function latestMileage(inAd: number | null, facts: Fact[]): number | null {
@@ -36,6 +36,18 @@ function roundedCents(euros: number): number {
   return Math.round(euros / step) * step * 100;
 }
 
+function floorCentsOf({ euros, spread }: Valuation): number | null {
+  const floor = euros * Math.min(FLOOR.shareOfLow * Math.exp(-spread), Math.exp(-FLOOR.spreads * spread));
+  return floor >= FLOOR.fromEuros ? roundedCents(floor) : null;
+}
+
+/** An undated vehicle is judged too cheap only if it would be so at the oldest that it can be. With no mileage either, the ad may sell a part. */
+function atItsOldest(vehicle: Vehicle): Vehicle | null {
+  if (vehicle.registered !== null) return vehicle;
+  const generation = vehicle.generation ?? vehicle.model?.generations.find(({ collectable }) => !collectable);
+  return generation && vehicle.mileageKm !== null ? { ...vehicle, generation, registered: generation.fromYear + 0.5 } : null;
+}
+
 function confidenceOf({ reference, vehicle }: Profile, spread: number): Confidence {
   if (reference.level !== 'model' || spread > WIDEST_SPREAD.medium) return 'low';
   return spread > WIDEST_SPREAD.high || vehicle.registered === null ? 'medium' : 'high';
@@ -49,7 +61,7 @@ function basisOf({ vehicle, reference, ageYears, mileageKm, mileageKnown }: Prof
     ...(vehicle.registered !== null && { age: { ageYears, since: 'purchase' } }),
     ...(mileageKnown && { mileageKm }),
     ...(evidence.condition && { condition: evidence.condition.grade }),
-    ...(evidence.signals.some(({ code }) => code === 'defect') && { defects: true }),
+    ...(evidence.signals.some(lowersValue) && { defects: true }),
     ...(ad.siteEstimate && { siteEstimate: true }),
   };
 }
@@ -63,17 +75,16 @@ export function estimateVehicle(input: PricingInput, vehicle: Vehicle, calibrati
   const profile = profileOf({ ...vehicle, mileageKm }, asOf);
   if (profile.ageYears > CLASSIC_AGE_YEARS && profile.reference.level !== 'model' && isCarKind(vehicle.kind)) return null;
 
-  const sound = blendSiteEstimate(valueVehicle(profile, marketplace !== null, calibration), ad.siteEstimate);
-  const { euros, spread } = applyState(sound, evidence);
+  const value = (each: Profile): Valuation =>
+    applyState(blendSiteEstimate(valueVehicle(each, marketplace !== null, calibration), ad.siteEstimate), evidence);
+  const { euros, spread } = value(profile);
   const middle = Math.max(euros, LOWEST_EUROS);
-  const low = middle / Math.exp(spread);
-  const isDated = profile.vehicle.registered !== null || Boolean(vehicle.generation?.codes.length);
-  const hasFloor = isDated && middle >= FLOOR.fromEuros && spread <= FLOOR.widestSpread && !profile.reference.generation?.collectable;
+  const oldest = atItsOldest(profile.vehicle);
   return {
-    lowCents: roundedCents(low),
+    lowCents: roundedCents(middle / Math.exp(spread)),
     highCents: roundedCents(middle * Math.exp(spread)),
     confidence: confidenceOf(profile, spread),
-    floorCents: hasFloor ? roundedCents(low * FLOOR.shareOfLow) : null,
+    floorCents: oldest && floorCentsOf(value(profileOf(oldest, asOf))),
     basis: basisOf(profile, input),
   };
 }

@@ -13,8 +13,3 @@ export function marketLevelsAt(today: number): (MarketLevel & { share: number })
     { ...after, share: progress },
   ];
 }
-
-/** What any car that still runs is worth on a day, in euros. */
-export function runningValue(today: number): number {
-  return marketLevelsAt(today).reduce((sum, level) => sum + level.share * level.runningValue, 0);
-}

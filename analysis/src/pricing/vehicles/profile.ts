@@ -28,6 +28,8 @@ export interface Profile {
 const MS_PER_YEAR = 365.25 * 24 * 3600 * 1000;
 const USUAL_CAR_POWER_HP = 115;
 const CAMPER_OVER_VAN = 1.35;
+/** Within one model, twice the engine size costs about a third more. */
+const DISPLACEMENT_EXPONENT = 0.42;
 /** Further than this from every known generation, a vehicle only shares its name with the model. */
 const FURTHEST_GENERATION_YEARS = 3;
 /** Under 1,000 km on a car of this age, the seller meant thousands or did not want to say. */
@@ -45,11 +47,12 @@ function nearestGeneration({ generations }: VehicleModel, year: number): Generat
   return generations.filter(each => distance(each) <= FURTHEST_GENERATION_YEARS).toSorted((a, b) => distance(a) - distance(b))[0];
 }
 
-function modelReference({ model, generation: known, kind }: Vehicle, year: number): Reference | null {
+function modelReference({ model, generation: known, kind, displacementCc }: Vehicle, year: number): Reference | null {
   const generation = known ?? (model && nearestGeneration(model, year));
   if (!generation) return null;
   const { powerHp } = generation;
-  const price = priceIn(year, generation);
+  const sizeRatio = displacementCc && generation.displacementCc ? displacementCc / generation.displacementCc : 1;
+  const price = priceIn(year, generation) * sizeRatio ** DISPLACEMENT_EXPONENT;
   const isConvertedVan = model?.kind !== kind;
   return isConvertedVan
     ? { level: 'brand', price: price * CAMPER_OVER_VAN, powerHp, generation: null }
@@ -68,10 +71,15 @@ function makeReference({ make, kind }: Vehicle, year: number): Reference | null 
   return middle ? { level: 'brand', price: priceIn(year, middle), powerHp: middle.powerHp, generation: null } : null;
 }
 
-function kindReference({ kind, displacementCc }: Vehicle, year: number): Reference {
+function kindReference({ kind, make, displacementCc }: Vehicle, year: number): Reference {
   const scale = PRICE_BY_DISPLACEMENT[kind];
   const price = scale && displacementCc ? scale.at125Cc * (displacementCc / 125) ** scale.exponent : VEHICLE_KINDS[kind].newPrice;
-  return { level: 'kind', price: listPriceIn(year, price, VEHICLE_REFERENCE_YEAR), powerHp: USUAL_CAR_POWER_HP, generation: null };
+  return {
+    level: 'kind',
+    price: listPriceIn(year, price * (make?.priceLevel ?? 1), VEHICLE_REFERENCE_YEAR),
+    powerHp: USUAL_CAR_POWER_HP,
+    generation: null,
+  };
 }
 
 export function profileOf(stated: Vehicle, asOf: string): Profile {

@@ -3,8 +3,8 @@ import { isCarKind, OTHER_KINDS } from '../../knowledge/catalogue/vehicles/kinds
 import type { OtherKind } from '../../types/vehicle.ts';
 import { carTerms, spreadTerms, type Terms } from './carTerms.ts';
 import { usualMileage } from './guessRegistration.ts';
-import { runningValue } from './marketLevels.ts';
 import type { Profile } from './profile.ts';
+import { runningValue } from './runningValue.ts';
 
 /** What the fit adds to the priors. */
 export interface Calibration {
@@ -27,7 +27,12 @@ const CURVE_SPREAD = { base: 0.13, perYear: 0.006, noModel: 0.13, noYear: 0.12, 
 const BOAT_SPREAD = 0.4;
 /** The yearly loss that an ageing battery adds. */
 const BATTERY_AGEING = 0.05;
+/** Past this age, charm makes up for the years. */
+const LAST_AGEING_YEAR: Partial<Record<OtherKind, number>> = { motorbike: 24, caravan: 30 };
+/** A 50 cc engine wears this many times faster than a larger one. */
+const MOPED = { cc: 50, highestHp: 5, wear: 2.5 };
 const PRIZED_SHARE_OF_LOSS = 0.6;
+const INTEGRAL_OVER_USUAL_CAMPER = 1.2;
 
 function weigh(terms: Terms, priors: Terms, corrections: Terms): number {
   return Object.entries(terms).reduce((sum, [name, value]) => sum + value * ((priors[name] ?? 0) + (corrections[name] ?? 0)), 0);
@@ -39,7 +44,7 @@ function valueCar(profile: Profile, onOurSites: boolean, calibration: Calibratio
   // Whatever the fit found, no band of age or mileage may add value.
   const loss = wear.reduce((sum, band) => sum + Math.min(0, effectOf(band)), 0);
   return {
-    euros: runningValue(profile.today) + profile.reference.price * Math.exp(effectOf(level) + loss),
+    euros: runningValue(profile) + profile.reference.price * Math.exp(effectOf(level) + loss),
     spread: SPREAD_PER_MEAN_ERROR * weigh(spreadTerms(profile, onOurSites), SPREAD_PRIORS, calibration.spread),
   };
 }
@@ -51,7 +56,11 @@ function valueCollectable({ vehicle, reference, mileageKm, mileageKnown }: Profi
 
 function valueByCurve({ vehicle, reference, ageYears, mileageKm, mileageKnown }: Profile, kind: OtherKind): Valuation {
   const { start, perYear, per10000Km } = OTHER_KINDS[kind].curve;
-  const loss = (perYear + (vehicle.fuel === 'electric' ? BATTERY_AGEING : 0)) * ageYears + (per10000Km * mileageKm) / 10_000;
+  const yearlyLoss = perYear + (vehicle.fuel === 'electric' ? BATTERY_AGEING : 0);
+  const isMoped =
+    (kind === 'scooter' || kind === 'motorbike') && (vehicle.displacementCc === MOPED.cc || reference.powerHp <= MOPED.highestHp);
+  const wear = (per10000Km * (isMoped ? MOPED.wear : 1) * mileageKm) / 10_000;
+  const loss = yearlyLoss * Math.min(ageYears, LAST_AGEING_YEAR[kind] ?? Infinity) + wear;
   const spread =
     CURVE_SPREAD.base +
     CURVE_SPREAD.perYear * ageYears +
@@ -59,7 +68,8 @@ function valueByCurve({ vehicle, reference, ageYears, mileageKm, mileageKnown }:
     (vehicle.registered === null ? CURVE_SPREAD.noYear : 0) +
     (mileageKnown ? 0 : CURVE_SPREAD.noMileage) +
     (kind === 'boat' ? BOAT_SPREAD : 0);
-  return { euros: reference.price * start * Math.exp(-loss * (vehicle.model?.prized ? PRIZED_SHARE_OF_LOSS : 1)), spread };
+  const body = kind === 'camper' && vehicle.trims.includes('integralCamper') ? INTEGRAL_OVER_USUAL_CAMPER : 1;
+  return { euros: reference.price * body * start * Math.exp(-loss * (vehicle.model?.prized ? PRIZED_SHARE_OF_LOSS : 1)), spread };
 }
 
 export function valueVehicle(profile: Profile, onOurSites: boolean, calibration: Calibration): Valuation {

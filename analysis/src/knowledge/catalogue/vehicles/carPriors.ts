@@ -1,3 +1,4 @@
+import type { Fuel, VehicleKind } from '../../../types/vehicle.ts';
 import { TRIMS } from './trims.ts';
 
 /** Bands of age in years, each with the yearly change in the log of the price. Past the last, age costs nothing more. */
@@ -35,6 +36,24 @@ export const MARKET_LEVELS = [
   { year: 2026, prior: 0, runningValue: 1100 },
 ];
 
+/** How the running value differs from one car to another. Model-labelled. */
+export const RUNNING_VALUE = {
+  byKind: { offroad: 3.2, sports: 2.5, van: 1.7, luxury: 1.6, combi: 1.2, suv: 1.2 } as Partial<Record<VehicleKind, number>>,
+  /** Old cars of the first makes stay in demand, at home and for export. Parts for the others are hard to find. */
+  byMake: [
+    { makes: ['Audi', 'BMW', 'Honda', 'Lexus', 'Mercedes-Benz', 'Porsche', 'Toyota', 'Volkswagen'], factor: 1.6 },
+    { makes: ['Chevrolet', 'Chrysler', 'Lancia', 'Rover', 'SsangYong'], factor: 0.65 },
+  ],
+  /** These engines are expected to go further. */
+  byFuel: { diesel: 1.2, hybrid: 1.8 } as Partial<Record<Fuel, number>>,
+  /** For a small car or an SUV, which few had. */
+  fourWheelDrive: 1.7,
+  /** Near the end of its life, a car is ever less likely to pass its next inspection. */
+  wornOut: { fromKm: 220_000, lossPer10000Km: 0.04, fromYears: 20, lossPerYear: 0.04, largestLoss: 0.7 },
+  /** An old car that its seller finds nothing to say about is often one that needs work. */
+  undescribed: 0.75,
+};
+
 /** The 1.0 and 1.2 PureTech engines, whose timing belt decays in its oil, sell at a discount since the fault became widely known. */
 export const WET_BELT = { makes: ['Peugeot', 'Citroën', 'DS'], builtFrom: 2014, builtUntil: 2023, highestPowerHp: 131, knownFrom: 2024 };
 
@@ -45,6 +64,8 @@ export const PRICE_PRIORS: Record<string, number> = {
   fiscalPower: 0.35,
   impliedPower: 0.3,
   wetBelt: -0.1,
+  privateWetBelt: -0.08,
+  frenchSports: 0.06,
   automatic: 0.06,
   'fuel:hybrid': 0.04,
   'ageing:fuel:electric': -0.06,

@@ -101,14 +101,17 @@ export const PRICE_BY_DISPLACEMENT: Partial<Record<VehicleKind, { at125Cc: numbe
 
 /** What sellers call each kind. An earlier kind wins, so that a "fourgon aménagé" is not a van. */
 export const KIND_WORDS: [VehicleKind, string][] = [
-  ['camper', 'camping car, amenage, motorhome, campervan, capucine'],
+  ['camper', 'camping car, amenage, motorhome, campervan, camper conversion, capucine'],
   ['caravan', 'caravane, caravan'],
   ['jetski', 'jet ski, scooter des mers, scooter de mer, motomarine'],
   ['boat', 'bateau, voilier, semi rigide, peche promenade, catamaran, boat, sailboat'],
-  ['microcar', 'voiture sans permis, voiturette, vsp, quadricycle'],
   ['quad', 'quad, ssv, atv'],
   ['scooter', 'scooter, scoot, maxi scooter, mobylette, cyclomoteur, moped'],
-  ['motorbike', 'moto, motocross, dirt bike, pit bike, motorbike, motorcycle, mecaboite'],
+  [
+    'motorbike',
+    'moto, motocross, dirt bike, dirt 110, dirt 125, dirt 140, dirt 150, dirt ycf, supermotard, 50 a boite, pit bike, motorbike, motorcycle, mecaboite',
+  ],
+  ['microcar', 'sans permis, voiturette, vsp, quadricycle'],
   ['van', 'utilitaire, fourgon, fourgonnette, camionnette, camion, van'],
   ['car', 'voiture, vehicule, citadine, berline, monospace, cabriolet, suv, 4x4, pick up, car'],
 ];

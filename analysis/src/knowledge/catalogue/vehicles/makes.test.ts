@@ -51,6 +51,17 @@ describe('parseTable', () => {
     ]);
   });
 
+  test('makes a model of each name that shares a line', () => {
+    const [make] = parseTable('# Acme | scooter | 0.7\nBolt*, b1 / Nut | scooter | 2000 9hp 125cc 3000');
+    expect(make).toMatchObject({
+      priceLevel: 0.7,
+      models: [
+        { aliases: ['Bolt', 'b1'], unmistakable: true },
+        { name: 'Nut', unmistakable: false, generations: [{ displacementCc: 125, price: 3000 }] },
+      ],
+    });
+  });
+
   test.each([
     ['Bolt | rocket | 2000 60hp 9000', 'Unknown vehicle kind'],
     ['Bolt | city | 2000 9000', 'Malformed vehicle generation'],

@@ -1,4 +1,4 @@
-/** Words of a car's title that move its price, with the model-labelled effect (on the log of the price) that the fit starts from. */
+/** Words of a vehicle's title that move its price, with the model-labelled effect (on the log of the price) that the fit starts from. */
 export const TRIMS: Record<string, { prior: number; words: string }> = {
   base: {
     prior: -0.06,
@@ -39,5 +39,8 @@ export const TRIMS: Record<string, { prior: number; words: string }> = {
   sunroof: { prior: 0.03, words: 'pano, panorama, panoramique, toit ouvrant, sunroof' },
   leather: { prior: 0.02, words: 'cuir, leather, leder' },
   facelift: { prior: 0.03, words: 'phase 2, phase ii, ph2, restylee, facelift, lci' },
-  tradeOnly: { prior: -0.25, words: 'export, marchand, marchands' },
+  tradeOnly: { prior: -0.25, words: 'export, marchand, marchands, dans l etat, en l etat' },
+  inspected: { prior: 0.02, words: 'ct ok, ct vierge, controle technique ok' },
+  oneOwner: { prior: 0.04, words: '1ere main, 1er main, 1 main, premiere main, one owner' },
+  integralCamper: { prior: 0, words: 'integral' },
 };

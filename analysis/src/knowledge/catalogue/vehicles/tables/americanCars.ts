@@ -22,10 +22,11 @@ Capri | suv | 1969-1986 100hp =14000 | II 2024 286hp 50000
 Mustang | sports | I 1964-1973 220hp =38000 | V 2005 320hp 40000 | VI 2015 420hp 51000 | VII 2024 446hp 64000
 Mustang Mach-E*, mach e | electric suv | 2021 320hp 60000
 Ranger | offroad | II 1999 135hp 28000 | III 2012 185hp 42000 | IV 2023 220hp 57000
+Nugget, transit nugget, transit custom nugget | camper | 2013 150hp 62000
 Transit | van | V 1994 100hp 24000 | VI 2006 120hp 30000 | VII 2014 135hp 40000
-Transit Custom*, tourneo custom | van | I 2013 130hp 36000 | II 2023 145hp 46000
-Transit Connect*, tourneo connect | combi | I 2002 90hp 18000 | II 2014 110hp 26000
-Tourneo Courier*, transit courier | combi | I 2014 92hp 18500 | II 2024 125hp 26500
+Transit Custom* / Tourneo Custom* | van | I 2013 130hp 36000 | II 2023 145hp 46000
+Transit Connect* / Tourneo Connect* | combi | I 2002 90hp 18000 | II 2014 110hp 26000
+Tourneo Courier* / Transit Courier* | combi | I 2014 92hp 18500 | II 2024 125hp 26500
 
 # Tesla
 Model 3 | electric family | I 2019 380hp 51000 | II 2024 330hp 45000
@@ -42,10 +43,10 @@ Grand Cherokee* | luxury | WJ 1993 200hp 44000 | WK 2005 220hp 50000 | WK2 2011 
 Wrangler | offroad | TJ/YJ 1987 150hp =16000 | JK 2007 200hp 39000 | JL 2018 280hp 67000
 
 # Chevrolet, daewoo
-Spark, matiz | city | 1998-2015 65hp 9500
-Aveo, kalos | city | 2002-2015 82hp 12500
+Spark / Matiz* | city | 1998-2015 65hp 9500
+Aveo / Kalos | city | 2002-2015 82hp 12500
 Cruze | compact | 2009-2015 135hp 20000
-Captiva, orlando | suv | 2006-2015 160hp 29000
+Captiva / Orlando | suv | 2006-2015 160hp 29000
 Camaro* | sports | 2010-2023 400hp 48000
 Corvette | sports | C4 1984 280hp =18000 | C6 2005 430hp 72000 | C7 2014 480hp 95000
 
@@ -56,8 +57,8 @@ PT Cruiser* | compact | 2000-2010 135hp 22000
 
 # Dodge
 Ram | offroad | 2002 395hp 68000
-Challenger, charger | sports | 2008-2023 450hp 62000
-Caliber, journey, nitro | suv | 2006-2012 150hp 26000
+Challenger / Charger | sports | 2008-2023 450hp 62000
+Caliber / Journey / Nitro | suv | 2006-2012 150hp 26000
 
 # Cadillac
 `;

@@ -21,8 +21,8 @@ Land Cruiser*, kdj | offroad | 1985 130hp =16000 | 120 2003 170hp 46000 | 150 20
 Hilux* | offroad | 1989 95hp =10000 | VII 2005 150hp 32000 | VIII 2016 170hp 44000
 Proace* | van | 2013 135hp 37000
 Proace City* | combi | 2020 115hp 27500
-Celica*, mr2 | sports | 1990-2006 150hp =8000
-GT86*, gr86 | sports | 2012-2024 210hp 34000
+Celica* / MR2* | sports | 1990-2006 150hp =8000
+GT86* / GR86* | sports | 2012-2024 210hp 34000
 Supra | sports | 2019 320hp 67000
 
 # Lexus
@@ -38,7 +38,7 @@ RX | luxury | 2003 300hp 75000
 Micra* | city | K11 1992 60hp 10000 | K12 2003 75hp 13000 | K13 2010 82hp 14000 | K14 2017-2023 90hp 18500
 Pixo | city | 2009-2013 68hp 9000
 Note | city | 2006-2017 88hp 17000
-Almera, primera | compact | 1995-2007 110hp 19000
+Almera / Primera | compact | 1995-2007 110hp 19000
 Pulsar | compact | 2014-2018 115hp 23000
 Juke | suv | I 2010 115hp 21500 | II 2019 120hp 27000
 Qashqai*, quashqai, qashquai, qashqai+2 | suv | I 2007 122hp 26000 | II 2014 125hp 29500 | III 2021 160hp 37000
@@ -47,16 +47,16 @@ Murano | suv | 2004-2015 230hp 48000
 Leaf | electric compact | I 2011 109hp 31000 | II 2018-2025 160hp 37000
 Ariya* | electric suv | 2022 240hp 53000
 Navara* | offroad | D22 1998 133hp 25000 | D40 2005 180hp 34000 | NP300 2016-2022 180hp 40000
-Pathfinder, terrano | offroad | 1993-2014 150hp 35000
+Pathfinder / Terrano* | offroad | 1993-2014 150hp 35000
 Patrol | offroad | 1988-2010 140hp =13000
-350Z*, 370z | sports | 2003-2020 310hp =22000
+350Z* / 370Z* | sports | 2003-2020 310hp =22000
 GT-R | sports | 2009-2022 540hp =82000
-NV200*, townstar | van | 2009 100hp 22500
-Primastar*, nv300 | van | 2002 120hp 31000
-Cabstar*, interstar, nv400 | van | 2000 130hp 33000
+NV200* / Townstar* | van | 2009 100hp 22500
+Primastar* / NV300* | van | 2002 120hp 31000
+Cabstar* / Interstar* / NV400* | van | 2000 130hp 33000
 
 # Infiniti
-Q30, qx30 | compact | 2016-2019 150hp 34000
+Q30 / QX30 | compact | 2016-2019 150hp 34000
 Q50 | family | 2014-2019 220hp 46000
 
 # Honda
@@ -82,7 +82,10 @@ MX-5*, miata | sports | NA 1989 115hp =9000 | NB 1998 125hp =7500 | NC 2005 140h
 RX-8 | sports | 2003-2011 215hp 34000
 
 # Suzuki
-Alto, celerio, splash, wagon r | city | 1998-2020 68hp 10500
+Alto | city | 1998-2015 65hp 9000
+Celerio* | city | 2015-2020 68hp 11000
+Splash | city | 2008-2015 72hp 11500
+Wagon R | city | 1998-2008 70hp 10500
 Swift | city | II 2005 88hp 14000 | III 2010 92hp 15000 | IV 2017 90hp 17500 | V 2024 83hp 20500
 + Sport | city | 2006-2023 135hp 20500
 Ignis | city | I 2001-2008 88hp 14000 | II 2017-2025 87hp 17500
@@ -92,10 +95,11 @@ SX4 | suv | 2006-2014 115hp 19500
 S-Cross, sx4 s cross | suv | 2013 125hp 27500
 Vitara* | suv | I 1988-2004 90hp =5500 | II 2015 122hp 25500
 Grand Vitara* | offroad | 1998-2015 125hp 25000
-Jimny*, samurai | offroad | III 1985 82hp =8500 | IV 2018-2024 102hp =25000
+Jimny* | offroad | III 1985 82hp =8500 | IV 2018-2024 102hp =25000
+Samurai, santana | offroad | 1985-2004 64hp =6500
 
 # Mitsubishi
-Space Star*, colt | city | 1998 78hp 14500
+Space Star* / Colt | city | 1998 78hp 14500
 Lancer | compact | 2003-2016 130hp 22000
 ASX | suv | 2010 125hp 26500
 Eclipse Cross* | suv | 2018 175hp 38000
@@ -106,18 +110,20 @@ L200 | offroad | III 1996 115hp 24000 | IV 2006 160hp 31000 | V 2015-2022 165hp 
 # Subaru
 Impreza* | compact | 1993-2020 140hp 26000
 + WRX, sti, gt | sports | 1994-2018 265hp =23000
-Forester, outback, xv | suv | 1997 155hp 35000
+Forester / Outback / XV | suv | 1997 155hp 35000
 
 # Isuzu
 D-Max* | offroad | 2004 163hp 36000
 
 # Daihatsu
 Terios* | suv | 1997-2012 95hp 18000
-Sirion, cuore | city | 1998-2012 70hp 11500
+Sirion / Cuore | city | 1998-2012 70hp 11500
 
 # Hyundai, hyundaï, hundai
-i10, atos | city | I 2000 67hp 10500 | II 2014 70hp 13000 | III 2020 70hp 16500
-i20, getz | city | I 2002 80hp 13500 | II 2015 88hp 17000 | III 2020 95hp 21500
+i10 | city | I 2008 67hp 10500 | II 2014 70hp 13000 | III 2020 70hp 16500
+Atos | city | 1998-2008 58hp 8500
+i20 | city | I 2009 80hp 14000 | II 2015 88hp 17000 | III 2020 95hp 21500
+Getz | city | 2002-2009 75hp 11500
 i30 | compact | I 2007 110hp 20000 | II 2012 115hp 23000 | III 2017 125hp 27000
 ix20 | mpv | 2010-2019 105hp 19000
 ix35* | suv | 2010-2015 135hp 28000
@@ -127,13 +133,13 @@ Kona | suv | I 2017 135hp 28000 | II 2023 145hp 34500
 Tucson | suv | I 2004-2010 135hp 25000 | III 2015 135hp 32000 | IV 2021 200hp 40500
 Santa Fe | suv | I 2001 145hp 33000 | III 2012 197hp 44000 | IV 2018 225hp 56000
 Ioniq* | compact | 2016-2022 141hp 31000
-Ioniq 5*, ioniq 6 | electric suv | 2021 240hp 53000
+Ioniq 5* / Ioniq 6* | electric suv | 2021 240hp 53000
 Inster* | electric city | 2025 105hp 27000
 
 # Kia
 Picanto* | city | I 2004 65hp 10000 | II 2011 70hp 12000 | III 2017 70hp 15000
 Rio | city | II 2000 90hp 13500 | III 2011 85hp 15500 | IV 2017-2023 95hp 18500
-Ceed*, proceed | compact | I 2007 112hp 20000 | II 2012 122hp 23500 | III 2018 135hp 28000
+Ceed* / ProCeed | compact | I 2007 112hp 20000 | II 2012 122hp 23500 | III 2018 135hp 28000
 XCeed* | suv | 2019 140hp 31000
 Venga | mpv | 2010-2019 105hp 18500
 Soul | suv | 2009-2023 135hp 25000
@@ -148,7 +154,7 @@ EV6 | electric suv | 2021 270hp 56000
 
 # SsangYong, kgm
 Tivoli | suv | 2015 125hp 22500
-Korando*, kyron, actyon | suv | 2005 155hp 28000
+Korando* / Kyron* / Actyon* | suv | 2005 155hp 28000
 Rexton* | offroad | 2003 180hp 39000
 
 # MG
@@ -156,14 +162,14 @@ MG3 | city | 2024 170hp 21500
 MG4 | electric compact | 2022 200hp 32500
 MG5 | electric compact | 2022 165hp 34000
 ZS | suv | 2020 135hp 23500
-EHS, hs | suv | 2021 250hp 36500
+EHS / HS | suv | 2021 250hp 36500
 Marvel R | electric suv | 2021-2024 220hp 45000
-MGF, tf | sports | 1995-2005 130hp =5500
+MGF / TF | sports | 1995-2005 130hp =5500
 MGB | sports | 1962-1980 95hp =14000
 
 # BYD
 Dolphin | electric compact | 2023 170hp 31000
-Atto 3, atto 2 | electric suv | 2022 195hp 37000
+Atto 3 / Atto 2 | electric suv | 2022 195hp 37000
 Seal | electric family | 2023 380hp 47000
 Seal U | suv | 2024 230hp 40000
 

@@ -2,12 +2,12 @@
 export const FRENCH_CARS = `
 # Renault, renaud, renaut
 Twingo* | city | I 1993 60hp 9000 | II 2007 70hp 11500 | III 2014-2024 75hp 14000 | IV 2026 82hp 20500
-+ RS | sports | II 2008-2013 133hp 16000
++ RS | sports | II 2008-2013 133hp =7000
 Clio* | city | I 1990 60hp 10000 | II 1998 70hp 13000 | III 2005 80hp 16000 | IV 2012 90hp 18500 | V 2019 100hp 22000 | VI 2026 130hp 25500
-+ RS | sports | II 2000 172hp 21500 | III 2006 200hp 25000 | IV 2013-2018 200hp 27000
++ RS | sports | II 2000 172hp =9500 | III 2006 200hp =13000 | IV 2013-2018 200hp 27000
 + Williams | sports | 1993-1996 150hp =32000
 Mégane* | compact | I 1995 90hp 15500 | II 2002 105hp 20500 | III 2008 110hp 24500 | IV 2016-2024 125hp 28000
-+ RS | sports | II 2004 225hp 28000 | III 2009-2016 265hp 32000 | IV 2018-2023 290hp 42000
++ RS | sports | II 2004 225hp =11000 | III 2009-2016 265hp =17500 | IV 2018-2023 290hp 42000
 + E-Tech, ev60, ev40 | electric compact | 2022 218hp 41000
 Scénic*, megane scenic | mpv | I 1996 100hp 19000 | II 2003 110hp 23500 | III 2009 115hp 26500 | IV 2016-2023 130hp 31000 | V 2024 218hp 45000
 Grand Scénic* | mpv | II 2004 120hp 26000 | III 2009 125hp 29000 | IV 2016-2023 135hp 34000
@@ -29,12 +29,12 @@ Avantime* | mpv | 2001-2003 180hp =9500
 Modus, grand modus | city | 2004-2012 80hp 16000
 Wind | sports | 2010-2013 110hp 19000
 Zoe | electric city | I 2013 88hp 24500 | II 2019-2024 115hp 33000
-Twizy* | electric microcar | 2012-2023 13hp 8000
+Twizy* | electric prized microcar | 2012-2023 13hp 8500
 Super 5*, supercinq | city | 1984-1996 55hp =2300
 + GT Turbo | sports | 1985-1991 120hp =18000
 R5, renault 5 | city | 1972-1996 45hp =4000
 + E-Tech | electric city | 2024 140hp 32000
-+ Alpine, gt turbo | sports | 1976-1991 110hp =18000
++ Alpine / GT Turbo | sports | 1976-1991 110hp =18000
 R4, 4l, renault 4 | city | 1961-1993 34hp =5000
 + E-Tech | electric suv | 2025 150hp 34500
 R19, 19 | compact | 1988-1996 80hp =1900
@@ -47,16 +47,16 @@ Master | van | II 1997 110hp 27000 | III 2010 135hp 38000 | IV 2024 150hp 48000
 
 # Peugeot, peugot, pegeot, peujot
 106 | city | 1991-2003 55hp 9500
-+ Rallye, s16 | sports | 1993-2003 110hp =12000
++ Rallye / S16 | sports | 1993-2003 110hp =12000
 107 | city | 2005-2014 68hp 10500
 108 | city | 2014-2021 72hp 13500
 1007 | city | 2005-2009 75hp 15500
 iOn | electric city | 2010-2020 64hp 26000
 205 | city | 1983-1998 60hp =2300
 + GTI | sports | 1984-1994 120hp =17000
-+ Rallye, cti | sports | 1986-1994 105hp =11000
++ Rallye / CTI | sports | 1986-1994 105hp =11000
 206 | city | 1998-2009 75hp 13500
-+ RC, s16 | sports | 1999-2007 150hp 19500
++ RC / S16 | sports | 1999-2007 150hp 19500
 206+, 206 plus | city | 2009-2013 68hp 12500
 207, 207+ | city | 2006-2014 90hp 16500
 208 | city | I 2012 88hp 18000 | II 2019 100hp 23000
@@ -155,21 +155,26 @@ A310 | sports | 1971-1984 150hp =42000
 # Aixam | microcar
 City | microcar | I 2005 5hp 10000 | II 2016 8hp 13500
 Coupé, gti | microcar | 2011 8hp 15000
-Crossline, crossover | microcar | 2005 8hp 14000
+Crossline / Crossover | microcar | 2005 8hp 14000
 Minauto* | microcar | 2010 8hp 10000
 
 # Ligier | microcar
 JS50* | microcar | 2012 8hp 14500
 JS60* | microcar | 2020 8hp 16500
-Ixo, x too | microcar | 2005-2014 5hp 11500
+Ixo / X-Too | microcar | 2005-2014 5hp 11500
 Myli | electric microcar | 2023 8hp 14000
 
 # Microcar | microcar
+MC1 / MC2 / Virgo | microcar | 1998-2009 5hp 10000
 M.Go | microcar | 2008 8hp 13000
 Dué | microcar | 2011 8hp 11000
 
 # Chatenet | microcar
-CH26, ch46 | microcar | 2008 8hp 15000
+CH26 / CH28 / CH30 / CH40 / CH46 | microcar | 2008 8hp 15000
+
+# Bellier | microcar
+
+# Casalini | microcar
 
 # Simca
 

@@ -6,14 +6,15 @@ Lupo | city | 1998-2005 60hp 11000
 Fox | city | 2005-2011 60hp 10500
 Polo | city | III/6N 1994 60hp 11500 | IV/9N 2001 72hp 15000 | V/6R/6C 2009 82hp 17500 | VI 2017 95hp 22500
 + GTI | sports | IV 2006 150hp 21000 | V 2010 185hp 25000 | VI 2018 200hp 31500
-Golf | compact | I 1974 70hp =6000 | II 1983 70hp =3500 | III 1991 80hp 15000 | IV 1997 100hp 19500 | V 2003 110hp 23000 | VI 2008 115hp 25000 | VII/7.5 2012 125hp 28500 | VIII 2020 140hp 34500
+Golf | compact | I 1974 70hp =7000 | II 1983 70hp =3500 | III 1991 80hp 15000 | IV 1997 100hp 19500 | V 2003 110hp 23000 | VI 2008 115hp 25000 | VII/7.5 2012 125hp 28500 | VIII 2020 140hp 34500
 + R, r32 | sports | IV 2002 241hp =22000 | V 2005 250hp =18000 | VI 2009 270hp 40000 | VII/7.5 2014 305hp 47000 | VIII 2020 320hp 58000
 + GTI | sports | I 1976 110hp =17000 | II 1984 120hp =12000 | III 1991 125hp =6000 | IV 1998 150hp 24000 | V 2004 200hp 29500 | VI 2009 210hp 32000 | VII/7.5 2013 230hp 37500 | VIII 2020 255hp 47000
-Golf Plus, golf sportsvan, sportsvan | mpv | I 2005 110hp 24000 | II 2014-2020 120hp 29000
+Golf Plus | mpv | 2005-2014 110hp 24000
+Golf Sportsvan*, sportsvan | mpv | 2014-2020 120hp 29000
 Coccinelle, cox, beetle, new beetle, maggiolino | compact | 1950-1985 44hp =9500 | I 1998 105hp 21000 | II 2011-2019 125hp 26000
 Scirocco* | sports | 2008-2017 160hp 29500
 Eos | compact | 2006-2015 140hp 32000
-Jetta, bora | compact | 1998-2016 110hp 23000
+Jetta / Bora | compact | 1998-2016 110hp 23000
 Passat* | family | B5 1996 120hp 25000 | B6 2005 135hp 30000 | B7 2010 140hp 33000 | B8 2014 155hp 40000 | B9 2024 170hp 52000
 Arteon* | family | 2017-2024 190hp 51000
 Touran* | mpv | I 2003 115hp 27000 | II 2010 120hp 30000 | III 2015 140hp 37000
@@ -30,9 +31,10 @@ ID.5 | electric suv | 2022 230hp 54000
 ID.7 | electric family | 2023 286hp 61000
 ID. Buzz* | electric mpv | 2022 230hp 63000
 Caddy | combi | III 2004 100hp 20500 | IV 2015 110hp 26000 | V 2020 115hp 33000
-Transporter*, t4, t5, t6 | van | T3 1979 70hp =12000 | T4 1990 90hp 23000 | T5 2003 125hp 32000 | T6 2015 140hp 41000 | T7 2025 150hp 49000
-Multivan*, caravelle | van | T4 1990 102hp 33000 | T5 2003 150hp 47000 | T6 2015 165hp 59000 | T7 2022 180hp 65000
-California | camper | T4 1990 102hp 39000 | T5 2004 150hp 54000 | T6 2015 150hp 68000 | T7 2024 150hp 78000
+Transporter*, t3, combi t3, combi t4, combi t5, combi t6, t4, t5, t6 | van | T3 1979 70hp =12000 | T4 1990 90hp 23000 | T5 2003 125hp 32000 | T6 2015 140hp 41000 | T7 2025 150hp 49000
+Multivan*, t4 multivan, t5 multivan, t6 multivan / Caravelle, t4 caravelle, t5 caravelle, t6 caravelle | van | T4 1990 102hp 33000 | T5 2003 150hp 47000 | T6 2015 165hp 59000 | T7 2022 180hp 65000
+Combi, t2 | van | 1950-1979 50hp =24000
+California, t4 california, t5 california, t6 california, transporter california | camper | T4 1990 102hp 39000 | T5 2004 150hp 54000 | T6 2015 150hp 68000 | T7 2024 150hp 78000
 Crafter | van | I 2006 135hp 37000 | II 2017 145hp 47000
 Amarok* | offroad | I 2010-2020 190hp 44000 | II 2023 240hp 64000
 
@@ -49,8 +51,8 @@ A5 | family | I 2007 190hp 45000 | II 2016 190hp 53000 | III 2024 205hp 62000
 S5 | sports | I 2007 345hp 65000 | II 2017 350hp 78000
 RS5 | sports | I 2010 450hp 88000 | II 2017-2024 450hp 105000
 A6 | luxury | C5 1997 165hp 39000 | C6 2004 200hp 49000 | C7 2011 220hp 58000 | C8 2018 230hp 68000 | C9 2025 250hp 76000
-S6, s7 | sports | 2006 400hp 92000
-RS6, rs7 | sports | C6 2008-2010 580hp 118000 | C7 2013 570hp 130000 | C8 2019 600hp 155000
+S6 / S7 | sports | 2006 400hp 92000
+RS6 / RS7 | sports | C6 2008-2010 580hp 118000 | C7 2013 570hp 130000 | C8 2019 600hp 155000
 A7 | luxury | I 2010 270hp 72000 | II 2018-2025 290hp 84000
 A8 | luxury | D3 2002 280hp 85000 | D4 2010 310hp 100000 | D5 2017 340hp 115000
 Q2 | suv | 2016 135hp 34000
@@ -69,7 +71,7 @@ R8 | sports | I 2007 470hp 135000 | II 2015-2024 580hp 195000
 
 # BMW, bm
 Série 1, 1 series, 114, 116, 118, 120, 123, 125, 128, 130 | compact | E87/E81/E82/E88 2004 135hp 28000 | F20/F21 2011 135hp 31500 | F40 2019 145hp 37000 | F70 2024 160hp 41500
-M135i, m140i, 135i, 140i, m135, m140 | sports | 2008 320hp 51000
+M135i, 135i, m135 / M140i, 140i, m140 | sports | 2008 320hp 51000
 Série 2, 2 series, 216, 218, 220, 225, 230 | compact | F45/F22/F46 2014 150hp 36500 | U06/G42/F44 2021 170hp 44000
 Série 3, 3 series, 316, 318, 320, 323, 325, 328, 330, 335, 340 | family | E30 1982 125hp =11000 | E36 1991 140hp =6000 | E46 1998 155hp 32000 | E90/E91/E92/E93 2005 175hp 38500 | F30/F31/F34 2012 180hp 44000 | G20/G21 2019 205hp 54000
 Série 4, 4 series, 418, 420, 428, 430, 435, 440 | family | F32/F33/F36 2013 210hp 51000 | G22/G23/G26 2020 220hp 60000
@@ -93,16 +95,18 @@ Z4 | sports | E85 2003 200hp 40000 | E89 2009-2016 230hp 48000 | G29 2019 260hp 
 i3 | electric city | 2013-2022 170hp 39000
 i4 | electric family | 2021 340hp 66000
 i5 | electric luxury | 2023 380hp 84000
-iX1, ix2 | electric suv | 2022 250hp 55000
+iX1 / iX2 | electric suv | 2022 250hp 55000
 iX3 | electric suv | 2021 286hp 72000
 iX | electric luxury | 2021 400hp 97000
 
 # Mercedes-Benz, mercedes, merco, benz, mercedes amg
 Classe A, a class, a140, a150, a160, a170, a180, a200, a220, a250 | compact | W168 1997 90hp 18500 | W169 2004 105hp 23500 | W176 2012 125hp 31500 | W177 2018 150hp 39500
-A 45 AMG*, a45, a35, classe a45, classe a35 | sports | W176 2013 370hp 56000 | W177 2019 360hp 66000
+A 35 AMG*, a35, classe a35 | sports | 2019 306hp 59000
+A 45 AMG*, a45, classe a45 | sports | W176 2013 370hp 56000 | W177 2019 415hp 76000
 Classe B, b class, b160, b170, b180, b200, b220, b250 | mpv | W245 2005 120hp 28000 | W246 2011 125hp 32500 | W247 2019 145hp 39500
 Classe C, c class, c180, c200, c220, c250, c270, c300, c320, c350 | family | W202 1993 130hp 29000 | W203 2000 150hp 35000 | W204 2007 170hp 40500 | W205 2014 185hp 49000 | W206 2021 230hp 61000
-C 63 AMG*, c63, c43, classe c63, classe c43 | sports | W204 2008 457hp 83000 | W205 2015 450hp 92000
+C 43 AMG*, c43, classe c43 | sports | 2016 380hp 76000
+C 63 AMG*, c63, classe c63 | sports | W204 2008 457hp 83000 | W205 2015 450hp 92000
 Classe E, e class, e53, e63, e200, e220, e250, e270, e280, e300, e320, e350, e400 | luxury | W124 1985 140hp =6500 | W210 1995 160hp 41000 | W211 2002 190hp 49000 | W212 2009 210hp 56000 | W213 2016 230hp 66000 | W214 2023 260hp 79000
 Classe S, s class, benz s, s320, s350, s400, s500, s560, s580 | luxury | W220 1998 270hp 82000 | W221 2005 310hp 98000 | W222 2013 360hp 120000 | W223 2020 400hp 140000
 190, 190e, 190d | family | 1982-1993 115hp =6000
@@ -120,9 +124,10 @@ GLS, gl | luxury | 2006 330hp 105000
 Classe M, ml, classe ml | luxury | W163 1998 190hp 48000 | W164 2005 230hp 61000 | W166 2011-2015 250hp 68000
 Classe G, g class, g350, g400, g500, g63 | offroad | I 1990 280hp 95000 | II 2018 480hp 185000
 Classe R | mpv | 2006-2013 230hp 58000
-Classe V, v class, viano, v220, v250, v300 | van | W639 2003 160hp 46000 | W447 2014 190hp 69000
+Viano* | van | 2003-2014 160hp 46000
+Classe V, v class, v220, v250, v300 | van | 2014 190hp 69000
 Classe X | offroad | 2017-2020 210hp 52000
-SLK, slc, classe slk | sports | R170 1996 180hp 37000 | R171 2004 210hp 44000 | R172 2011-2020 210hp 49000
+SLK, classe slk / SLC | sports | R170 1996 180hp 37000 | R171 2004 210hp 44000 | R172 2011-2020 210hp 49000
 SL, classe sl | sports | R129 1989 270hp =22000 | R230 2001 330hp 110000 | R231 2012 400hp 125000
 AMG GT | sports | 2014 530hp 160000
 EQA | electric suv | 2021 200hp 54000
@@ -132,6 +137,7 @@ EQE | electric luxury | 2022 310hp 86000
 EQS | electric luxury | 2021 420hp 135000
 Citan*, classe t | combi | I 2012 95hp 22000 | II 2021 110hp 30000
 Vito | van | W638 1996 105hp 24000 | W639 2003 130hp 32000 | W447 2014 150hp 43000
+Marco Polo, vito marco polo, viano marco polo, classe v marco polo | camper | 2004 150hp 54000 | 2015 170hp 72000
 Sprinter | van | I 1995 115hp 29000 | II 2006 140hp 39000 | III 2018 155hp 50000
 
 # Opel, vauxhall
@@ -158,8 +164,8 @@ Movano* | van | A 1999 110hp 27000 | B 2010 135hp 37000
 911, 996, 997, 991, 992 | sports | G/930 1974 210hp =62000 | 964 1989 250hp =75000 | 993 1994 285hp =88000 | 996 1998 310hp =36000 | 997 2004 360hp =60000 | 991 2012 420hp 135000 | 992 2019 470hp 170000
 + GT3, gt2 | sports | 997 2006 430hp =125000 | 991 2013 490hp 185000 | 992 2021 515hp 245000
 + Turbo | sports | 996 2000 420hp =62000 | 997 2006 490hp =90000 | 991 2013 550hp 195000 | 992 2020 620hp 250000
-944, 924 | sports | 1976-1991 165hp =15000
-Boxster*, 718, 718 boxster | sports | 986 1996 225hp =17500 | 987 2005 265hp =28000 | 981 2012 290hp 64000 | 982 2016 325hp 76000
+944 / 924 | sports | 1976-1991 165hp =15000
+Boxster*, 718, 718 boxster | sports | 986 1996 225hp =17500 | 987 2005 265hp =25000 | 981 2012 290hp 64000 | 982 2016 325hp 76000
 Cayman, 718 cayman | sports | 987 2005 285hp =33000 | 981 2013 305hp 67000 | 982 2016 335hp 78000
 Cayenne | luxury | I/955/957 2002 330hp 72000 | II/958 2010 330hp 87000 | III 2018 430hp 118000
 Macan* | luxury | I 2014 310hp 80000 | II 2024 420hp 96000
@@ -171,7 +177,7 @@ Mini, cooper, one, cabrio | city | 1959-2000 50hp =9500 | R50/R52 2001 105hp 190
 + John Cooper Works, jcw | sports | R56 2006 211hp 31000 | F56 2015 231hp 39000
 + Cooper S | city | R53 2002 168hp 24000 | R56 2006 180hp 26500 | F56 2014 190hp 32500 | F66 2024 204hp 38000
 Clubman | compact | R55 2007 125hp 25000 | F54 2015-2024 145hp 33500
-Countryman*, paceman | suv | R60 2010 130hp 28500 | F60 2017 155hp 38500 | U25 2024 185hp 45000
+Countryman* / Paceman* | suv | R60 2010 130hp 28500 | F60 2017 155hp 38500 | U25 2024 185hp 45000
 
 # Smart
 Fortwo* | city | 450 1998 58hp 10500 | 451 2007 72hp 13000 | 453 2014-2024 80hp 17000

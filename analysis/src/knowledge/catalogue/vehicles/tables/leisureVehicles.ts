@@ -1,30 +1,44 @@
 /** Campers, caravans and boats, whose ranges are too many to list: most are known by make alone. Model-labelled; parseTable.ts gives the format. */
 export const LEISURE_VEHICLES = `
 # Chausson | camper
-Flash, welcome | camper | 2000-2020 130hp 46000
+Flash / Welcome | camper | 2000-2020 130hp 46000
 
 # Challenger | camper
-Genesis, mageo | camper | 2003-2020 130hp 48000
+Genesis / Mageo | camper | 2003-2020 130hp 48000
 
-# Pilote | camper
+# Pilote | camper | 1.1
 
-# Rapido | camper
+# Rapido | camper | 1.15
 
-# Hymer | camper
+# Hymer | camper | 1.3
 
-# Bürstner | camper
+# Bürstner | camper | 1.1
 
-# Benimar | camper
+# Benimar | camper | 0.9
 
-# McLouis | camper
+# McLouis | camper | 0.9
 
-# Autostar | camper
+# Autostar | camper | 1.15
 
 # Bavaria | camper
 
 # Dethleffs | camper
 
-# Carthago | camper
+# Carthago | camper | 1.6
+
+# Itineo | camper
+
+# Fleurette | camper | 1.2
+
+# Roller Team | camper | 0.9
+
+# Rimor | camper | 0.85
+
+# Elnagh | camper | 0.9
+
+# Carado | camper | 0.9
+
+# Knaus | camper
 
 # Adria | camper
 
@@ -35,16 +49,19 @@ Genesis, mageo | camper | 2003-2020 130hp 48000
 # Font Vendôme | camper
 
 # Westfalia | camper
-Marco Polo, nugget, jules verne | camper | I 2004 150hp 54000 | II 2015 170hp 70000
+Jules Verne / Kepler | camper | I 2004 150hp 54000 | II 2015 170hp 70000
 
 # Caravelair | caravan
-Antares, alba | caravan | 2003 0hp 15500
+Antares / Alba | caravan | 2003 0hp 15500
 
 # Sterckeman | caravan
-Starlett, easy | caravan | 2003 0hp 15000
+Starlett / Easy | caravan | 2003 0hp 15000
 
 # Eriba | caravan
-Touring, puck, triton, troll | caravan | 1985 0hp 26000
+Touring / Triton / Troll / Familia | prized caravan | 1975 0hp 22000
+Puck | caravan | 1960-2013 0hp =6500
+
+# Digue | caravan
 
 # Hobby | caravan
 
