@@ -9,7 +9,7 @@ export const BUNDLES = join(ROOT, 'dist');
 
 /** Compiles the workspaces into one program, `main.js`, with a chunk for each command. Libraries stay in node_modules. */
 export async function bundle(folder) {
-  const { build } = await import('esbuild');
+  const { build, stop } = await import('esbuild');
   const { dependencies } = JSON.parse(readFileSync(join(ROOT, 'package.json'), 'utf8'));
   await build({
     absWorkingDir: ROOT,
@@ -21,5 +21,5 @@ export async function bundle(folder) {
     format: 'esm',
     platform: 'node',
     target: 'node20.20',
-  });
+  }).finally(stop);
 }

@@ -50,7 +50,7 @@ it('the embedded server loses nothing that it acknowledged across ten kill -9', 
     expect(kept.map(({ id }) => id)).toEqual(expect.arrayContaining(ids));
     expect(ledger.entries.filter(({ reason }) => reason === 'purchase').length).toBeGreaterThanOrEqual(purchases);
   }
-}, 900_000);
+});
 
 it('a second process on its folder is refused, and the first goes on', async () => {
   const buyer = await signIn(await launch(CLI, ['serve'], storage.env).url());
@@ -60,7 +60,7 @@ it('a second process on its folder is refused, and the first goes on', async () 
     expect(await launch(CLI, args, storage.env).ended).toMatchObject({ code: 1, output: expect.stringContaining('Another process') });
   }
   expect((await buyer.analyse()).ad.latestStatus).toBe('ready');
-}, 300_000);
+});
 
 it('a first start that is killed while it creates the database does not spoil the next', async () => {
   const env = { ...storage.env, DATA_DIR: join(storage.env.DATA_DIR, 'new') };
@@ -72,4 +72,4 @@ it('a first start that is killed while it creates the database does not spoil th
 
   const buyer = await signIn(await launch(CLI, ['serve'], env).url());
   expect((await buyer.analyse()).ad.latestStatus).toBe('ready');
-}, 300_000);
+});

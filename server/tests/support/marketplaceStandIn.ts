@@ -7,12 +7,10 @@ export function adPage(fields = {}) {
   return `<html><body><script id="__NEXT_DATA__" type="application/json">${JSON.stringify({ props: { pageProps: { ad } } })}</script></body></html>`;
 }
 
-const notFound = response => response.writeHead(404).end();
-
 /** A marketplace on loopback. `publish` gives a link whose page is answered by `respond`, and counts its visits. */
 export function useMarketplace() {
   const pages = new Map();
-  const server = createServer((request, response) => (pages.get(request.url) ?? notFound)(response));
+  const server = createServer((request, response) => pages.get(request.url)(response));
   beforeAll(() => once(server.listen(0, '127.0.0.1'), 'listening'));
   afterAll(() => server.close().closeAllConnections());
 
