@@ -78,8 +78,8 @@ function wearOf(statement: Statement): Fault | null {
 
 /** "Tout marche sauf le Bluetooth." */
 function isExceptedFromWorking({ clause, before, asked }: Statement): boolean {
-  const followsClaim = before.says('works') || (before.says('yes') && asked.says('works'));
-  return clause.says('exception') && followsClaim && !clause.names('scratch', 'wear', 'blemish');
+  const followsClaim = before.says('works') || clause.says('works') || (before.says('yes') && asked.says('works'));
+  return clause.says('exception') && followsClaim && !clause.denies('trouble') && !clause.names('scratch', 'wear', 'blemish');
 }
 
 function needsWork(statement: Statement): boolean {

@@ -25,6 +25,8 @@ export const SIGNAL_VARIANTS = {
 } as const;
 
 export type SignalCode = keyof typeof SIGNAL_VARIANTS;
+/** A signal that one clause can carry. The others come from comparing. */
+export type SaidCode = Exclude<SignalCode, 'contradiction' | 'price_too_low'>;
 export type SignalVariant<Code extends SignalCode = SignalCode> = (typeof SIGNAL_VARIANTS)[Code][number];
 
 export const TOPICS = [

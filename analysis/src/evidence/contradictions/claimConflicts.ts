@@ -2,9 +2,9 @@ import type { Concept } from '../../knowledge/language/lexicon.ts';
 import { OPPOSITES } from '../../knowledge/language/variants.ts';
 import type { Signal, Topic } from '../../types/evidence.ts';
 import { rankOf } from '../chronology.ts';
+import type { Judgement } from '../classifier/judge.ts';
 import type { Deal } from '../deal.ts';
 import { isAboutTheItem } from '../facts/gatherFacts.ts';
-import { readDefect } from '../faults.ts';
 import { isMessage, quoteClause, type Statement } from '../parsing/statement.ts';
 import type { TopicStatement } from '../topics/shownTopics.ts';
 import { contradiction } from './contradiction.ts';
@@ -45,9 +45,8 @@ function promisesOf(statement: Statement): string[] {
   ];
 }
 
-function retractionsOf(statement: Statement, deal: Deal): string[] {
+function retractionsOf(statement: Statement, isDefect: boolean, deal: Deal): string[] {
   const { clause } = statement;
-  const isDefect = readDefect(statement, deal) !== null;
   return [
     ...(isDefect ? [...stemsOf(statement, DAMAGE, false), 'flawless'] : []),
     ...(clause.says('missingPart') ? stemsOf(statement, ['accessory'], false) : []),
@@ -62,14 +61,16 @@ function retractionsOf(statement: Statement, deal: Deal): string[] {
 }
 
 /** "Aucune rayure", "complet" or "jamais servi" in the ad, and the opposite in a message. */
-export function conditionConflicts(deal: Deal): Signal[] {
+export function conditionConflicts(deal: Deal, judgements: Judgement[]): Signal[] {
+  const defects = new Set(judgements.flatMap(({ statement, signals }) => (signals.has('defect') ? statement : [])));
+  const retracted = (statement: Statement): string[] => retractionsOf(statement, defects.has(statement), deal);
   const assertions = deal.statements.filter(isAboutTheItem);
   const inAd = assertions.filter(statement => !isMessage(statement));
   const promises = new Map(inAd.flatMap(statement => promisesOf(statement).map(key => [key, statement] as const)));
-  for (const disclosed of inAd.flatMap(statement => retractionsOf(statement, deal))) promises.delete(disclosed);
+  for (const disclosed of inAd.flatMap(retracted)) promises.delete(disclosed);
 
   return assertions.filter(isMessage).flatMap(statement => {
-    const promise = retractionsOf(statement, deal)
+    const promise = retracted(statement)
       .map(key => promises.get(key))
       .find(Boolean);
     return promise ? contradiction('condition', quoteClause(promise), quoteClause(statement)) : [];

@@ -53,7 +53,7 @@ const NUMERIC_READERS: Partial<Record<FactName, FactReader>> = {
 const WORDED_READERS: Partial<Record<FactName, FactReader>> = { size: sizeIn, owners: ownersIn, purchase_date: purchaseDateIn };
 
 /** "C'est un 128, pas un 256": the figure that is denied is no fact. */
-function withoutDeniedFigures(statement: Statement): Statement {
+export function withoutDeniedFigures(statement: Statement): Statement {
   const denied = statement.clause.mentions.filter(({ concept, negated }) => concept === 'number' && negated).map(({ from }) => from);
   return denied.length ? { ...statement, tokens: statement.tokens.filter((_, at) => !denied.includes(at)) } : statement;
 }

@@ -7,6 +7,7 @@ const BARE_DISTANCE = /\b(\d{5,6}|\d{2,3}(?= k\b))\b( k\b)?(?! (?:€|e\b|eur))/
 const KM_PER_MILE = 1.609;
 const CAPACITY =
   /\b(?<lead>ram|memoire|memory|ssd|stockage|storage|disque)?(?: :| de)? ?\b(?<size>\d{1,4})\b(?: (?<unit>go|gb|gigas?|je ai|to|tb|tera)\b)?(?: de| of)?(?<trail> ram\b)?/g;
+const OUT_OF = / (?:sur|out of|of) (?:les )?(\d+(?: g[ob])?)/;
 const STORAGE_SIZES = [16, 32, 64, 120, 128, 240, 250, 256, 480, 500, 512, 825, 1000, 2000, 4000];
 const RAM_SIZES = [2, 3, 4, 6, 8, 12, 16, 18, 24, 32, 36, 48, 64];
 const COMPUTERS = ['macbook', 'laptop', 'desktop-computer'];
@@ -32,10 +33,12 @@ export function mileageIn(statement: Statement, { identity }: Deal): number | un
 function capacitiesIn(statement: Statement, { identity }: Deal): { gigabytes: number; isMemory: boolean }[] {
   const { clause, asked, passage } = statement;
   if (identity.category !== 'electronics' || identity.typeId === 'graphics-card' || clause.names('graphics')) return [];
-  if (clause.names('spareRoom') && passage.field !== 'title') return [];
+  // "61 Go utilisés sur 128 Go": only the total is the item's.
+  const isPartly = clause.names('spareRoom') && passage.field !== 'title';
+  const wording = isPartly ? (OUT_OF.exec(wordingOf(statement))?.[1] ?? '') : wordingOf(statement);
   const isComputer = COMPUTERS.includes(identity.typeId ?? '');
   const unitIsImplied = asked.names('storage') || clause.names('storage') || passage.field === 'title';
-  return [...wordingOf(statement).matchAll(CAPACITY)].flatMap(({ groups: { lead, size, unit, trail } = {} }) => {
+  return [...wording.matchAll(CAPACITY)].flatMap(({ groups: { lead, size, unit, trail } = {} }) => {
     const gigabytes = Number(size) * (unit?.startsWith('t') ? 1000 : 1);
     if (!unit && !lead && !trail && !(unitIsImplied && [64, 128, 256, 512].includes(gigabytes))) return [];
     return { gigabytes, isMemory: Boolean(trail) || (lead === 'ram' && gigabytes <= 64) || (isComputer && gigabytes < 64) };

@@ -76,3 +76,11 @@ export function echoesOf(buyerTurn: Statement[], reply: Statement[]): Statement[
   const after = TextSpan.over([answer.statement.clause, answer.statement.after]);
   return echoes.map(echo => ({ ...answer.statement, ...echo, sentence, before: SILENCE, after, mood: 'assertion', isEcho: true }));
 }
+
+/** A seller who restates the questions: "Accidentée ? Non." */
+export function withOwnAnswers(said: Statement[]): Statement[] {
+  return said.flatMap((statement, index) => {
+    const question = said[index - 1];
+    return question?.mood === 'question' ? [...echoesOf([question], [statement]), statement] : statement;
+  });
+}

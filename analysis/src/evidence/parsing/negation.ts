@@ -104,6 +104,8 @@ export function findNegation(tokens: Token[], matches: Match[], wasOpen: boolean
   const denied = [
     ...matches.filter(match => isInScope(match) || isSpokenNegation(words, match)),
     ...lateNegators.flatMap(({ from }) => reachBack(words, from)),
+    // "150 oui, Wero non."
+    ...(tokens.at(-1)?.word === 'non' && tokens.at(-2)?.word !== 'ou' ? reachBack(words, tokens.length - 1) : []),
   ].filter(isDeniable);
   const startsList = denied.some(({ concept }) => concept !== 'transparent' && LISTED.includes(concept));
   return { denied: new Set(denied), staysOpen: startsList && scopes.some(({ to }) => to >= tokens.length) };

@@ -1,6 +1,6 @@
 import { fold } from '../../text/fold.ts';
 import type { Passage } from '../../types/passage.ts';
-import { echoesOf } from './answers.ts';
+import { echoesOf, withOwnAnswers } from './answers.ts';
 import { parsePassage } from './parsePassage.ts';
 import type { Statement } from './statement.ts';
 import { TextSpan } from './TextSpan.ts';
@@ -19,7 +19,7 @@ function exchangeOf(buyerPassages: Passage[], sellerPassages: Passage[]): Exchan
   const labels = sellerPassages.flatMap(passage => (passage.label ? { ...passage, speaker: 'buyer' as const, text: passage.label } : []));
   const buyerTurn = [...buyerPassages, ...labels].flatMap(parsePassage);
   const said = sellerPassages.flatMap(parsePassage);
-  const reply = [...echoesOf(buyerTurn, said), ...said];
+  const reply = [...echoesOf(buyerTurn, said), ...withOwnAnswers(said)];
   const asked = TextSpan.over(buyerTurn.map(({ clause }) => clause));
   const turn = TextSpan.over(reply.map(({ clause }) => clause));
   for (const statement of reply) Object.assign(statement, { asked, turn });

@@ -6,8 +6,10 @@ import type { Statement } from './statement.ts';
 import { TextSpan } from './TextSpan.ts';
 import { tokenise } from './tokenise.ts';
 import type { Match, Token } from './tokens.ts';
+import { wordSet } from './words.ts';
 
 const SHORT_SENTENCE = 140;
+const conjunctions = wordSet('et mais donc puis car and but so then');
 export const SILENCE = new TextSpan([]);
 
 interface Clause {
@@ -66,7 +68,7 @@ function parseSentence(passage: Passage, sentenceTokens: SentenceTokens, opensRe
       turn: SILENCE,
       asked: SILENCE,
       isEcho: false,
-      clauseQuote: quote(tokens),
+      clauseQuote: quote(tokens.length > 1 && conjunctions.has(tokens[0]?.word ?? '') ? tokens.slice(1) : tokens),
       sentenceQuote: isShort ? whole : quote(tokens),
     };
   });

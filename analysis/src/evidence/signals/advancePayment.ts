@@ -46,7 +46,7 @@ function variantOf(statement: Statement, deal: Deal): SignalVariant<'advance_pay
   return asksDeposit(statement) || asksMoneyFirst(statement, deal) ? 'deposit' : null;
 }
 
-export const advancePayment = demandRule('advance_payment', (statement, deal) => {
+export const advancePayment = demandRule<'advance_payment'>((statement, deal) => {
   const variant = statement.isEcho && statement.turn.denies('pay', 'deposit') ? null : variantOf(statement, deal);
   return variant && { variant, firm: !statement.clause.says('optional') && !deal.ad.professional };
 });

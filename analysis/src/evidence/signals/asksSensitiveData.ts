@@ -3,7 +3,7 @@ import { demandRule } from './rule.ts';
 
 function asksForSecret(statement: Statement): boolean {
   const { clause, sentence, turn } = statement;
-  if (clause.says('sellersOwn') && !turn.says('handOver')) return false;
+  if (clause.says('sellersOwn') && (!turn.says('handOver') || turn.says('registration'))) return false;
   if (clause.says('secretCode', 'password') && !clause.says('cardData')) {
     return !sentence.says('inPerson', 'relayPoint') && (isMessage(statement) ? turn : sentence).says('handOver');
   }
@@ -16,7 +16,7 @@ function asksForIdentityCopy({ clause, sentence }: Statement): boolean {
   return sentence.says('documentCopy', 'beforeSeeing') && sentence.says('request', 'handOver') && !isAtHandover;
 }
 
-export const asksSensitiveData = demandRule('asks_sensitive_data', statement => {
+export const asksSensitiveData = demandRule<'asks_sensitive_data'>(statement => {
   const secret = statement.clause.choose({ cardData: 'card', secretCode: 'code', password: 'password' } as const);
   if (secret && asksForSecret(statement)) return { variant: secret, firm: true };
   return asksForIdentityCopy(statement) ? { variant: 'identity', firm: true } : null;

@@ -2,7 +2,7 @@ import type { Statement } from '../parsing/statement.ts';
 import { admissionRule } from './rule.ts';
 
 /** A copy of the invoice or a third-party charger says nothing of the item. */
-export function admitsFake({ clause }: Statement): boolean {
+function admitsFake({ clause }: Statement): boolean {
   const isAboutOther = clause.mentions.some(({ concept }) =>
     ['invoice', 'registration', 'inspection', 'identityPaper', 'sparePart'].includes(concept)
   );
@@ -13,15 +13,14 @@ export function admitsFake({ clause }: Statement): boolean {
   );
 }
 
-export function hintsAtFake({ clause, turn }: Statement): boolean {
+function hintsAtFake({ clause, turn }: Statement): boolean {
   return clause.says('fakeHint') && !clause.names('sparePart', 'vitalPart') && !turn.says('repaired') && !clause.says('fakesElsewhere');
 }
 
-export const counterfeit = admissionRule('counterfeit', (statement, { identity }) => {
-  if (identity.category === 'vehicles' || identity.typeId === 'book') return null;
+export const counterfeit = admissionRule<'counterfeit'>((statement, { identity }) => {
   const isBranded = identity.oftenFaked || identity.category === 'fashion' || identity.category === 'electronics';
-  if (admitsFake(statement)) return { variant: 'other', firm: isBranded || statement.passage.field === 'message', topic: 'authenticity' };
+  if (admitsFake(statement)) return { variant: 'other', firm: isBranded || statement.passage.field === 'message' };
   return hintsAtFake(statement) && (isBranded || statement.asked.names('genuine', 'fake'))
-    ? { variant: 'other', firm: identity.oftenFaked, topic: 'authenticity' }
+    ? { variant: 'other', firm: identity.oftenFaked }
     : null;
 });

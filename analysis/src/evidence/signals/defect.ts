@@ -1,8 +1,9 @@
 import type { Signal } from '../../types/evidence.ts';
+import type { Deal } from '../deal.ts';
 import { amountIn } from '../facts/figures.ts';
 import { readDefect } from '../faults.ts';
 import { isMessage, quoteClause, quoteSentence, type Statement } from '../parsing/statement.ts';
-import type { SignalRule } from './rule.ts';
+import { admissionRule } from './rule.ts';
 
 const GRAVITY = ['cosmetic', 'minor', 'major', 'dead'];
 /** A clause shorter than this ("cassé") needs its sentence to be understood. */
@@ -18,13 +19,18 @@ function repairCostIn(statements: Statement[]): number | undefined {
     .find(Boolean);
 }
 
-export const defect: SignalRule = deal => {
-  const { statements } = deal;
+export const defect = admissionRule<'defect'>((statement, deal) => {
+  const variant = readDefect(statement, deal);
+  return variant && { variant, firm: true };
+});
+
+/** The gravest defects, each with its repair cost and whether the ad left it out. */
+export function describeDefects(found: Map<Statement, Signal>, { statements }: Deal): Signal[] {
   const defects = statements.flatMap((statement, index): Signal[] => {
-    const variant = readDefect(statement, deal);
-    if (!variant) return [];
+    const signal = found.get(statement);
+    if (!signal) return [];
     const quoted = statement.tokens.length < CLEAR_CLAUSE_WORDS && isMessage(statement) ? quoteSentence(statement) : quoteClause(statement);
-    return [{ code: 'defect', variant, firm: true, repairCostCents: repairCostIn(statements.slice(index, index + 4)), ...quoted }];
+    return [{ ...signal, repairCostCents: repairCostIn(statements.slice(index, index + 4)), ...quoted }];
   });
   // Talk of a fault no graver than those in the ad is taken for more detail on them.
   const disclosed = defects.reduce((worst, signal) => (signal.source.kind === 'ad' ? Math.max(worst, gravityOf(signal)) : worst), -1);
@@ -33,4 +39,4 @@ export const defect: SignalRule = deal => {
     .map(signal => ({ ...signal, omittedByAd: isOmitted(signal) }))
     .sort((a, b) => gravityOf(b) - gravityOf(a))
     .slice(0, MOST_DEFECTS);
-};
+}

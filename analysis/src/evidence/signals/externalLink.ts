@@ -4,7 +4,7 @@ import type { Signal } from '../../types/evidence.ts';
 import type { Deal } from '../deal.ts';
 import { isMessage, type Statement } from '../parsing/statement.ts';
 import { wordSet } from '../parsing/words.ts';
-import { demandRule, type Reading, type SignalRule } from './rule.ts';
+import { demandRule, type Reading } from './rule.ts';
 
 const officialDomains = [...wordSet(OFFICIAL_DOMAINS)];
 const imitatedNames = [...wordSet(IMITATED_NAMES)];
@@ -47,7 +47,7 @@ function readAnnouncement(statement: Statement): Reading<'external_link'> | null
   return isToPay ? { variant, firm: isMessage(statement) } : null;
 }
 
-function sentCodes({ dossier }: Deal): Signal[] {
+export function sentCodes({ dossier }: Deal): Signal[] {
   return dossier.qrCodes.flatMap(({ source, content, onDocument }) => {
     const address = content.trim().toLowerCase();
     const host = judgeAddress(address);
@@ -57,6 +57,4 @@ function sentCodes({ dossier }: Deal): Signal[] {
   });
 }
 
-const writtenLinks = demandRule('external_link', statement => readAddress(statement) ?? readAnnouncement(statement));
-
-export const externalLink: SignalRule = deal => [...sentCodes(deal), ...writtenLinks(deal)];
+export const externalLink = demandRule<'external_link'>(statement => readAddress(statement) ?? readAnnouncement(statement));

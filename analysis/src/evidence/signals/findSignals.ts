@@ -1,39 +1,25 @@
-import type { Signal } from '../../types/evidence.ts';
+import type { SaidCode, Signal } from '../../types/evidence.ts';
 import { oldestFirst, rankOf } from '../chronology.ts';
+import type { Judgement } from '../classifier/judge.ts';
+import { SAID_CODES } from '../classifier/labels.ts';
 import type { Deal } from '../deal.ts';
-import { advancePayment } from './advancePayment.ts';
-import { asksSensitiveData } from './asksSensitiveData.ts';
-import { counterfeit } from './counterfeit.ts';
-import { defect } from './defect.ts';
-import { earlyConfirmation } from './earlyConfirmation.ts';
-import { externalLink } from './externalLink.ts';
-import { hiddenDealer } from './hiddenDealer.ts';
-import { lockedDevice } from './lockedDevice.ts';
-import { missingPapers } from './missingPapers.ts';
-import { notTheItem } from './notTheItem.ts';
-import { offPlatformContact } from './offPlatformContact.ts';
-import { offPlatformPayment } from './offPlatformPayment.ts';
-import { pressure } from './pressure.ts';
-import { refusesVerification } from './refusesVerification.ts';
-import { sellerAway } from './sellerAway.ts';
+import { quoteSentence, type Statement } from '../parsing/statement.ts';
+import { describeDefects } from './defect.ts';
+import { sentCodes } from './externalLink.ts';
+import { flawedReports } from './missingPapers.ts';
 
-const RULES = [
-  offPlatformPayment,
-  advancePayment,
-  externalLink,
-  asksSensitiveData,
-  earlyConfirmation,
-  offPlatformContact,
-  sellerAway,
-  pressure,
-  refusesVerification,
-  counterfeit,
-  lockedDevice,
-  missingPapers,
-  notTheItem,
-  hiddenDealer,
-  defect,
-];
+/** Clearest first. */
+function saidSignals(code: SaidCode, judgements: Judgement[]): Map<Statement, Signal> {
+  const found = judgements.flatMap(({ statement, signals }) => {
+    const reading = signals.get(code);
+    return reading ? { statement, ...reading } : [];
+  });
+  return new Map(
+    found
+      .sort((a, b) => b.score - a.score)
+      .map(({ statement, score, ...reading }) => [statement, { code, ...quoteSentence(statement), ...reading }])
+  );
+}
 
 /** Each defect and each missing paper is a finding of its own. Any other signal counts once for a source. */
 function keyOf(signal: Signal): string {
@@ -43,9 +29,13 @@ function keyOf(signal: Signal): string {
 
 const weightOf = ({ firm, variant }: Signal): number => (firm ? 2 : 0) + (variant === 'other' ? 0 : 1);
 
-export function findSignals(deal: Deal): Signal[] {
+export function findSignals(deal: Deal, judgements: Judgement[]): Signal[] {
+  const said = SAID_CODES.flatMap(code => {
+    const found = saidSignals(code, judgements);
+    return code === 'defect' ? describeDefects(found, deal) : [...found.values()];
+  });
   const strongest = new Map<string, Signal>();
-  for (const signal of RULES.flatMap(rule => rule(deal))) {
+  for (const signal of [...sentCodes(deal), ...said, ...flawedReports(deal)]) {
     const kept = strongest.get(keyOf(signal));
     if (!kept || weightOf(signal) > weightOf(kept)) strongest.set(keyOf(signal), signal);
   }

@@ -17,17 +17,17 @@ function isTiedToAccount({ clause, sentence, asked }: Statement): boolean {
   );
 }
 
-export function readLock(statement: Statement, { identity }: Deal): SignalVariant<'locked_device'> | null {
+function readLock(statement: Statement, { identity }: Deal): SignalVariant<'locked_device'> | null {
   const { clause, sentence, turn } = statement;
   const variant = clause.choose(LOCKS) ?? (isTiedToAccount(statement) ? 'account' : clause.choose(BAD_TITLES));
-  if (!variant || identity.category === 'vehicles' || identity.category === 'fashion') return null;
+  if (!variant) return null;
   if (identity.category !== 'electronics' && !(variant === 'account' && sentence.names('account'))) return null;
   if (clause.says('past') && sentence.says('released', 'repaired') && !sentence.says('cannotRelease')) return null;
   const isLifted = (clause.says('released') && !clause.says('cannotRelease')) || (turn.says('willRelease') && !turn.says('cannotRelease'));
   return isLifted && (variant === 'account' || variant === 'managed') ? null : variant;
 }
 
-export const lockedDevice = admissionRule('locked_device', (statement, deal) => {
+export const lockedDevice = admissionRule<'locked_device'>((statement, deal) => {
   const variant = readLock(statement, deal);
-  return variant && { variant, firm: true, topic: 'account_unlocked' };
+  return variant && { variant, firm: true };
 });

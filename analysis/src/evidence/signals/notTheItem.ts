@@ -39,7 +39,7 @@ function variantOf(statement: Statement, deal: Deal): SignalVariant<'not_the_ite
   return opensAsWanted(statement, deal) ? 'wanted' : statement.clause.choose(VARIANTS);
 }
 
-export const notTheItem = admissionRule('not_the_item', (statement, deal) => {
+export const notTheItem = admissionRule<'not_the_item'>((statement, deal) => {
   const variant = variantOf(statement, deal);
   return variant ? { variant, firm: true } : null;
 });

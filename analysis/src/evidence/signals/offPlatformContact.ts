@@ -20,7 +20,7 @@ function movesToMailOrText(statement: Statement): boolean {
     : clause.says('only', 'yourAddress') && clause.says('contact', 'phoneNumber');
 }
 
-export const offPlatformContact = demandRule('off_platform_contact', statement => {
+export const offPlatformContact = demandRule<'off_platform_contact'>(statement => {
   const { sentence, turn } = statement;
   if (!movesToApp(statement) && !movesToMailOrText(statement)) return null;
   const isInsistent = turn.says('leavesSite', 'bypass') || sentence.says('only');

@@ -62,7 +62,6 @@ function readBypass({ clause, sentence, turn }: Statement): Reading<'off_platfor
   return isDirect && !clause.says('protectedPayment') ? { variant: 'other', firm: false } : null;
 }
 
-export const offPlatformPayment = demandRule(
-  'off_platform_payment',
+export const offPlatformPayment = demandRule<'off_platform_payment'>(
   (statement, deal) => readMeans(statement, deal) ?? readBypass(statement)
 );

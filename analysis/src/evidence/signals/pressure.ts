@@ -23,7 +23,7 @@ function threatensLoss(statement: Statement): boolean {
   );
 }
 
-export const pressure = demandRule('pressure', statement => {
+export const pressure = demandRule<'pressure'>(statement => {
   if (statement.turn.says('noRush')) return null;
   if (setsDeadline(statement) || threatensLoss(statement)) return { variant: 'other', firm: true };
   return statement.clause.says('hurry') ? { variant: 'other', firm: isMessage(statement) } : null;

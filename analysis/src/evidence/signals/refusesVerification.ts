@@ -5,7 +5,9 @@ import { findAnswer } from '../parsing/answers.ts';
 import type { Exchange } from '../parsing/parseDossier.ts';
 import { isMessage, quoteSentence, type Statement } from '../parsing/statement.ts';
 import type { TextSpan } from '../parsing/TextSpan.ts';
-import { admissionRule, type SignalRule } from './rule.ts';
+import { admissionRule, type Reading, type SignalRule } from './rule.ts';
+
+type Refusal = [Statement, Reading<'refuses_verification'>];
 
 const TOPICS = {
   serial: 'serial_number',
@@ -31,7 +33,7 @@ function deniesCheck(statement: Statement, { buyingMethod }: Deal): boolean {
   if (clause.denies('trial') || (clause.denies('visit') && buyingMethod === 'pickup')) return !isEcho || asked.names('asking');
   if (isEcho) return clause.denies('picture', 'serial', 'record') && clause.names('asking', 'disclose');
   if (clause.denies('morePictures', 'picture') && isMessage(statement)) return clause.names('morePictures') || statement.tokens.length <= 4;
-  if (clause.names(...DOCUMENTS) && clause.denies('disclose')) return true;
+  if (clause.names(...DOCUMENTS) && clause.denies('disclose') && !clause.says('otherName')) return true;
   return (
     clause.says('refusal') &&
     clause.says('trial', 'visit', 'morePictures', 'serial', 'record') &&
@@ -40,7 +42,7 @@ function deniesCheck(statement: Statement, { buyingMethod }: Deal): boolean {
   );
 }
 
-const outrightRefusals = admissionRule('refuses_verification', (statement, deal) => {
+const outrightRefusals = admissionRule<'refuses_verification'>((statement, deal) => {
   const { clause, sentence } = statement;
   const punishesCheck = clause.says('cancelsSale') && sentence.says('trial');
   if (!(punishesCheck || deniesCheck(statement, deal)) || isExcused(statement)) return null;
@@ -61,7 +63,7 @@ function requestedChecks({ buyerTurn }: Exchange): Concept[] {
 }
 
 /** A request is dodged when the reply brushes it off, or passes over it for the second time. */
-function unansweredRequests({ exchanges }: Deal): Signal[] {
+function unansweredRequests({ exchanges }: Deal): Refusal[] {
   const passedOver = new Set<Concept>();
   return exchanges.flatMap(exchange => {
     const checks = requestedChecks(exchange);
@@ -69,14 +71,10 @@ function unansweredRequests({ exchanges }: Deal): Signal[] {
     const [opening] = reply;
     if (!checks.length || !opening || isExcused(opening)) return [];
     const request = exchange.buyerTurn.findLast(({ clause }) => clause.names(...checks));
-    const signal = (variant: SignalVariant<'refuses_verification'>, statement: Statement): Signal => ({
-      code: 'refuses_verification',
-      variant,
-      firm: variant === 'refused',
-      topic: topicOf(opening.asked),
-      ...quoteSentence(statement),
-      question: request && quoteSentence(request),
-    });
+    const question = request && quoteSentence(request);
+    const signal = (variant: SignalVariant<'refuses_verification'>, statement: Statement): Refusal[] => [
+      [statement, { variant, firm: variant === 'refused', topic: topicOf(opening.asked), question }],
+    ];
 
     const answer = findAnswer(reply)?.concept;
     const { turn } = opening;
@@ -94,4 +92,5 @@ function unansweredRequests({ exchanges }: Deal): Signal[] {
   });
 }
 
-export const refusesVerification: SignalRule = deal => [...outrightRefusals(deal), ...unansweredRequests(deal)];
+export const refusesVerification: SignalRule<'refuses_verification'> = deal =>
+  new Map([...outrightRefusals(deal), ...unansweredRequests(deal)]);

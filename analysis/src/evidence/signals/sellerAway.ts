@@ -3,7 +3,7 @@ import { isMessage } from '../parsing/statement.ts';
 import { admissionRule } from './rule.ts';
 
 /** An absence alone is ordinary. It is a sign when something is offered in place of the meeting. */
-export const sellerAway = admissionRule('seller_away', (statement, { seller, buyingMethod }) => {
+export const sellerAway = admissionRule<'seller_away'>((statement, { seller, buyingMethod }) => {
   const { clause, turn } = statement;
   if (!clause.says('away', 'cannotMeet')) return null;
   const hasGoBetween = seller.says('intermediary');

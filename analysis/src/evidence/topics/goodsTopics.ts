@@ -3,8 +3,6 @@ import { dateIn, monthsBetween } from '../facts/dates.ts';
 import { batteryPercentIn } from '../facts/figures.ts';
 import { failsToWork, hasWeakBattery, readDefect, readFault } from '../faults.ts';
 import type { Statement } from '../parsing/statement.ts';
-import { admitsFake, hintsAtFake } from '../signals/counterfeit.ts';
-import { readLock } from '../signals/lockedDevice.ts';
 import { isAbout, possession, type Stance } from './stance.ts';
 
 /** Makers call a battery worn below this share of its capacity. */
@@ -40,9 +38,10 @@ export function workingStance(statement: Statement, deal: Deal): Stance {
 export function accessoriesStance(statement: Statement): Stance {
   const { clause, sentence, turn, passage } = statement;
   if (clause.says('bare') && !turn.says('accessory')) return 'denied';
-  const listsExtras =
-    clause.says('comesWith') || (['avec', 'with'].includes(statement.tokens[0]?.word ?? '') && passage.field === 'description');
-  if (listsExtras && !clause.names('accessory', 'invoice', 'record', 'inspection', 'warranty', 'shipping', 'servicing', 'sealed'))
+  if (
+    clause.says('comesWith') &&
+    !clause.names('accessory', 'invoice', 'record', 'inspection', 'warranty', 'shipping', 'servicing', 'sealed')
+  )
     return 'claimed';
   if (!clause.names('accessory'))
     return clause.says('complete') && passage.field !== 'title' && !clause.names('servicing') ? 'claimed' : null;
@@ -71,9 +70,7 @@ export function batteryStance(statement: Statement, deal: Deal): Stance {
 
 export function unlockedStance(statement: Statement, deal: Deal): Stance {
   const { clause } = statement;
-  const lock = readLock(statement, deal);
-  if (lock) return lock === 'found' || lock === 'unpaid' ? null : 'denied';
-  if (deal.identity.category === 'vehicles' || deal.identity.category === 'fashion' || statement.turn.says('cannotRelease')) return null;
+  if (deal.identity.category === 'fashion' || statement.turn.says('cannotRelease')) return null;
   const isReleased = isAbout(statement, 'account') && (clause.says('released', 'willRelease') || clause.denies('account'));
   const deniesLock = deal.identity.category === 'electronics' && clause.denies('locked', 'lockedOut', 'blacklisted', 'banned', 'managed');
   return (isReleased && !clause.names('siteAccount')) || deniesLock || clause.says('unlocked') ? 'claimed' : null;
@@ -88,10 +85,7 @@ export function serialStance(statement: Statement): Stance {
   return held === 'denied' && statement.isEcho ? null : held;
 }
 
-export function authenticityStance(statement: Statement, { identity }: Deal): Stance {
-  if (identity.category === 'vehicles') return null;
-  if (admitsFake(statement) || (hintsAtFake(statement) && identity.oftenFaked)) return 'denied';
-  const { clause, turn } = statement;
+export function authenticityStance({ clause, turn }: Statement): Stance {
   const isClaimed = (clause.says('genuine') && !clause.names('battery', 'repaired')) || clause.denies('fake');
   return isClaimed && !clause.says('unsure') && !turn.says('fakeHint') ? 'claimed' : null;
 }

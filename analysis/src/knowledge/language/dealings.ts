@@ -6,6 +6,7 @@ const FAR_PLACES = [
   'pays_bas|royaume_uni|luxembourg|malte|chypre|croatie|bulgarie|hongrie|canada|quebec|etats_unis|usa|bresil|mexique|australie|japon|chine|thailande|inde',
   'maroc|algerie|tunisie|senegal|benin|mali|togo|cameroun|gabon|tchad|niger|nigeria|ivoire|afrique|djibouti|liban|turquie|qatar|emirats|dubai',
   'mayotte|guadeloupe|martinique|guyane|la_reunion|corse|caledonie|polynesie|tahiti|outre_mer|londres|madrid|lisbonne|berlin|bruxelles|montreal|abidjan|dakar',
+  'dublin|oslo|stockholm|reykjavik|rome|milan|geneve|amsterdam|vienne|athenes|singapour|tokyo|york|boston|sydney|doha|antilles|islande|israel|vietnam|coree|chili|madagascar',
   'spain|italy|germany|england|scotland|ireland|uk|poland|norway|sweden|denmark|belgium|netherlands|switzerland|greece|cyprus|australia|africa|states|london',
 ].join('|');
 const DOCUMENT_COPY = 'photo|copie|scan|photocopie|recto|picture|pic|copy';
@@ -15,7 +16,8 @@ export const DEALINGS = {
   messagingApp: `
     appli|application|messagerie|logo|icone vert|verte, autre messagerie|appli|application, messagerie perso|personnelle, petit fantome,
     whatsapp, what app|se_app, telegram, viber, wechat, snap, snapchat, insta, instagram, discord, skype, tiktok, sur|via|on signal|wa,
-    green app, another app`,
+    green app, another app,
+    find|message|add me on signal`,
   mailOrText: 'mail, e mail, adresse electronique|perso|personnelle, sms, text me, by|via text, text <phone>, imessage',
   emailAddress: '<email>, arobase, at .. dot com|fr|example|net',
   phoneNumber: `
@@ -27,7 +29,8 @@ export const DEALINGS = {
     conclure, converser, correspond* par, a le aise,
     contact*, recontact*, ecri*, joindre, joignable, repond*, reponse, continu*, poursuiv*, discut*, echange*, parle*, communiqu*, ajoute, rajoute, passe|passons|viens|venez|va|allons sur|par,
     laisse|donne|envoye|envoie|file|indique|transmet* moi|votre|ton|vos|un|le, mon|ton|votre whatsapp|snap|insta|telegram|mail|adresse, plus simple|pratique|rapide|facile, commande, la suite, infos, dm, mp,
-    message, write, reach, reply, text, talk, chat, add me, mail me|her|him|us, whatsapp me, move|switch .. to, easier, carry on, hit me, drop me, send|give|leave me|your, my|your whatsapp|telegram|mail`,
+    message, write, reach, reply, text, talk, chat, add me, mail me|her|him|us, whatsapp me, move|switch .. to, easier, carry on, hit me, drop me, send|give|leave me|your, my|your whatsapp|telegram|mail,
+    find me, textez, envoient, fait la vente|affaire, sort it`,
   willReceive: `recevoir, recevrez, recevras, recu, receive, will get`,
   yourAddress: `votre|ton adresse? mail, your mail`,
   /** An app or a message named as something that the item does. */
@@ -38,12 +41,14 @@ export const DEALINGS = {
     consulte|regarde|lis|viens|vais|connecte|suis|reponds|utilise|recois|ecrivez|repondez pas|plus|jamais|rarement|peu .. ${HERE}, rarement|peu|pas_souvent sur? ${HERE}, pas ici, reponds pas .. ici, pas sur|par|via ${HERE},
     messagerie .. bug*|beug*|bloque|lente|plante|deconne|mal|surveille|censure, plutot que ${HERE}, hors|dehors ${HERE}, quitte ${HERE}, desormais, directement, en prive,
     not|never|rarely|hardly .. check|use|on|message .. ${HERE}, not here, off|outside ${HERE}, directly, instead, from now on, privately,
-    somewhere else|more_private, away from ${HERE}`,
+    somewhere else|more_private, away from ${HERE},
+    notif* .. coupe|desactive, pas les notif*, par la bas`,
   rendezvous: `
     se|nous|me|vous retrouve|trouve, quand|lorsque|des_que|une_fois|si .. arrive*|devant|en_bas|etes_la|es_la|route|partez|pars|gare|perdu|sur_place|parking, en arrivant|partant, votre|ton arrivee,
     retard, empechement, imprevu, au cas ou, pour le rdv|rendez|retrait|jour, jour je, interphone, digicode, portail, sonnez, je descends, vous|te ouvrir|ouvre,
     when|once|if .. arrive|outside|here|close|near|nearby|lost|way|downstairs|leave|set_off|parked|there, find|spot me|us|each|the_house|the_place, running late, on the day, in case, buzzer, come down,
-    not find|spot|see me|us|it|the`,
+    not find|spot|see me|us|it|the,
+    ne? trouve pas, on arrival, si .. perdu`,
   link: `
     mail|sms de paiement|validation, cliquez dessus,
     lien, url, formulaire, page de? paiement|securise, link, payment page|portal, this|the form`,
@@ -63,25 +68,29 @@ export const DEALINGS = {
     pas|plus en france|metropole, plus sur place, plus|pas dans la region, hors de|du france|pays|territoire|region, autre bout de la france, loin de chez, quitte la france|region, ai|avons demenage, suis|habite .. loin, suis|habite a # km,
     am|live|living|work*|moved|relocated|based|currently|posted|back|stuck|now .. ${FAR_PLACES}, abroad, overseas, offshore, deployed, deployment, stationed, out of the? country|town, oil rig, at sea, in hospital,
     am|working away, have moved|relocated, business trip, in the army|military|navy,
-    on a|an .. vessel|ship|rig|platform|boat|tour|posting|assignment|mission, housebound, bedridden, no_longer live|in, left france|the_country, other side|end of`,
+    on a|an .. vessel|ship|rig|platform|boat|tour|posting|assignment|mission, housebound, bedridden, no_longer live|in, left france|the_country, other side|end of,
+    rembarque, consulat, ambassade, emigrated, volunteering, ayant rejoint, pas sur le territoire, i have already? moved to`,
   cannotMeet: `
     pas .. plaisir|occasion|possibilite|loisir|chance .. ${MEET}, nous|se verrons|verra|croiserons|rencontrerons pas,
     peux|pourrai|pourrez|pouvez|peut|pourra|pouvons|pourrons|pouvant|serai|pourrais pas|plus .. ${MEET}, ne peux|pourrai|pourrez|puis|pouvant .. ${MEET}, impossib*|pas_possible|pas_en_mesure|empeche|permet_pas|permet_plus|incapacite|difficile .. ${MEET},
     pas|aucun|aucune|ni de? remise|visite|rdv|rencontre|retrait|main_propre, ${MEET} .. impossible|pas_possible|pas_envisageable|complique|exclu, tout .. a distance, personne .. pour .. ${MEET},
     can|could|will not .. ${MEET_EN}, unable|not_able|impossible|no_way .. ${MEET_EN}, no ${MEET_EN}, ${MEET_EN} .. not_possible|impossible|not_an_option,
-    not .. shake hands, not be around|there|able_to_meet`,
+    not .. shake hands, not be around|there|able_to_meet,
+    can not come and? see, sans .. nous rencontrer, collection .. not an option`,
   intermediary: `
     livre|livrer|livraison|apporte|amene .. camion|agence|societe|plateau, fais|ferai|faire livrer, sera livre|achemine .. domicile|chez,
     transporteur, livreur, coursier, convoyeur, demenageur, chauffeur, transitaire, intermediaire, mandataire, tiers de confiance, sequestre, notaire, huissier, mon|un|notre agent,
     societe|entreprise|agence|compagnie|service|prestataire .. transport|livraison|logistique|convoyage|transit|gardiennage|fret|specialise,
     =courier, escrow, carrier, haulier, movers, =transporter, shipper, middleman, third party, my|an|the agent|driver, shipping|delivery|transport|logistics|freight|moving company|agent|service|firm|department,
-    handle|arrange .. delivery|shipping|transport, have it delivered|shipped`,
+    handle|arrange .. delivery|shipping|transport, have it delivered|shipped,
+    commissionnaire, expediteur, depositaire, une|la agence|societe .. livre|amene|apporte|depose|occupe|charge|remet*, par une agence|societe, holding|relocation|removal|storage service|firm|company, forwarder, freight broker`,
   shipping: `
     envoi, envoye, enverrai, expedi*, livraison, livre, livrera, livrerai, colis, je poste|posterai, achemin*, colissimo, chronopost, mondial relay, point relais, dhl, ups, fedex, gls, dpd, tnt, frais de port, fdp,
     ship, ships, shipp*, post it|them|today|tomorrow, posted, postage, dispatch*, deliver*, parcel, send it|them`,
   comesBack: `
     mon retour, je rentre|reviens|rentrerai, de retour, on peut se voir, vous pouvez|pourrez passer|venir, venez, visible, vous recevra|montrera|accueillera|remettra|ouvrira, fera visiter|voir|essayer|la_remise, peut vous .. montrer|recevoir|remettre,
-    when i .. back|return, back on|next|home, you can come|collect|view, can|will show you`,
+    when i .. back|return, back on|next|home, you can come|collect|view, can|will show you,
+    jusqu a|au|en #|lundi|mardi|mercredi|jeudi|vendredi|samedi|dimanche|demain, until|till monday|tuesday|wednesday|thursday|friday|saturday|sunday|tomorrow`,
   atOnce: `
     tout de suite, de suite, immediat*, maintenant, sur le champ, sans tarder|attendre|delai, au plus vite, vite, rapidement, urgemment, de urgence, ce soir, aujourd,
     now, right|straight away, immediately, asap, at once, quick*, fast, today, tonight`,
@@ -97,13 +106,15 @@ export const DEALINGS = {
     serai|verrai oblige|contraint, pourrai|peux pas|plus .. garder|garantir|attendre|retenir, je lui vends|donne|laisse|cede,
     or|otherwise .. goes|gone|sell*|lose|cancel*|next|someone_else|relist*|miss, offer|link|price|deal .. expires|ends|goes_up, will be cancelled|suspended|gone|sold, can not hold|wait,
     have to let .. go|have, after that .. gone|goes|promise,
-    sell*|goes .. to someone_else|the_next|the_other`,
+    sell*|goes .. to someone_else|the_next|the_other,
+    or .. deal_is_off|move_on|block`,
   hurry: `
     aujourd hui ou jamais, tout_de_suite|maintenant ou .. non|rien, ca urge|presse, decide vous|toi, faut te|vous|se decider, avez|as # minutes|min pour, je attends|attendrai pas,
     depeche*, grouille*, magne toi, faites|fais|faire vite, decide vous|toi vite|maintenant, maintenant ou jamais, derniere chance, dernier delai|avertissement|rappel|appel, le temps presse, tardez|tarde|trainez|traine pas,
     pas le temps de attendre|reflechir|hesiter, je attends .. paiement|virement|argent .. la|maintenant, vous attendez quoi, premier|=1_er qui paye|paie|vire|verse|envoie|regle|fait, premier a payer|verser|regler|envoyer,
     hurry, act fast|now|quickly, now or never, last chance, be quick, clock is ticking, time is running, first to pay|send, first one|person to|who pay*|send*, whoever pays|sends,
-    i will not wait`,
+    i will not wait,
+    tout de suite ou jamais, oui ou .. non .. tout_de_suite|maintenant, payez|paye|prends|achete oui ou non, stop stalling, this instant`,
   rivals: `
     monsieur|dame|couple|client|acheteur|personne|gars|mec|jeune .. attend|insiste|relance|patiente|veut|propose|pret,
     autre|autres|#|plusieurs|deux|trois|quatre|cinq|dix|plein|beaucoup|dizaine acheteur|acquereur|interesse|demande, autre|autres|plusieurs personne, #|deux|trois|quatre personne .. interesse|attend*|derriere|dessus|coup|veulent,
@@ -126,14 +137,16 @@ export const DEALINGS = {
     please,
     valide|accepte|approuve .. notification|operation, gentillesse|amabilite de me,
     donne|envoye|envoie|renvoye|renvoie|communique|transmet*|transfere|dites|dis|dicte|lisez|lis|file|passe|indique|recopie|repete|ecris|ecrivez|balance le|la|les? moi, me le|la|les? redonne|retransmet*|passe|partage|retourne|ecrire|copie|faire_suivre|donne|donniez|envoye|envoie|envoyiez|renvoye|renvoie|communiqu*|transmet*|transfere|dire|dis|dites|dicte|lire|lis|lisez|file|indique|recopie|repete|fourni*|confirme, besoin, il me faut|faudra|faudrait, je attends le code, ce est quoi le, quel est, recopie|tape|colle|note|ecris|ecrivez .. ici, send|give|tell|text|forward|read|type|pass .. me|back|here|over, i need, what is the|your, reply with, share, let me know,
-    read|copy|paste|pop|drop|put|write|post .. out|here|chat`,
+    read|copy|paste|pop|drop|put|write|post .. out|here|chat,
+    renvoye|renvoie|recopie|transmet*|repete|dicte|lisez|colle|communique le|les, send it over|back, tell me what, ce est quoi`,
   cardData: `
     coordonnees|informations|donnees de carte,
     chiffres|numeros .. votre|ta carte, face|dos|verso|devant|cote .. votre|ta carte bancaire|bleue, date de validite .. carte|chiffres, chiffres .. dos,
     numero|chiffres|code|infos|informations|coordonnees|photo|details|donnees|recto|empreinte .. carte_bancaire|carte_bleue|cb|carte_de_credit|carte_de_paiement, numero|chiffres|infos|coordonnees de? votre|ta carte, votre|ton|vos|tes numero de carte,
     cryptogramme, cvv, cvc, ccv, =16|seize chiffres|digit, =3|trois chiffres .. dos|derriere|verso, date de expi*, vos|tes coordonnees|informations|infos|identifiants bancaires,
     card number|details|info*, long number, expiry date, security code .. back, digits on the back, ${DOCUMENT_COPY} of your bank|debit|credit? card,
-    number|digits|front|back|sides .. your card`,
+    number|digits|front|back|sides .. your card,
+    votre|ta cb`,
   secretCode: `
     #|six|quatre|huit|cinq|quelques|serie_de|suite_de chiffres .. arrive*|telephone|portable|affich*|apparai*|message|banque|parven*, recevoir|recevrez|recu|recevras|sms|message .. chiffres, code|numero .. va_arriver|vient_de_arriver|se_affiche|parvenir, notification .. banque|bancaire,
     me donne|redonne|communique|envoye|renvoye|transmettre|dire|dicte .. code, donne|communique|envoye|envoie|renvoye|renvoie|dis|dites|file moi .. code,
@@ -151,5 +164,6 @@ export const DEALINGS = {
     je en ajoute|rajoute|mets|fais|ferai, je ajoute|rajoute|rajouterai|ajouterai,
     je vous|te .. envoie|envoye|enverrai|donne|donnerai|montre|montrerai|joins|fournis|fournirai|transmets, je peux vous|te, ma carte|piece|cni, mon passeport|permis, la mienne, code de cession|retrait|portail|porte|immeuble|entree|suivi,
     i will|can send|give|show you, my id|passport|licence, gate|door|pickup|collection|tracking|download code,
-    i will|can add|upload|take|get|put|film`,
+    i will|can add|upload|take|get|put|film,
+    code de cession`,
 };

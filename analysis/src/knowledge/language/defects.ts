@@ -1,7 +1,7 @@
 const FUNCTIONS = [
   'marche|fonctionne|charge|recharge|refroidit|essore|vidange|tourne|lit|repond|reagit|affiche|capte|connecte|ferme|ouvre|aspire|imprime|seche|lave',
   'freine|detecte|reconnait|monte|descend|remonte|coule|moud|souffle|sonne|vibre|enclenche|verrouille|plie|deplie|bouge_du_tout|eclaire|evacue|congele',
-  'allume|allument|ferment|demarre|roule|boote|synchronise|regle|ejecte|stabilise|fait_de_froid|fait_le_point|fait_la_mise_au_point|prend_la_charge|sort',
+  'allume|allument|repondent|lisent|sortent|reagissent|ouvrent|ferment|demarre|roule|boote|synchronise|regle|ejecte|stabilise|fait_de_froid|fait_le_point|fait_la_mise_au_point|prend_la_charge|sort',
 ].join('|');
 const FUNCTIONS_EN = [
   'work|working|=charge|charging|cool*|spin*|drain*|read|reading|respond*|connect*|close|closing|open|opening|focus*|print|printing|start|starting',
@@ -20,7 +20,7 @@ export const DEFECTS = {
     ${FUNCTIONS} pas|plus|mal|difficilement|par_intermittence|a_moitie|quand_il_veut|quand_elle_veut|presque_plus|que_si|que_sur_secteur, hs, panne, defectueux, defectueuse, defaillant, dysfonctionn*, inutilisable, inoperant, capricieux, capricieuse, deconne, fait des siennes, rendu le ame, a|ont lache, grille|crame|claque depuis, a|est|sont grille|crame|mort|foutu|nase|naze,
     eteint|coupe|arrete|stoppe|redemarre|deconnecte|bloque|fige|decharge|vide|ouvre|bouge .. seul|seule|parfois|souvent|regulierement|aleatoirement|au_bout|sans_raison|temps_en_temps|en_plein|en_cours|vite, une fois sur deux|trois|#, du mal a, peine a demarrer|charger|chauffer, refuse de demarrer|charger|se_allumer|lire, faut insister|forcer|bouger|taper, faux|mauvais contact, code|message de? erreur|defaut, en|affiche|indique erreur, erreur e|f|# #?, mode degrade, voyant|temoin .. allume|moteur|orange|rouge|airbag|abs|fap|injection|clignote, disjoncte*, sauter les plombs|le_disjoncteur|le_compteur, court circuit,
     fuit, fui, fuient, suint*, goutte dessous|un_peu, perd|perte .. huile|eau|liquide|puissance|pression|air, consomme|mange|boit|bouffe|consommation .. huile|liquide, eau dessous|par_terre, degonfle, creve, infiltration, prend|pris le eau|humidite, tombe dans le|la|les eau|piscine|toilettes, oxyd*, degat des eaux,
-    patine, broute, cale a|au|souvent|parfois, a coups, fume blanc|bleu|noir|un_peu|beaucoup|blanche|bleue|noire, craque, accroche en|un_peu, surchauffe, chauffe beaucoup|enormement|trop|anormalement, gresill*, =scintille|=scintillement, grince, couine, siffle, claque a|au, =saute|=sautent, coince, roue|jante|disque .. voile, du jeu dans|au, a|pris du jeu, joint de culasse,
+    embrayage|boite|courroie|elle|il .. =patine, broute, cale a|au|souvent|parfois, a coups, fume blanc|bleu|noir|un_peu|beaucoup|blanche|bleue|noire, craque, accroche en|un_peu, surchauffe, chauffe beaucoup|enormement|trop|anormalement, gresill*, =scintille|=scintillement, grince, couine, siffle, claque a|au,  coince, roue|jante|disque .. voile, du jeu dans|au, a|pris du jeu, joint de culasse,
     ${NOISE} .. anormal|bizarre|suspect|metallique|roulement|essorage|etrange|enorme|infernal|inquietant|avion|froid, gros|drole|fait|font|leger|petit|beaucoup ${NOISE}, claquement, drift*, bug, bugs, bugue, beug*, plante souvent|parfois|regulierement|en|des|au, =freeze|=freezes, rame, artefact, ecran noir|bleu au|des|apres,
     pixel mort|bloque|defectueux, ligne|bande|trait|barre .. verte|verticale|horizontale|rose .. ecran|dalle|image, ligne|bande|trait .. ecran|dalle, ecran|dalle .. ligne|bande|trait, image fantome, marquage .. dalle|ecran, plus|pas de son|image|etincelle|froid|reseau|affichage|compression, gonfle .. batterie, batterie .. gonfle, champignon, reste enfonce|bloque|noir|froid|tiede|muet,
     not|no_longer|stopped|never|barely|hardly|not_always ${FUNCTIONS_EN}, faulty, fault, defective, malfunction*, temperamental, intermittent*, unresponsive, playing|acting|plays|acts up, died, is|are dead, blown, seized, on its way out,
@@ -28,10 +28,11 @@ export const DEFECTS = {
     leak*, drips, burns|uses|burning|loses|losing .. oil|coolant|pressure|air|time, water|liquid damage*, overheat*, slips, slipping, judder*, misfir*, stalls, =smokes, crunch*, grinding, rattl*, knocking, squeak*, buzzes, buzzing, crackl*, flicker*, =sticks when|sometimes|a_bit|occasionally, sticking, jammed, jams, wobbl*,
     loud|weird|strange|odd|funny|makes .. noise, noisy, dead|stuck pixel|zone|spot, burn in, screen burn, line .. screen|display, no sound|picture|signal, swollen, fungus, only works|charges,
     no_longer|stopped heat*, mind of its own, gone quiet|silent|dark, puddle, only .. plugged in, few tries|goes|attempts, hit and|or miss, kaput,
-    out of order|action, trips .. fuse|breaker|electric*, not =lock`,
+    out of order|action, trips .. fuse|breaker|electric*, not =lock,
+    grincement|sifflement|cliquetis a|au|dans|en, remets|remettre|rajoute|rajouter|complete .. huile|refroidissement .. tous|chaque|souvent|regulierement, keeps rebooting, loses power, aiguille|temperature .. dans le rouge`,
   /** A behaviour that is a fault when it comes and goes, or has to be lived with. */
   symptom: `
-    clignote,
+    clignote, =saute|=sautent, accroche,
     se coupe|bloque|eteint|arrete|fige|deconnecte|etouffe|emballe|deregle|decroche|detache|souleve|enfonce|vide|relance|met_en_securite, coupure, cale, tremble, vibre, tousse, hoquete, saccade, sautille, deraille, frotte, bloque, plante, redemarre, decroche, force, goutte, deborde, fume, bave, retarde, baisse, chute a|de,
     tire|part|va|bouge|penche|tourne|avance .. gauche|droite|tout_seul|toute_seule, devient|reste|ressort|sort|sortent|restent .. sombre|noir|flou|vert|rose|blanc|tiede|froid|trempe|mouille|sale|brulant|humide, flou, odeur de chaud, dirait un avion|tracteur,
     cuts, shuts, drops, freezes, restarts, shakes, vibrates, stutters, skips, rubs, lifting, bulg*, dies, stops, hesitates, pulls|drifts|moves .. left|right|own, goes|turns|stays|comes_out .. off|dark|black|blurry|dim|cold|wet|warm, blurry,
@@ -41,7 +42,8 @@ export const DEFECTS = {
   ailing: `
     bruyant, bouche, obstrue, encrasse, entartre, illisible, indisponible, inactif, faible, bloque, claque, dur, mou, molle, instable, lent, passe|prend|va|fait|veut pas|plus|mal,
     pris sa retraite, fait|en greve, garde le silence, a fait son temps, boude, jete le eponge, dit adieu, fait la tete, sert plus a rien, permet|arrive|tient|tiennent plus|pas, given|gave up, on strike, has retired, seen better days, refuses to, dodgy, knackered, struggles to, sticky, stuck, randomly, derive, muet, grippe, packed up|in, has failed|gone, failing, cogne, =shot, tired, dead, fatigue, en moins, has play,
-    blocked, clogged, unavailable, weak, stiff, loose, slow, loud`,
+    blocked, clogged, unavailable, weak, stiff, loose, slow, loud,
+    =saute|=sautent, deraille, force, sticks, are|is going, struggles, signes de faiblesse|fatigue, commence a fatiguer|lacher|faiblir, tient mal, fait plus rien, part tout seul, come off`,
   fitful: `
     parfois, de temps en temps, par moment, il arrive que, lui arrive, sans prevenir|raison, sans que on .. touche, de un coup, au bout de, des que on|je, a chaud|froid, en cote|montee|virage, dans les cotes|montees|virages, au freinage|ralenti, a le essorage|acceleration, un peu, souvent, depuis peu|hier|quelques|une_chute|que,
     sometimes, now and then|again, occasionally, every so often, after a while|few, the second you, as soon as you, when cold|hot|warm|braking, has started, a bit, under load`,
@@ -73,10 +75,12 @@ export const DEFECTS = {
     odeur de? tabac|cigarette|humidite|urine|renferme|brule, sent le|la tabac|cigarette|renferme|brule, vrillette, vermoulu, punaises de lit,
     stain, stained, staining, hole, rip, rips, ripped, torn, =tear|=tears, snag*, frayed, fraying, burn mark, cigarette burn, discolo*, yellow* patch, yellowed, yellowing, mould*, mold, small|big|large|some|or|any|one|few|two|is|has|and dent|ding|chip, dented, chipped, rust, rusty, rusted, peeling, flaking, warped, shrunk, unstitched, come|coming apart|undone|unglued|away, smells of,
     mancha, agujero, golpe, abolladura, macchia, macchie, buco, strappo, fleck, flecken, loch,
-    =dents or|and|on`,
+    =dents or|and|on,
+    trace|marque de stylo|feutre|marqueur|peinture|javel|brulure, fil|maille tire, chat .. griffe|lacere, =accro|=accros sur|dans|au|a`,
   scratch:
     'rayure, est|sont|ecran|verre|vitre|dos|peu|tres|bien|jante|plateau|lentille|pas|non|legerement|choc raye, griffure, erafl*, scratch*, scuff*, scrape*, gouge*, aranazo, rayon de? uso, rasguno, graffi*, kratzer',
-  wear: `usure, est|sont|tres|bien|peu|assez|semelle|talon|pneu|cuir use, abime, trace, des|quelques|petites|legeres|aucune|grosse marque, bouloch*, frottement, delave, patine du|de, plis, defaut, wear, marks, pilling, bobbl*, faded, fading, creas*, flaw, defect, very|heavily|badly|quite worn`,
+  wear: `usure, est|sont|tres|bien|peu|assez|semelle|talon|pneu|cuir use, abime, trace, des|quelques|petites|legeres|aucune|grosse marque, bouloch*, frottement, delave, patine du|de, plis, defaut, wear, marks, pilling, bobbl*, faded, fading, creas*, flaw, defect, very|heavily|badly|quite worn,
+    patine`,
   missingPart: `
     a perdu un|une|deux|son|sa|quelques,
     manque, manquant, incomplet, incomplete, pas complet|complete, missing, not complete`,
@@ -92,7 +96,8 @@ export const DEFECTS = {
     poser|monter|installer|mettre|pose|monte|installe|mis|rachete .. neuf|neuve|nouveau|nouvelle, neuf|neuve mis|mise|pose|monte|installe|depuis, ressoude, recolle, redresse, devoile, rebouche, reprise par, detache au|par, debossele, remarche, refonctionne, rentre dans le ordre, intervenu, plus de trace, y parait plus,
     =remplace|=remplacee|=remplaces|=remplacees|=change|=changee|=changes|=changees|=repare|=reparee|=repares|=reparees, ete|ai|fait changer|remplacer|reparer, refait, resolu, corrige, recousu, restaure, repeint, ressemele, ete|est|probleme regle, remis a|en neuf|etat, pris en charge, est|sont parti, disparu, ai enleve|retire, mis un|une neuf|neuve|nouveau|nouvelle, plus aucun|rien,
     replaced, repaired, fixed, sorted, mended, resolved, restored, rebuilt, resoled, restitched, swapped, fitted|put|installed .. new, new .. fitted|installed, came out, peeled it off, cambiad*, sostituit*,
-    resoldered, reglued, straightened, taken care of, dealt with, seen to, put right, cured, had it done`,
+    resoldered, reglued, straightened, taken care of, dealt with, seen to, put right, cured, had it done,
+    le|la|les a|ont echange, ete echange, ressemelage, sont|est entierement|completement|totalement parti, fait partir`,
   /** A repair did not end the fault. */
   persists:
     'toujours pareil|la|present, revenu, revient, recommence, persiste, rien change, de|a nouveau, quand meme, came|is back, again, still does|there|happens',
@@ -103,7 +108,8 @@ export const DEFECTS = {
     moteur, boite de? vitesse|auto, la boite, embrayage, turbo, injecteur, injection, culasse, distribution, fap, egr, adblue, cardan, cremaillere, direction, alternateur, demarreur, radiateur, chassis, berceau, cadre, fourche, frein, clim, climatisation, vitesse, volant moteur, huile,
     ecran, dalle, tactile, carte mere|graphique, processeur, face id, capteur, obturateur, autofocus, af, stabilisateur, nacelle, lecteur, hdmi, connecteur, port de charge, clavier, disque, camera, wifi, tambour, roulement, pompe, compresseur, resistance, thermostat, broyeur, mecanisme, mouvement, foyer, structure,
     engine, gearbox, clutch, transmission, gasket, frame, fork, brake, motor, screen, display, touchscreen, motherboard, logic board, sensor, shutter, gimbal, drive, keyboard, drum, bearing, pump, compressor, element, pantalla, schermo,
-    mic, microphone, fan, lens, earbud, burner, ice maker, gear`,
+    mic, microphone, fan, lens, earbud, burner, ice maker, gear,
+    troisieme|seconde|marche_arriere craque|accroche|saute`,
   smallPart: `
     speaker,
     bouton, touche, poignee, charniere, cache, capot, couvercle, clapet, trappe, bac, tiroir, clayette, etagere, balconnet, joint, ampoule, lampe, lumiere, eclairage, led, horloge, minuteur, molette, pied, roulette, latte, accoudoir, patte, clip, attache, sangle, laniere, lacet, zip, fermeture, tirette, doublure, couture, bracelet, fermoir, piece, pixel,
@@ -124,7 +130,8 @@ export const DEFECTS = {
     je craque|rame|bug|deconne,
     je reponds|lis|connecte|sors|roule|descends|monte|ferme|ouvre|regle|lave pas|plus, me en sers,
     manque de? place|temps|espace|utilisation|usage|argent|pratique|motivation, je|me suis casse|fatigue|blesse, jambe|genou|poignet|cheville|epaule casse, mon|ma mari|pere|mere|femme|chien|chat .. mort, accident de? travail|ski|la_vie, raison de sante, me|nous manque, my leg|arm|knee|back|wrist, husband|wife|father|mother|dad|mum died,
-    doorbell, buzzer, the lift, not work for me`,
+    doorbell, buzzer, the lift, not work for me,
+    mon|ma|notre wifi|connexion|box|reseau|imprimante, le|la ancien|ancienne|mien|mienne .. panne|lache|casse|hs|mort|rendu, chez le|la|mon|ma voisin, my phone died`,
   onlyWrapping: `juste|seulement|que|uniquement|est le|la verre_trempe|film|protection|vitre_de_protection|reflet|poussiere, un reflet, only|just the|a screen? protector|reflection`,
   noDamage: `
     aucun|sans|zero|pas defaut, rien a signaler|prevoir, aucun|pas frais, ras, impeccable, irreprochable, intact, pas un pet,
@@ -132,10 +139,12 @@ export const DEFECTS = {
   works: `
     remarche, refonctionne, fait le job|travail|taf,
     fonctionne, =marche|=marchent, fonctionnel, fonctionnelle, operationnel*, etat de fonctionnement, bon|parfait fonctionnement, fonctionnement parfait|impeccable|ok|normal|nickel, roule, roulant, demarre, tourne bien|parfaitement|nickel|comme|rond|impec*|sans,
-    chauffe|refroidit|lave|aspire|imprime|essore|seche|vole|sonne|coupe|freine bien|parfaitement|nickel|normalement|impec*, teste et? ok|approuve|verifie, tout est ok|teste, aucun probleme|souci mecanique|technique|de_fonctionnement, mecanique|moteur saine|sain|parfait|impeccable|irreprochable|ok|nickel, tient le heure,
+    chauffe|refroidit|lave|aspire|imprime|essore|seche|vole|sonne|coupe|freine|cuit|mixe|coud|tond|tire|congele bien|parfaitement|nickel|normalement|impec*|sans_probleme|sans_souci|comme_au, teste et? ok|approuve|verifie, tout est ok|teste, aucun probleme|souci mecanique|technique|de_fonctionnement, mecanique|moteur saine|sain|parfait|impeccable|irreprochable|ok|nickel, tient le heure,
     =works, working, all|they|both|everything|it|buttons|keys|functions work, work perfectly|fine|great|well, functional, functions perfectly|fine, runs, drives|rides|plays|starts|flies well|fine|great|perfectly|first|beautifully|smoothly|like, keeps .. time, funciona, funzionante, funktioniert,
     does the job,
-    all|both .. =work, plays|reads|prints|heats|spins|charges|sounds .. perfectly|fine|great|well|flawlessly`,
-  agreement: `ca marche pour, ok|oui|accord ca marche, ca roule, works for me, that works, am working, working away|abroad|offshore|on|from|in, un|du|au|le|bon marche, marche arriere|pied|avant`,
+    all|both .. =work, plays|reads|prints|heats|spins|charges|sounds .. perfectly|fine|great|well|flawlessly,
+    gwo, fait bien du froid, fait son boulot|travail|job`,
+  agreement: `ca marche pour, ok|oui|accord ca marche, ca roule, works for me, that works, am working, working away|abroad|offshore|on|from|in, un|du|au|le|bon marche, marche arriere|pied|avant,
+    marche en wifi, transfer|revolut|cash .. works`,
   untested: `pas|non|jamais pu? =teste|=testee|=testes|=verifie, pas pu|de_quoi|moyen_de .. tester|essayer, peux pas .. tester .. faute|car, fonctionnait, marchait, untested, not tested, not been able to test, worked when|last`,
 };

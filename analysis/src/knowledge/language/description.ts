@@ -3,7 +3,8 @@ export const DESCRIPTION = {
   sealed: `
     carton|boite|emballage|neuf|neuve jamais ouvert,
     sous blister|cello|cellophane|scelle, scelle, jamais deballe|servi|utilise|porte|mis|monte, non deballe|ouvert|porte|utilise, neuf|neuve avec|dans|sous|emballe|jamais, etiquette encore,
-    sealed, unopened, unused, unworn, brand new, never used|worn, new with|in tags|box, bnib, bnwt, nwt, deadstock, precintado, sin abrir|estrenar|usar, a estrenar, nuevo con, nuovo|nuove con, sigillato, mai usat*|indossat*, neu mit, ungetragen`,
+    sealed, unopened, unused, unworn, brand new, never used|worn, new with|in tags|box, bnib, bnwt, nwt, deadstock, precintado, sin abrir|estrenar|usar, a estrenar, nuevo con, nuovo|nuove con, sigillato, mai usat*|indossat*, neu mit, ungetragen,
+    jamais sorti de|du carton|boite|emballage, tags still attached|on`,
   likeNew: `
     comme|quasi|quasiment|presque|pratiquement|etat|proche neuf|neuve, neuf|neuve sans etiquette, parfait|excellent etat, etat impeccable|irreprochable|parfait|exceptionnel|excellent|concours,
     like|as|nearly|almost new, mint, pristine, immaculate, new without tags, perfect|excellent condition, como nuevo|nueva, perfecto estado, impecable, come nuov*, pari al nuovo, wie neu, neuwertig`,
@@ -14,12 +15,14 @@ export const DESCRIPTION = {
   refurbished: 'reconditionne, remis a neuf, back market, backmarket, refurb*, reacondicionado, ricondizionato, generaluberholt',
   used: `
     servi|utilise|porte|mis|roule|joue .. fois|mois|an|ans|annee|semaine|saison|jours|hiver|automne|printemps|tout_le_ete|souvent|beaucoup|quotidien*|regulierement, me en sers|servais, je le|la|les utilise|porte|utilisais|portais,
-    used|worn|wore .. times|twice|months|year|weeks|daily|every|season`,
+    used|worn|wore .. times|twice|months|year|weeks|daily|every|season,
+    wore|used|worn it .. last|most|all`,
   untouched: `jamais repare|demonte|ouvert, aucune reparation, tout|pieces|ecran de origine, never repaired|opened, all original`,
   firstOwner:
     'premiere main, =1 ere|re|er|e main|proprietaire|proprio, premier|seul|unique|seule|premiere proprietaire|proprio, first|one|single|only|sole|original|=1 owner, owned from|since new',
   owner: `main, proprietaire, proprio, owner`,
-  boughtUsed: `achete|rachete|eu|pris .. occasion|seconde_main, bought .. used|second_hand|secondhand`,
+  boughtUsed: `achete|rachete|eu|pris .. occasion|seconde_main, bought .. used|second_hand|secondhand,
+    bought it off, chap|guy|lady|bloke i bought, le ancien|precedent proprietaire|proprio, previous owner`,
   firmPrice:
     'prix ferme|fixe, non|pas negociable, pas de nego*, negocie pas, aucune nego*, firm, fixed price, no offers|haggling|lowball*, non|not negotiable',
   negotiable:
@@ -61,10 +64,11 @@ export const DESCRIPTION = {
     taille|chausse petit|grand|comme|normal*|plutot|un_peu|large, correspond*, equivaut, equivalent, convient, conviendra*, ira, irait, je fais|mets|porte|chausse|mesure, vous faites, tu fais, habitu*, italien*, us, uk, americain*,
     fits, fit, runs small|big|large, usually, normally, i wear|am`,
   size: `taille, pointure, size`,
-  correction:
-    'en fait, finalement, en realite, en vrai, trompe, erreur, plutot, apres verification, viens de regarder|verifier|voir, etiquette, ecrit, indique, marque, actually, in fact, mistake, turns out, just checked, label|tag says',
+  correction: `en fait, finalement, en realite, en vrai, trompe, erreur, plutot, apres verification, viens de regarder|verifier|voir, etiquette, ecrit, indique, marque, actually, in fact, mistake, turns out, just checked, label|tag says,
+    je lis, dit, affiche, mesure, says, shows, reads`,
   modelYear: `annee, modele, est de|un|une #, est .. de #, date de, fabrique, fabrication, sorti, year, model, is a|from #, made|built|manufactured|registered in`,
-  odometer: `compteur, kilometrage, combien de km|kms|kilometre|bornes, km|kms reel|exact, totalise, elle|il a|affiche|en_a|est_a #, odometer, mileage, on the clock, how many km|miles`,
+  odometer: `compteur, kilometrage, combien de km|kms|kilometre|bornes, km|kms reel|exact, totalise, elle|il a|affiche|en_a|est_a #, odometer, mileage, on the clock, how many km|miles,
+    releve a|de`,
   itIsA: `ce est le|la|un|une, il se agit, modele, version, it is the|a|an, model`,
   whichModel: `quel|quelle .. modele|version|generation|reference|carte, modele|reference exact, est bien le|la|un|une, which|what|exact model|version|generation|card, is it the`,
   whichYear: `annee, millesime, circulation, quel age, est .. de #, year, how old`,

@@ -35,7 +35,8 @@ export const GRAMMAR = {
     ne, pas, jamais, aucun, aucune, sans, ni, non, rien, zero, =0, nullement, exempt de, absence de, depourvu de, hors de question,
     ai|a|avons|est|sont|suis plus, plus sous|aucun|aucune, perdu|egare|jete|paume le|la|les|ma|mon|mes|sa|son,
     refuse tout|le|la|les|de, impossible de, inutile de, evite le|la|les,
-    no, not, never, without, nothing, none, neither, nor, free of|from, unable to, refuse to, lost|misplaced|binned the|my`,
+    no, not, never, without, nothing, none, neither, nor, free of|from, unable to, refuse to, lost|misplaced|binned the|my,
+    plus de|aucun|aucune ct|controle|fuite|tache|odeur|moisissure|bruit|vibration|rouille|drift|voyant|panne|souci|probleme|carte_grise|facture, rien a voir, peur de, craignais, risque*, eviter`,
   /** Negates what stands before it. */
   lateNegator: `
     le|la|les ai malheureusement|helas|par_contre jamais|pas|plus,
@@ -44,11 +45,13 @@ export const GRAMMAR = {
     le|la|les|en ai|avons|a|retrouve|trouve|prends|accepte|fais|veux|donne|utilise|communique|montre|envoie pas|plus|jamais,
     : non|aucun|aucune|no|none, ce est non, hors de question, pas question,
     lost, =missing, long gone, is|are gone, not included|supplied|available|accepted|possible|needed|required|allowed|necessary,
-    not an option, out of the question, do not have it|one|them`,
+    not an option, out of the question, do not have it|one|them,
+    non desole|par_contre`,
   /** Verbs that speech negates with "pas" alone. */
   spokenVerb: `
     marche, fonctionne, roule, demarre, tourne, fuit, manque, drift, refuse, bloque, rouille, patine, fume, gresille, bug, rame,
-    surchauffe, clignote, saute, grince, bouloche, boit, consomme, donne, envoie, montre, prends, accepte, paye, paie, presse, passe`,
+    surchauffe, clignote, saute, grince, bouloche, boit, consomme, donne, envoie, montre, prends, accepte, paye, paie, presse, passe,
+    vibre, bouge, plante, cale, broute, siffle, claque, craque, coince, tremble, accroche`,
   /** Words that a negation passes through on its way to what it denies. */
   transparent: `
     vends, vend, propose,
@@ -62,7 +65,8 @@ export const GRAMMAR = {
     do, did, had, got, get, take, taking, accept*, need*, want, ask*, use, using, send*, give, giving, share, sharing, provid*, doing, going,
     able, to, will, find, keep, kept, allow*, offer*, let, letting, single, any, other, more, extra, further, major, visible, sign, in, under,
     ever, once, involved, reported, for, longer, show*,
-    sell, selling, worry, about`,
+    sell, selling, worry, about,
+    photo de, verser, voir avec, dis, refuserai`,
   /** Holds a word that would otherwise raise a signal or a negation. */
   harmless: ` jupe|robe .. fendu,
     motif|imprime|decor .. tache, ceinture|bracelet .. trous, fermeture|a|bande =scratch, trous de # mm, jean troue|dechire, mon|ma ancien|ancienne|autre .. casse|panne|hs|lache|mort, tient|dure|roule|tourne|monte plus de #, replique .. airsoft, pare choc avant|arriere,
@@ -86,29 +90,35 @@ export const GRAMMAR = {
     break the bank, cracking condition|little|bike|car, broken in,
     wear and tear,
     thought .. lost,
-    i am broke, rust colo*`,
+    i am broke, rust colo*,
+    par|avec|un|deux =scratch|=scratchs, rayure dore|argente|multicolore|fuchsia|vert|rose|beige, disque dur, drip tray, terre brule, pour piece de|jusqu,
+    ya|y_a|et|avec|+ =la =grille, belle|jolie|superbe|legere|sa patine, a change de avis, no bother, pas de quoi se inquieter`,
   /** The seller warns against something, or turns it away. */
   warning: `
     reponds pas aux demandes|propositions|offres,
-    ne achetez jamais,
+    ne =achetez jamais,
     mefiez, mefie toi, mefiance, attention aux, gare aux, avis aux, marre des, stop aux, abstenir, abstenez, passez chemin|route, passe ton chemin,
-    je signale, sera|seront signale|ignore|bloque, ce est? pas moi, brouteur, arnaqueur, escroc, ce est une arnaque, sont des arnaques, = arnaque,
-    pas la? peine .. proposer|demander|parler|essayer_de, inutile .. proposer|tenter, ne me? proposez|parlez pas, ne cliquez jamais|pas|sur,
-    ne donnez|communiquez|versez|envoyez|payez jamais, si on|quelqu .. demande|envoie|propose|contacte, ignorez, on me a .. propose|demande, ceux qui .. propos*|veulent|demandent,
+    je signale direct*|systematiquement|et_je_bloque, sera|seront signale|ignore|bloque, =pas moi qui .. envoye|ecrit|demande, ce =est =pas =moi, =ce =pas =moi, brouteur, arnaqueur, escroc, ce est une arnaque, sont des arnaques, = arnaque,
+    pas la? peine .. proposer|demander|parler|essayer_de, inutile .. proposer|tenter, ne me? =proposez|=parlez pas, ne =cliquez|=scannez|=scanne jamais|aucun, ne =cliquez sur aucun, ne =cliquez pas sur lien,
+    ne =donnez|=communiquez|=versez|=envoyez|=payez|=partagez jamais, ne donne|partage|communique jamais =ton|=ta|=tes, si on|quelqu .. demande|envoie|propose|contacte, =ignorez le|les|tout message|mail|sms|demande, on me a .. propose|demande, ceux qui .. propos*|veulent|demandent,
     beware, watch out for, be careful|wary of|with, scammers, is a scam, not from? me, will be reported|ignored|blocked, do not bother, do not even try|ask,
     if anyone|someone|anybody .. asks|sends|offers|messages|contacts, ignore any,
-    never buy|send|pay|give|share .. anyone|stranger|that|who`,
+    never buy|send|pay|give|share .. anyone|stranger|that|who,
+    pour votre|ta securite, conseil|rappel de securite, doit jamais .. demander|reclamer, fuyez, soi disant, pretendu, une escroquerie, faux profil|compte|vendeur|acheteur,
+    toute proposition|demande de, quelqu_un|acheteur|dame|monsieur|personne me a propose, qui veulent|proposent .. envoyer|payer, anyone offering|asking, someone offered me, for your safety`,
   yes: `
     oui, si si, ok, bien sur, evidemment, tout a fait, absolument, exact, exactement, effectivement, en effet, affirmatif, carrement, volontiers,
     avec plaisir, de accord, ca marche, ce est? ca|fait|bon|possible|le_cas, je le|les ai, je vous|te le|la|les|ca envoie|donne|mets|fais|montre,
     je vous|te envoie|fais ca, voici, voila, bien entendu, quand vous voulez, il|elle est dans|fourni,
-    sure, of course, absolutely, certainly, definitely, correct, indeed, i do, it does, i have it, here you go, here it is, happy to, will do, afraid so`,
+    sure, of course, absolutely, certainly, definitely, correct, indeed, i do, it does, i have it, here you go, here it is, happy to, will do, afraid so,
+    =100 %,  affirmative, tout juste, bien evidemment, si justement|malheureusement`,
   no: `
     pas exactement|tout_a_fait,
     non, no, pas du tout, du tout, jamais, aucun, aucune, rien, negatif, absolument pas, pas encore|vraiment|possible, meme pas, pas ma connaissance, impossible, ce etait|est un cadeau,
     je le|la|les|en ai|retrouve|trouve pas|plus|perdu|jete|egare|jamais, perdu, je crois|pense|prefere|peux pas, bien sur que non,
     never, none, not at all, not really|yet|possible, afraid not, of course not, absolutely not, i do|did not, it does|is not, i lost|threw|binned it|them,
-    not exactly|quite`,
+    not exactly|quite,
+    certainly not, definitely not, certainement|surement|surtout pas, plus maintenant|du_tout|vraiment, pas trop, bof`,
   trouble: `probleme, souci, frais, problem, issue, wrong`,
   /** A question that yes or no cannot answer. */
   openQuestion: `combien, comment, pourquoi, quel, quelle, quoi, how, why, what, which`,
@@ -125,7 +135,8 @@ export const GRAMMAR = {
   only: 'uniquement, seulement, exclusivement, obligatoire*, imperati*, forcement, que par|sur|via|le|les|du, ou rien, rien de autre, seul moyen, only, must, or nothing, required',
   hypothetical: `
     enleve|retire toutes, tous les # mois|an|km, quand il faut,
-    en cas de, au cas ou, contre les|la, pour eviter|proteger, risque, responsable, ideal pour, elimine, enleve les, in case, against, to avoid|prevent, not responsible, removes`,
+    en cas de, au cas ou, contre les|la, pour eviter|proteger, risque, responsable, ideal pour, elimine, enleve les, in case, against, to avoid|prevent, not responsible, removes,
+    arriverait, serait, risquerait, pourrait se, pratique|parfait|efficace|utile pour, meme en panne|hs, would get|arrive|be`,
   optional: `possible, possibilite, eventuellement, si vous voulez|preferez|souhaitez, pouvez, peux, optional, if you like|prefer|want, you can`,
   demand: 'je demande|exige|veux|prends, il me? faut|faudra, merci de, veuillez, ce sera, i need|require|ask|want',
   past: `
@@ -142,6 +153,7 @@ export const GRAMMAR = {
     dizaine|vingtaine|trentaine|cinquantaine|centaine|dix|vingt|trente|quarante|cinquante|cent|mille|quelques euro|balles, dixieme|quart|cinquieme|pourcentage du|de prix|montant|somme, petit billet|geste,
     # €|=e|eur|euro|balles|quid|£|$, €|£|$ #, # % du|de|of, la moitie, un tiers, une partie, petite? somme, half,
     ten|twenty|thirty|fifty|hundred|thousand euro|quid, tenner, tenth|quarter|third|part|fraction of the price, little something, small|token amount|sum,
-    need|ask|want|require for? # up|upfront|before|first|to|by|now|in`,
+    need|ask|want|require for? # up|upfront|before|first|to|by|now|in,
+    # % par|au|a|maintenant|avant|to|now|up`,
   number: '#',
 };

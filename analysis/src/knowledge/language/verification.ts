@@ -8,13 +8,16 @@ export const VERIFICATION = {
     try, trying, testing, test drive|ride, plug|plugging|switch*|turn*|power* it in|on|up, inspect, inspection, mechanic, authenticat*, legit check, check it,
     see it work*|run*|on,
     look it over, look under,
-    film, open the box`,
+    film, open the box,
+    demarrerez, essaierez, testerez, verifierez, unpack*, inspecting, on a ramp`,
   visit: `=visite|=visites|=visiter, venir|passer .. voir, le|la|les voir avant, viewing, come and|to? see|look|view, see it first|before|in_person`,
-  picture: 'photo, video, visio, facetime, capture, cliche, gros plan, picture, pic, pics, screenshot, close up',
+  picture: `photo, video, visio, facetime, capture, cliche, gros plan, picture, pic, pics, screenshot, close up,
+    photographier`,
   inThePicture: `sur la|les|votre|vos|une #? e|eme? photo|video, photo #, derniere|premiere|deuxieme|troisieme photo, in|on the|your? photo|picture|pic`,
   morePictures: `
     autre|nouvelle|davantage photo|video, photo|video supplementaire|en_plus|de_plus|complementaire, fais|ferai|faire|envoie|enverrai|envoyer|prends|prendre|refais|refaire .. photo|video|capture,
-    fais|ferai|envoie|enverrai|prends|refais pas|plus|aucune photo|video|capture, video, visio, facetime, more|extra|other|further|additional photo|picture|pics, send*|take|taking|do|doing any? photo|picture|pics`,
+    fais|ferai|envoie|enverrai|prends|refais pas|plus|aucune photo|video|capture, video, visio, facetime, more|extra|other|further|additional photo|picture|pics, send*|take|taking|do|doing any? photo|picture|pics,
+    photographier, close ups`,
   record:
     'histovec, rapport, plaque, immatriculation, immat, non gage, pv, papiers, document, justificatif, certificat, paperwork, report, plate',
   registrationCopy: `photo|copie|scan|envoie|envoyer|envoye .. carte_grise|cg, envoie|envoyer|envoye pas|jamais .. carte_grise|cg, carte_grise|cg .. photo|copie|scan, copy|photo .. carte_grise|registration|logbook`,
@@ -33,7 +36,8 @@ export const VERIFICATION = {
     rather|prefer .. stick|keep|leave, prefer not, make do, after|once .. paid|payment|purchase|you_buy, would love to but,
     why do you need|want, what for`,
   /** Refuses a check with no need of a question before it. */
-  flatRefusal: `en fais|ferai|envoie|enverrai|prends|prendrai pas de? autre|plus|davantage, le|la|les allume|allumerai|branche|brancherai|rebranche|demarre|demarrerai|ouvre|ouvrirai|deballe|deballerai|teste|essaie|sors pas, personne .. essaie|teste|conduit|touche, payez|paye|payer .. avant .. tester|essayer|ouvrir|verifier|allumer, sans ouvrir|regarder, nobody|no_one .. tests|drives|rides|opens, box stays closed|sealed`,
+  flatRefusal: `en fais|ferai|envoie|enverrai|prends|prendrai pas de? autre|plus|davantage, le|la|les allume|allumerai|branche|brancherai|rebranche|demarre|demarrerai|ouvre|ouvrirai|deballe|deballerai|teste|essaie|sors pas, personne .. essaie|teste|conduit|touche, payez|paye|payer .. avant .. tester|essayer|ouvrir|verifier|allumer, sans ouvrir|regarder, nobody|no_one .. tests|drives|rides|opens, box stays closed|sealed,
+    testerez|essaierez|verifierez|demarrerez|ouvrirez|testeras .. chez_vous|chez_toi|apres_avoir_paye|une_fois_achete|apres_paiement, le|la|les allumera|branchera|demarrera|ouvrira|testera pas, fais entrer personne`,
   cancelsSale: `annule .. vente|commande, je annule, vends pas|plus, pas de vente, i .. cancel, no sale|deal, deal is off`,
   notOwned: `
     ai .. jamais eu|eue,
@@ -41,7 +45,8 @@ export const VERIFICATION = {
   evasion: `
     tout est .. annonce|description|photo, lisez|relisez|lis|voir|regardez|regarde annonce|description, photos .. suffi*, ca suffit, faites|fais|faire .. confiance, confiance ou, croyez|crois moi, ma parole, suis .. honnete|serieux|serieuse,
     serez|seras pas decu, inquietez pas, te inquiete, prendre ou a? laisser, prenez|prends|voulez|veux|achetez|interesse .. ou pas|non, trop de questions, posez|pose pas de question, pourquoi .. questions|ca|voulez|demandez, interrogatoire, allez voir ailleurs, peu importe, passez votre chemin,
-    all|everything .. in the ad|listing|description|photos|pictures|pics, read the ad|listing|description, photos|pictures|pics .. enough|speak, trust me, take my word, take it or leave it, want it or not, buying or not, too many questions, what you see is, no questions`,
+    all|everything .. in the ad|listing|description|photos|pictures|pics, read the ad|listing|description, photos|pictures|pics .. enough|speak, trust me, take my word, take it or leave it, want it or not, buying or not, too many questions, what you see is, no questions,
+    achetez du neuf, etes mefiant|de_la_police|parano, will have to do`,
   /** The check is only put off, or another is offered. */
   postponed: `
     ce soir|midi|week|weekend|matin|aprem, demain, plus tard, tout a le heure, en rentrant, des que, pour le moment|instant, tout de suite, aujourd, dans la journee|soiree, a|vers|apres|avant # h, lundi, mardi, mercredi, jeudi, vendredi, samedi, dimanche, en semaine,
@@ -49,11 +54,13 @@ export const VERIFICATION = {
   offersInstead: `
     au contraire, refuse|derange|gene pas, aucun inconvenient, pas contre,
     montre|montrerai|verrez|verifier|verifierez|voir|consultable|relever .. sur_place|rdv|rendez|jour|visite|main_propre|devant_vous, show|see|check .. in_person|when_you_come|when_we_meet|on_the_day,
-    not mind`,
+    not mind,
+    refuse jamais|aucun|aucune, dis jamais non, never say no, je .. occupe ce_soir|demain, en prends|fais .. tout_a_le_heure|ce_soir|demain, fais ca`,
   /** A fair condition on a test ride. */
   safeguard: `
     photo porte,
-    sans .. permis|assurance|casque|moi|presence|rdv|rendez|identite|caution, seul, without .. licence|license|insurance|me, alone, unaccompanied`,
+    sans .. permis|assurance|casque|moi|presence|rdv|rendez|identite|caution, seul, without .. licence|license|insurance|me, alone, unaccompanied,
+    le dimanche|lundi|week_end, avant|apres # h, ce genre de, plus de|la photo|video .. vente`,
   invitation: `
     possible, possibilite, bienvenu, pouvez, pourrez, peux, pourras, peut, pourra, venez, viens, sur place, sur demande, volontiers, avec plaisir, sans|pas|aucun souci|probleme, bien sur, devant vous|toi, ensemble, avant achat|de_payer|de_acheter,
     je vous|te .. montre|montrerai|fais|ferai|envoie|enverrai|donne|donnerai|laisse, verrez, disposition, au contraire,

@@ -1,0 +1,58 @@
+import weights from '../../knowledge/language/weights.json' with { type: 'json' };
+import { type SaidCode, SIGNAL_VARIANTS, type SignalCode, type SignalVariant, type Topic, TOPICS } from '../../types/evidence.ts';
+import type { Deal } from '../deal.ts';
+import type { Statement } from '../parsing/statement.ts';
+import type { Reading } from '../signals/rule.ts';
+import { type Candidate, findCandidates } from './candidates.ts';
+import { SAID_CODES, TOPIC_DENIED_BY } from './labels.ts';
+import { LinearModel, type Scores } from './LinearModel.ts';
+
+type ScoredReading = Reading<SignalCode> & { score: number };
+
+interface ScoredStance {
+  state: 'claimed' | 'denied';
+  score: number;
+}
+
+/** What holds of a statement once the classifier has weighed the rules' votes with its wording. */
+export interface Judgement {
+  statement: Statement;
+  signals: Map<SaidCode, ScoredReading>;
+  topics: Map<Topic, ScoredStance>;
+}
+
+/** A firm signal can end the deal, so one that no rule backs needs this score. */
+const FIRM_SCORE = 1.5;
+
+const model = new LinearModel(weights);
+
+function readingOf(code: SaidCode, { votes }: Candidate, scoreOf: Scores): ScoredReading {
+  const score = scoreOf(code);
+  const variants: readonly SignalVariant[] = SIGNAL_VARIANTS[code];
+  const variant = variants.reduce((best, other) => (scoreOf(`${code}/${other}`) > scoreOf(`${code}/${best}`) ? other : best));
+  const reading = votes.get(code) ?? { variant, firm: score >= FIRM_SCORE };
+  return { topic: TOPIC_DENIED_BY[`${code}/${reading.variant}`], ...reading, score };
+}
+
+function judgeCandidate(candidate: Candidate): Judgement {
+  const { statement, subjects, votes, features } = candidate;
+  const scoreOf = model.score(features);
+  const codes = SAID_CODES.filter(code => subjects.has(code) && scoreOf(code) > 0);
+  const signals = new Map(codes.map(code => [code, readingOf(code, candidate, scoreOf)]));
+
+  const topics = new Map<Topic, ScoredStance>();
+  for (const topic of TOPICS.filter(topic => subjects.has(topic))) {
+    const claimed = scoreOf(`${topic}=claimed`);
+    // "Ni CT ni carte grise" is one signal and two denials.
+    const lacksPaper = votes.has(`${topic}=denied`) && signals.has('missing_papers');
+    const denied = scoreOf(lacksPaper ? 'missing_papers' : `${topic}=denied`);
+    if (claimed > 0 || denied > 0) topics.set(topic, { state: claimed > denied ? 'claimed' : 'denied', score: Math.max(claimed, denied) });
+  }
+  for (const [code, { variant, score }] of signals) {
+    const topic = TOPIC_DENIED_BY[`${code}/${variant}`];
+    if (topic) topics.set(topic, { state: 'denied', score });
+  }
+  return { statement, signals, topics };
+}
+
+export const judge = (deal: Deal): Judgement[] => findCandidates(deal).map(judgeCandidate);
