@@ -12,8 +12,7 @@ if (isPacking) {
   const folder = join(BUNDLES, 'package');
   rmSync(folder, { recursive: true, force: true });
   await bundle(folder);
-  // Standard output is left to npm, which prints the tarball's name there.
-  execSync('tsx server/scripts/buildWebApp.ts', { stdio: ['ignore', process.stderr, 'inherit'] });
+  execSync('tsx server/scripts/buildWebApp.ts', { stdio: 'inherit' });
 } else {
   // Does nothing outside a git checkout, or with HUSKY=0.
   installHooks();
