@@ -2,7 +2,6 @@ import type { AdFields } from '@analyser/analysis/types/ad';
 import type { ImageText } from '@analyser/analysis/types/image';
 import type { ImageReading } from '@analyser/contract/schemas/entry';
 import type { Category } from '@analyser/contract/schemas/enums';
-import { sql } from 'drizzle-orm';
 import { bigint, index, integer, jsonb, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { ownerId } from './accounts.ts';
 import { instant, ownedParent, ownerOnly, primaryId } from './columns.ts';
