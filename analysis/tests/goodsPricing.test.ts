@@ -68,6 +68,9 @@ describe('the price of goods', () => {
     ['Lot de 6 chaises', 'Chaise'],
     ['Doudoune Lacoste', 'Doudoune Lacoste 6 ans'],
     ['PS5 + 2 manettes + 3 jeux', 'PS5 + manette'],
+    ['Garden table and 6 chairs', 'Garden table'],
+    ['Thermomix TM6 de 2024', 'Thermomix TM6 de 2019'],
+    ['Lot de 3 jeans', 'Jean Lot 541'],
   ])('is higher for %j than for %j', (dearer, cheaper) => {
     expect(middle(dearer)).toBeGreaterThan(middle(cheaper));
   });
@@ -89,6 +92,28 @@ describe('the price of goods', () => {
     const { floorCents } = estimate('PS5 Pro');
     expect(floorCents).toBeGreaterThan(22_000);
     expect(floorCents).toBeLessThan(40_000);
+  });
+
+  it.each(['Brand new sealed iPhone 17', 'ASUS TUF Gaming RTX 4090', 'La Marzocco Linea Micra', 'Sac Chanel matelassé'])(
+    'sets a floor well under the range for %j',
+    title => {
+      const { floorCents, lowCents } = estimate(title);
+      expect(floorCents / lowCents).toBeGreaterThan(0.2);
+      expect(floorCents / lowCents).toBeLessThan(0.7);
+    }
+  );
+
+  it('never prices the successor of the latest known model', () => {
+    const series = fc.constantFrom('iPhone ', 'Galaxy S', 'Pixel ', 'Redmi Note ', 'PlayStation ', 'GoPro Hero ', 'JBL Flip ');
+    const variant = fc.constantFrom('', ' Pro', ' Plus', ' Ultra', ' Pro Max 256 Go', ' neuf');
+    fc.assert(
+      fc.property(series, fc.integer({ min: 1, max: 3 }), variant, (name, step, rest) => {
+        const latest = Math.max(...MODELS.map(({ label }) => parseInt(label.split(name)[1]) || 0));
+        expect(estimate(`${name}${latest}`).basis.level).toBe('model');
+        expect(estimate(`${name}${latest + step}${rest}`)).toBeNull();
+      }),
+      { seed: 1, numRuns: 100 }
+    );
   });
 
   it.each(['Canapé', 'Nappe HDMI PS5', 'PS5 FIFA 23', 'JBL Go 3'])('sets no floor for %j', title => {

@@ -3,6 +3,8 @@ import { KINDS } from '../knowledge/catalogue/kinds.ts';
 import { MODELS } from '../knowledge/catalogue/models.ts';
 import { PRODUCT_TYPES, productTypeFor } from '../knowledge/productTypes.ts';
 import { BLANK_AD } from '../types/ad.ts';
+import { AliasIndex } from './goods/AliasIndex.ts';
+import { keyOf } from './goods/words.ts';
 import { identify } from './identify.ts';
 import { modelNamedIn } from './modelNamedIn.ts';
 
@@ -28,6 +30,13 @@ describe('identify', () => {
     expect(KINDS.filter(kind => read(kind.label[locale]).goods?.kind !== kind).map(({ label }) => label[locale])).toEqual([]);
   });
 
+  it('has no name for two kinds, unless it is marked as ambiguous', () => {
+    const { namings } = new AliasIndex(KINDS, ({ aliases }) => Object.values(aliases).flat());
+    const plain = namings.filter(({ ambiguous, qualifiers }) => !ambiguous && qualifiers.length === 0);
+    const owners = new Map(plain.map(({ words, entry }) => [keyOf(words), entry]));
+    expect(plain.filter(({ words, entry }) => owners.get(keyOf(words)) !== entry).map(({ words }) => words.join(' '))).toEqual([]);
+  });
+
   it.each([
     ['iphone13 pro max 256', 'Apple iPhone 13 Pro Max 256 Go'],
     ['IPHONE 13 PROMAX 1To 🔥', 'Apple iPhone 13 Pro Max 1 To'],
@@ -42,6 +51,18 @@ describe('identify', () => {
     ['Réfrigirateur 2 portes Beko', 'Réfrigérateur Beko'],
     ['Épilateur Braun', 'Épilateur Braun'],
     ['Baskets Shein style Samba', 'Baskets Shein'],
+    ['Table Tulipe style Knoll', 'Table'],
+    ['Togo style sofa', 'Canapé'],
+    ['Aspirateur sans fil Dyson V8', 'Dyson V8'],
+    ['Machine à café avec broyeur Delonghi Magnifica S', "De'Longhi Magnifica S"],
+    ['Bambu Lab A1 mini 3D printer', 'Bambu Lab A1 mini'],
+    ['Galaxy Z Flip 5G', 'Samsung Galaxy Z Flip'],
+    ['Dior B30', 'Dior B30'],
+    ['galaxy s8+', 'Samsung Galaxy S8 Plus'],
+    ['Pull and Bear jean', 'Jean Pull&Bear'],
+    ['Chest freezer 150L', 'Congélateur'],
+    ['Laurastar Lift', 'Centrale vapeur Laurastar'],
+    ['Selle CWD 17,5', "Selle d'équitation CWD"],
   ])('reads %j as %j', (title, label) => {
     expect(read(title).label.fr).toBe(label);
   });
@@ -79,6 +100,12 @@ describe('identify', () => {
     expect(read('Téléphone', { attributes: { Marque: 'Samsung', Modèle: 'Galaxy A54' } }).label.fr).toBe('Samsung Galaxy A54');
     expect(read('MacBook Air', { description: 'Vends MacBook Air M2 très propre' }).label.fr).toBe('Apple MacBook Air M2');
     expect(read('Coque rouge', { description: 'iPhone 13 uniquement' }).goods.model).toBeNull();
+  });
+
+  it('reads only the opening of a description, however long', () => {
+    const description = `${'Très bon état. '.repeat(3000)}Chêne massif Roche Bobois`;
+    expect(read('Table', { description }).goods).toMatchObject({ brand: null, features: [] });
+    expect(read('Table', { description: 'Chêne massif' }).goods.features).toEqual(['solid-material']);
   });
 
   it('trusts a garment size over a stray word', () => {

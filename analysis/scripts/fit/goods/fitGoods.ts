@@ -13,7 +13,11 @@ function price(samples: Sample[], calibration: Calibration): (Sample & Outcome)[
 
 function describeBy(field: 'category' | 'source', outcomes: (Sample & Outcome)[]): string[] {
   const names = [...new Set(outcomes.map(outcome => outcome[field]))].toSorted();
-  return names.map(name => `  ${name.padEnd(28)}${describeAccuracy(outcomes.filter(outcome => outcome[field] === name))}`);
+  return names.map(name => {
+    const rows = outcomes.filter(outcome => outcome[field] === name);
+    const filed = rows.filter(({ category, input }) => input.identity.category === category);
+    return `  ${name.padEnd(28)}${describeAccuracy(rows)} category=${(filed.length / rows.length).toFixed(3)}`;
+  });
 }
 
 /** Writes the calibration of everything but vehicles, and returns its validation as lines of text. */

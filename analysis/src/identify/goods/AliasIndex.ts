@@ -25,6 +25,9 @@ export interface Mention<Entry> extends Span, Naming<Entry> {
 }
 
 const LONGEST_PHRASE = 7;
+const OPENING_LENGTH = 3;
+/** An alias that opens on plain letters, with no accent or choice, opens its key on the same ones. */
+const PLAIN_FIRST_WORD = /^[~*]*([a-z]{4})/i;
 /** Shorter names turn up by chance across two words, as "Lego" in "le go". */
 const SHORTEST_SPLIT_NAME = 6;
 
@@ -49,11 +52,24 @@ export const encloses = (a: Span, b: Span): boolean => a.start <= b.start && b.e
 
 /** Finds catalogue entries by their aliases, at a cost that does not grow with the catalogue. */
 export class AliasIndex<Entry> {
-  readonly namings: Naming<Entry>[] = [];
   private readonly byKey = new Map<string, Naming<Entry>[]>();
+  /** By their first letters. Spelling out every alias at once would double the time to start. */
+  private readonly waiting = new Map<string, { entry: Entry; pattern: string }[]>();
 
   constructor(entries: Iterable<Entry>, aliasesOf: (entry: Entry) => string[]) {
-    for (const entry of entries) for (const alias of aliasesOf(entry)) this.add(entry, alias);
+    for (const entry of entries) {
+      for (const pattern of aliasesOf(entry)) {
+        const opening = PLAIN_FIRST_WORD.exec(pattern)?.[1]?.slice(0, OPENING_LENGTH).toLowerCase();
+        if (!opening) this.add(entry, pattern);
+        else if (this.waiting.has(opening)) this.waiting.get(opening)?.push({ entry, pattern });
+        else this.waiting.set(opening, [{ entry, pattern }]);
+      }
+    }
+  }
+
+  get namings(): Naming<Entry>[] {
+    for (const opening of this.waiting.keys()) this.spellOut(opening);
+    return [...this.byKey.values()].flat();
   }
 
   /** Earliest first and, from the same word, fullest first. Mentions may overlap. */
@@ -61,6 +77,7 @@ export class AliasIndex<Entry> {
     const keys = new Set(phrases.map(({ key }) => key)).add('');
     const mentions: Mention<Entry>[] = [];
     for (const { key, start, end } of phrases) {
+      this.spellOut(key.slice(0, OPENING_LENGTH));
       for (const naming of this.byKey.get(key) ?? []) {
         if (end - start > naming.words.length && /^\D+$/.test(key) && key.length < SHORTEST_SPLIT_NAME) continue;
         const found = naming.qualifiers.map(spellings => spellings.findLast(spelling => keys.has(spelling)));
@@ -70,13 +87,17 @@ export class AliasIndex<Entry> {
     return mentions.sort((a, b) => a.start - b.start || b.weight - a.weight);
   }
 
+  private spellOut(opening: string): void {
+    this.waiting.get(opening)?.forEach(({ entry, pattern }) => this.add(entry, pattern));
+    this.waiting.delete(opening);
+  }
+
   private add(entry: Entry, pattern: string): void {
     const alias = parseAlias(pattern);
     const qualifiers = alias.qualifiers.map(spellings => spellings.map(wordsOfName).map(keyOf));
     for (const words of alias.spellings.map(wordsOfName)) {
       const key = keyOf(words);
       const naming = { entry, words, qualifiers, famous: alias.famous, ambiguous: alias.ambiguous };
-      this.namings.push(naming);
       this.byKey.set(key, this.byKey.get(key)?.concat(naming) ?? [naming]);
     }
   }

@@ -34,6 +34,12 @@ function isForChild({ sector, traits }: Kind, ad: AdWords): boolean {
   return size ? size < SMALLEST_ADULT_SHOE : CHILD.test([...ad.title, ...ad.fit].join(' '));
 }
 
+function readFeatures(kind: Kind, headline: string, description: string): string[] {
+  return FEATURES.filter(({ appliesTo }) => appliesTo.includes(kind.sector.id) || appliesTo.includes(kind.id))
+    .filter(({ pattern, described }) => pattern.test(headline) || described?.test(description))
+    .map(({ id }) => id);
+}
+
 function readExtras({ end }: Item, { words }: Scan, brands: Brand[]): Goods['extras'] {
   return extrasOf(words, end).flatMap(extra => {
     const item = findItem(scan(extra, brands), brands);
@@ -49,10 +55,6 @@ export function describeGoods(item: Item, { title, brands, newerThanKnown }: Rec
   const headline = [...ad.title, ',', ...ad.specifications];
   const text = headline.join(' ');
   const brand = model?.brand ?? chooseBrand(brands, kind);
-  const description = ad.description.join(' ');
-  const features = (model ? [] : FEATURES).filter(
-    ({ sectorIds, pattern, described }) => sectorIds.includes(kind.sector.id) && (pattern.test(text) || described?.test(description))
-  );
   const isPricedByParts = kind.sector.id === 'computer' && !model && brand?.name !== 'Apple';
   return {
     kind,
@@ -63,7 +65,7 @@ export function describeGoods(item: Item, { title, brands, newerThanKnown }: Rec
     size: readSize(kind, text) ?? readSize(kind, ad.opening.join(' '), 'with unit'),
     quantity: readQuantity(item, ad.title),
     forChild: isForChild(kind, ad),
-    features: features.map(({ id }) => id),
+    features: model ? [] : readFeatures(kind, text, ad.description.join(' ')),
     words: ad.title.filter(word => word.length > 2 && !isNumber(word)),
     unlistedBrand: !brand && ad.brand.length > 0 && !NO_BRAND.test(ad.brand.join(' ')),
     hostPrice: item.host?.usedPrice ?? null,

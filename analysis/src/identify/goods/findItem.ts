@@ -50,7 +50,7 @@ function leadingKind(kinds: Mention<Kind>[]): Mention<Kind> | undefined {
   const first = kinds.find(({ entry }) => !is(entry, 'vague')) ?? kinds[0];
   if (!first) return undefined;
   const { sector } = first.entry;
-  const canBeToy = sector.category !== 'fashion' && sector.id !== 'gaming';
+  const canBeToy = sector.category !== 'fashion' && sector.id !== 'gaming' && first.entry.id !== 'empty-box';
   const toy = canBeToy ? kinds.find(({ entry }) => is(entry, 'dominant')) : undefined;
   const narrower = kinds.find(
     ({ entry }) => entry.sector === sector && !is(entry, 'general') && isAccessory(entry) === isAccessory(first.entry)

@@ -4,11 +4,12 @@ const NUMBER_WORDS = new Map(
   Object.entries({ deux: 2, trois: 3, quatre: 4, cinq: 5, six: 6, huit: 8, dix: 10, douze: 12, two: 2, three: 3, eight: 8 })
 );
 const LOT_OF =
-  /\b(?:lot|lote|lotto|ensemble|set|pack|bundle|serie de) (?:de |of |di )?(\d{1,3})\b(?! (?:ans|mois|pieces?|cm|kg|l|v|go|places|pouces))/;
+  /\b(?:lot|lote|lotto|ensemble|set|pack|bundle|serie de) (?:de |of |di |(?!\d{3}))(\d{1,3})\b(?! (?:ans|mois|pieces?|cm|kg|l|v|go|places|pouces))/;
 const TIMES = /(?<!\d )\bx (\d\d?)$/;
 const VOLUMES = /\b(?:tomes?|t|vol|volumes?) 1 (?:a |au |to )(\d{1,3})\b/;
 const COUNTED = /\b(\d{1,3}) (?:tomes|volumes|vols|albums|livres|books|romans|mangas|bds?|vinyles|records|dvds?|cds?|cartes|cards)\b/;
-const UNCOUNTED_LOT = /\b(?:lot|lote|lotto|integrale|collection complete)\b/;
+const PAIR = /\bpaire?\b/;
+const UNCOUNTED_LOT = /\b(?:lot|lote|lotto|integrale|collection complete)\b(?! \d{3})/;
 const ITEMS_IN_UNCOUNTED_LOT = 3;
 const LARGEST_BARE_COUNT = 30;
 
@@ -22,7 +23,8 @@ export function countBefore(words: string[], position: number): number | null {
 /** How many items the title sells, when it says. */
 export function readQuantity({ kind, model, start }: Item, words: string[]): number | null {
   const title = words.join(' ');
-  if (model) return Number(/^lot de (\d\d?) /.exec(title)?.[1]) || (kind.id === 'chair' ? countBefore(words, 1) : null);
+  if (model && kind.sector.id !== 'furniture') return Number(/^lot de (\d\d?) /.exec(title)?.[1]) || null;
+  if (['furniture', 'home'].includes(kind.sector.id) && PAIR.test(title)) return 2;
   const counted = kind.sector.id === 'media' || kind.id === 'trading-card' ? COUNTED.exec(title) : null;
   const stated =
     LOT_OF.exec(title) ?? VOLUMES.exec(title) ?? counted ?? (kind.sector.category !== 'electronics' ? TIMES.exec(title) : null);

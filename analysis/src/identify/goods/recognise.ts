@@ -64,11 +64,19 @@ function readTitle(words: string[], ad: AdWords): Omit<Recognition, 'newerThanKn
   return { title, brands, clearBrand, item: itemIn(title, ad, brands) };
 }
 
+/** English names what a thing imitates before the thing: a "Togo style sofa" is only a sofa. */
+function withoutImitated(words: string[]): string[] {
+  const at = words.findIndex(word => word === 'style' || word === 'inspired');
+  if (at < 1) return words;
+  const [before, after] = [scan(words.slice(0, at)), scan(words.slice(at + 1))];
+  return before.kinds.length === 0 && after.englishKinds.length > 0 ? after.words : words;
+}
+
 /** Typos are mended only where that finds something new, since a rare word can look like a slip. */
 function readTitleLeniently(ad: AdWords): Omit<Recognition, 'newerThanKnown'> {
-  const typed = readTitle(ad.title, ad);
-  const words = mendTypos(ad.title);
-  if (words.every((word, at) => word === ad.title[at])) return typed;
+  const typed = readTitle(withoutImitated(ad.title), ad);
+  const words = mendTypos(typed.title.words);
+  if (words.every((word, at) => word === typed.title.words[at])) return typed;
   const mended = readTitle(words, ad);
   const opensTitle = mended.item?.start === 0 && typed.item?.start !== 0;
   return !typed.item || opensTitle || mended.item?.kind.sector === typed.item.kind.sector ? mended : typed;

@@ -4,6 +4,7 @@ import { MODELS } from '../../knowledge/catalogue/models.ts';
 import type { Brand, Kind, Model } from '../../types/goods.ts';
 import { AliasIndex, encloses, overlap, phrasesOf, type Mention } from './AliasIndex.ts';
 import { endsOnCount, GenerationIndex, hasUnknownSuffix } from './GenerationIndex.ts';
+import { isImitated } from './splitTitle.ts';
 
 /** The catalogue entries that a piece of text names, in reading order. */
 export interface Scan {
@@ -26,10 +27,6 @@ const englishKindIndex = new AliasIndex(KINDS, ({ aliases }) => aliases.en);
 const brandIndex = new AliasIndex(BRANDS.values(), ({ aliases }) => aliases.map(alias => alias.replace(/(?<=\w) ?& ?/, ' [et/and/y] ')));
 const modelIndex = new AliasIndex(MODELS, ({ aliases }) => aliases);
 const generations = new GenerationIndex(modelIndex.namings);
-
-export const VOCABULARY = new Set(
-  [kindIndex, englishKindIndex, brandIndex, modelIndex].flatMap(index => index.namings.flatMap(({ words }) => words))
-);
 
 /** Drops what is only a piece of a fuller name: the "table" of "table de mixage". */
 function fullest<Entry>(mentions: Mention<Entry>[]): Mention<Entry>[] {
@@ -59,7 +56,7 @@ export function scan(words: string[], statedBrands: Brand[] = []): Scan {
   const englishKinds = englishKindIndex.find(phrases);
   const allKinds = [...nativeKinds, ...englishKinds];
   const brands = brandIndex.find(phrases).filter(brand => !brand.ambiguous || !allKinds.some(kind => encloses(kind, brand)));
-  const allBrands = [...statedBrands, ...brands.map(({ entry }) => entry)];
+  const allBrands = [...statedBrands, ...brands.filter(({ start }) => !isImitated(words, start)).map(({ entry }) => entry)];
   const kinds = fullest(allKinds.filter(kind => !isInBrandName(kind, brands)));
   const named = modelIndex.find(phrases).filter(mention => isCredible(mention, allBrands));
   const models = named.filter(mention => !endsOnCount(mention, words, named));

@@ -2,7 +2,8 @@ import { isNumber } from './words.ts';
 
 const WITH = new Set(['+', 'avec', 'with', 'con', 'mit']);
 const AND = new Set([',', 'et', 'and', 'y']);
-const ABOUT = new Set('pour for para voor compatible sans without sin style type facon tipo stile inspire'.split(' '));
+const LIKE = new Set('style type facon tipo stile inspire'.split(' '));
+const ABOUT = new Set([...LIKE, ...'pour for para voor compatible sans without sin'.split(' ')]);
 
 /** Counted, these come with the item even where no word joins them to it: "table 6 chaises". */
 const COUNTED_EXTRAS = new Set('chaises chairs tabourets stools fauteuils jeux games objectifs lenses'.split(' '));
@@ -17,6 +18,9 @@ export const subjectLength = (words: string[]): number => lengthBefore(words, wo
 
 /** The same with what it comes with, where its maker may still be named: "machine à café avec broyeur De'Longhi". */
 export const offerLength = (words: string[]): number => lengthBefore(words, word => ABOUT.has(word));
+
+/** Whether the name at this position is only what the item resembles: "table style Knoll". */
+export const isImitated = (words: string[], position: number): boolean => LIKE.has(words[position - 1] ?? '');
 
 /** The words of each thing that comes with the item: "2 manettes" and "fifa" in "PS5 avec 2 manettes et FIFA". */
 export function extrasOf(words: string[], itemEnd: number): string[][] {

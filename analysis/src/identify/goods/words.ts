@@ -1,15 +1,9 @@
 import { fold } from '../../text/fold.ts';
 
-type Rewrite = [pattern: RegExp, replacement: string];
+/** These describe the item, where any other "sans" starts a list of what is not sold. */
+const LESS = /\b(sans|sin)[ -](?=fil\b|huile|sacs?\b|manches?\b|cable|aceite|bolsa|mangas)/g;
 
-const NAME_REWRITES: Rewrite[] = [
-  [/'s\b/g, ''],
-  [/œ/g, 'oe'],
-  // These describe the item, where any other "sans" starts a list of what is not sold.
-  [/\b(sans|sin)[ -](?=fil\b|huile|sacs?\b|manches?\b|cable|aceite|bolsa|mangas)/g, '$1'],
-];
-
-const SENTENCE_REWRITES: Rewrite[] = [
+const SENTENCE_REWRITES: [RegExp, string][] = [
   [/[^\S\n]+/g, ' '],
   // Amounts are dropped, so that an asked price repeated in the text is never read as a model or a size.
   [/(?:\ba )?(?:\b1[ .](?=\d{3}))?\d{1,6}(?:[.,]\d\d)? ?(?:€|euros?\b|eur\b)|\b(?:prix|price) ?:? ?€? ?\d+|€ ?\d+/g, ' , '],
@@ -65,17 +59,14 @@ const INVARIABLE = new Set(
   'vans lens bras places entrees pieces sous flats pumps jumelles baskets recettes cartouches medias tires roues'.split(' ')
 );
 
-const rewrite = (text: string, rewrites: Rewrite[]): string =>
-  rewrites.reduce((rewritten, [pattern, replacement]) => rewritten.replace(pattern, replacement), text);
+const respell = (word: string): string => SPELLINGS.get(word) ?? (isNumber(word) ? word.replace(',', '.') : word);
 
-function split(folded: string): string[] {
-  return (rewrite(folded, NAME_REWRITES).match(WORD) ?? []).map(
-    word => SPELLINGS.get(word) ?? (isNumber(word) ? word.replace(',', '.') : word)
-  );
-}
+const split = (folded: string): string[] =>
+  folded.replace(/'s\b/g, '').replaceAll('œ', 'oe').replace(LESS, '$1').match(WORD)?.map(respell) ?? [];
 
 /** Folded words and numbers, split where letters meet digits, with `,` for any break and `+` kept. */
-export const wordsOf = (text: string): string[] => split(rewrite(fold(text), SENTENCE_REWRITES));
+export const wordsOf = (text: string): string[] =>
+  split(SENTENCE_REWRITES.reduce((rewritten, [pattern, replacement]) => rewritten.replace(pattern, replacement), fold(text)));
 
 /** The same for a name in the catalogue, which has no prices or asides to remove. */
 export const wordsOfName = (name: string): string[] => split(fold(name));

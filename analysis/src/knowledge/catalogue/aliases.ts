@@ -13,6 +13,8 @@ export interface Alias {
 
 const CHOICE = /\[([^\]]*)\]|\{([^}]*)\}/;
 const MARKS = /^[~*]+/;
+/** Most aliases have none, and all are read at every start. */
+const NO_QUALIFIERS: string[][] = [];
 
 function spellingsOf(pattern: string): string[] {
   const match = CHOICE.exec(pattern);
@@ -25,17 +27,27 @@ function spellingsOf(pattern: string): string[] {
 
 export function parseAlias(pattern: string): Alias {
   const marks = MARKS.exec(pattern)?.[0] ?? '';
-  const [spellings = [], ...qualifiers] = pattern.slice(marks.length).split(' + ').map(spellingsOf);
+  const end = pattern.includes(' + ') ? pattern.indexOf(' + ') : pattern.length;
+  const spellings = spellingsOf(pattern.slice(marks.length, end));
+  const qualifiers = end < pattern.length ? pattern.split(' + ').slice(1).map(spellingsOf) : NO_QUALIFIERS;
   return { spellings, qualifiers, famous: marks.includes('*'), ambiguous: marks.includes('~') };
 }
 
-/** The first alias as shown to buyers: optional words count before the name ("[Galaxy] S23") and not after it ("S8 [Plus]"). */
-export function labelOf([pattern = '']: string[]): string {
+/**
+ * The first alias as shown to buyers: optional words count before the name ("[Galaxy] S23") and, unless said, not after it ("S8 [Plus]").
+ * A choice in lower case is only a way to type the first one.
+ */
+export function labelOf([pattern = '']: string[], isSaid: (choice: string) => boolean = () => false): string {
+  if (!CHOICE.test(pattern)) return pattern.replace(MARKS, '').replaceAll(' + ', ' ');
+  const said = (choices: string[]): string | undefined => choices.filter(isSaid).sort((a, b) => b.length - a.length)[0];
   return pattern
     .replace(MARKS, '')
     .replace(/^(?:\[[^\]]*\] ?)+/, opening => opening.replace(/\[([^\]/]*)[^\]]*\]/g, '$1'))
-    .replace(/(?: \+)? ?\[[^\]]*\]/g, '')
-    .replace(/\{([^}/]*)[^}]*\}/g, '$1')
+    .replace(/(?: \+)?( ?)\[([^\]]*)\]/g, (_, space: string, list: string) => said(list.split('/'))?.replace(/^/, space) ?? '')
+    .replace(
+      /\{([^}/]*)\/?([^}]*)\}/g,
+      (_, first: string, rest: string) => said([first, ...rest.split('/').filter(choice => /^\P{Ll}/u.test(choice))]) ?? first
+    )
     .replaceAll(' + ', ' ');
 }
 

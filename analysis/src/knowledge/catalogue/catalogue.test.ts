@@ -28,7 +28,7 @@ describe('the goods catalogue', () => {
 
   it('refers only to kinds and sectors that exist', () => {
     expect([...SECTORS.values()].filter(({ usualKindId }) => usualKindId && !KINDS_BY_ID.has(usualKindId))).toEqual([]);
-    expect(FEATURES.flatMap(({ sectorIds }) => sectorIds).filter(id => !SECTORS.has(id))).toEqual([]);
+    expect(FEATURES.flatMap(({ appliesTo }) => appliesTo).filter(id => !SECTORS.has(id) && !KINDS_BY_ID.has(id))).toEqual([]);
   });
 
   it('holds no model released after its prices were set', () => {

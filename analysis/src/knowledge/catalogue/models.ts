@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { Model } from '../../types/goods.ts';
+import type { Brand, Model } from '../../types/goods.ts';
 import { idOf, labelOf } from './aliases.ts';
 import { BRANDS } from './brands.ts';
 import { KINDS_BY_ID } from './kinds.ts';
@@ -37,10 +37,11 @@ const releaseCell = z
 const heading = z.tuple([referenceCell(BRANDS), referenceCell(KINDS_BY_ID), traitsCell.optional()]);
 const row = z.tuple([aliasesCell, releaseCell, numberCell, numberCell, numberCell.optional()]);
 
+export const withBrand = (name: string, brand: Brand): string => (name.includes(brand.name) ? name : `${brand.name} ${name}`);
+
 function toModel([[brand, kind, traits = []], cells]: [z.infer<typeof heading>, z.infer<typeof row>]): Model {
   const [aliases, released, newPrice, usedPrice, size = null] = cells;
-  const name = labelOf(aliases);
-  const label = name.includes(brand.name) ? name : `${brand.name} ${name}`;
+  const label = withBrand(labelOf(aliases), brand);
   return {
     id: `${kind.id}/${idOf(label)}`,
     label,

@@ -466,18 +466,15 @@ Coros
 Withings
 
 # gadget | 1.5
-TomTom
 Texas Instruments
 NumWorks
 Belkin
-Arlo
 Netatmo
 Somfy
 Eufy
 Apple
 Garmin
 Casio
-Reolink
 Ezviz
 Tado
 Nuki

@@ -199,8 +199,10 @@ Greatland
 Redstone
 Magnusson
 
-# tool garden | 1.2
+# tool garden | 1.1
 Bosch
+
+# tool garden | 1.2
 Ryobi
 Kärcher
 Stanley
@@ -317,11 +319,6 @@ Makita
 # cycle | 0.9
 Decathlon
 B'Twin
-Rockrider
-Nakamura
-Triban
-Elops
-~Riverside
 Peugeot
 Gitane
 Motobécane
@@ -340,6 +337,13 @@ Neomouv
 Essentiel B
 Velair
 Eovolt
+
+# cycle | 1.05
+Rockrider
+Nakamura
+Triban
+Elops
+~Riverside
 
 # cycle | 2.1
 Lapierre
@@ -458,8 +462,6 @@ Inmotion
 Pure Electric, pure air
 Navee
 E-Twow
-Kingsong
-Begode
 ~Speedway
 
 # ride | 4.5
@@ -468,22 +470,15 @@ Kaabo
 Vsett
 
 # baby | 1.05
-Chicco
-Bébé Confort
 Graco
-Kinderkraft
 Hauck
-Béaba
 Badabulle
-Babymoov
 Nania
-~Joie
 Lionelo
 Safety 1st
 Tigex
 Babybus
 ~Looping
-Renolux
 ~Aubert
 Sauthon
 Tommee Tippee
@@ -492,9 +487,18 @@ Nuk
 Tiny Love
 Fisher-Price
 Vertbaudet
-Red Castle
 ~Jané
 Cosatto
+
+# baby | 1.3
+Chicco
+Bébé Confort
+~Joie
+Babymoov
+Béaba
+Kinderkraft
+Renolux
+Red Castle
 
 # baby | 1.6
 Maxi-Cosi
@@ -659,16 +663,12 @@ Suhr
 
 # sport | 0.95
 Decathlon
-Domyos
 Quechua
 Wedze
-Itiwit
 Artengo
 Kuikma
 Inesis
 Fouganza
-Forclaz
-Simond
 Olaian
 Tribord
 Subea
@@ -685,19 +685,17 @@ Moovyoo
 Sportstech
 Citysports
 
+# sport | 1.15
+Domyos
+Itiwit
+Forclaz
+Simond
+
 # sport | 1.5
-Rossignol
-Salomon
-Atomic
-Dynastar
 ~Head
-~Burton
-Völkl
 Babolat
 ~Wilson
 Bullpadel
-Kettler
-ProForm
 Tacx
 ~Elite
 Coleman
@@ -758,6 +756,16 @@ Srixon
 Wintec
 Sponeta
 Garlando
+
+# sport | 1.85
+~Burton
+Rossignol
+Salomon
+Atomic
+Völkl
+Dynastar
+Kettler
+ProForm
 
 # sport | 2.8
 NordicTrack

@@ -143,7 +143,7 @@ caméscope, handycam | camcorder, video camera | videocamara | 90
 objectif, téléobjectif, {optique/zoom} + {canon/nikon/sigma/tamron/sony} | camera lens, lens | objetivo, obiettivo, objektiv | 140
 
 # photo | action-camera
-caméra sport, caméra {d action/embarquée/360} | action camera, action cam | | 50
+caméra sport, caméra {d action/embarquée/360}, ~caméra | action camera, action cam | | 50
 
 # photo | drone
 drone | drone | dron, drohne | 70
@@ -209,9 +209,9 @@ bague connectée | smart ring | | 130
 
 # gadget
 GPS | sat nav | | 35
-caméra de surveillance, caméra {ip/wifi/extérieure}, sonnette {vidéo/connectée}, visiophone, alarme | security camera, video doorbell | camara [de] {vigilancia/seguridad} | 35
+caméra de surveillance, caméra {ip/wifi/extérieure}, sonnette {vidéo/connectée}, visiophone, alarme, ~caméra | security camera, video doorbell | camara [de] {vigilancia/seguridad} | 35
 dashcam | dash cam | | 35
-calculatrice | calculator | calculadora | 25
+calculatrice, casio {graph/fx} | calculator | calculadora | 25
 téléphone fixe, téléphone sans fil | landline phone | | 15
 talkie-walkie | walkie-talkie | | 25
 assistant vocal, echo {dot/show}, google {home/nest}, alexa, nest {hub/mini/audio} | smart speaker | | 28

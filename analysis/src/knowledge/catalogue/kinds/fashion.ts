@@ -12,7 +12,7 @@ veste de ski, {combinaison/pantalon/manteau/blouson} de ski, {salopette/ensemble
 manteau de fourrure, {manteau/veste} + {vison/astrakan/renard/lapin} | fur coat, mink coat | pelliccia, pelzmantel, bontjas | 80
 
 # clothing | formal-wear
-costume, smoking, tailleur, costume {2/3} pièces | suit, tuxedo | traje, completo, abito uomo, anzug, kostuum, pak, herrenanzug, hosenanzug, fato, maatpak | 38
+costume, smoking, tailleur, costume {2/3} pièces | suit, tuxedo | traje, completo, abito uomo, anzug, kostuum, pak, herrenanzug, hosenanzug, fato, maatpak | 46
 blazer, veste de costume | blazer | americana, sakko, colbert | 12
 robe de mariée | wedding dress, bridal gown | vestido de novia, abito da sposa, brautkleid, trouwjurk | 220
 robe de soirée, robe de {cocktail/cérémonie/bal} | evening dress, prom dress | vestido [de] {fiesta/noche}, abendkleid, galajurk | 20
@@ -52,7 +52,7 @@ lot de vêtements, lot de {habits/fringues}, lot + vêtements | clothes bundle, 
 vêtement de travail, {pantalon/veste/bleu/combinaison} de travail | workwear, work trousers | arbeitshose, werkbroek | 14
 
 # shoes | trainers
-baskets, sneakers, tennis, chaussures de {sport/running/course/trail} | trainers, running shoes, {trail/tennis/basketball/gym} shoes, runners | zapatillas, deportivas, bambas, scarpe [da] ginnastica, turnschuhe, sportschuhe, laufschuhe, sapatilhas, tenis, sportschoenen, hardloopschoenen, scarpe sportive, gympen | 14
+baskets, sneakers, tennis, chaussures de {sport/running/course/trail}, ~basket | trainers, running shoes, {trail/tennis/basketball/gym} shoes, runners | zapatillas, deportivas, bambas, scarpe [da] ginnastica, turnschuhe, sportschuhe, laufschuhe, sapatilhas, tenis, sportschoenen, hardloopschoenen, scarpe sportive, gympen | 14
 
 # shoes | shoes
 chaussures, souliers | shoes | zapatos, scarpe, scarpa, scarpette, schuhe, schoenen, schoentjes, sapatos | 14 | general
@@ -99,6 +99,9 @@ perruque | wig | peluca, parrucca, perucke, pruik | 20
 # watch | watch
 montre [automatique], chronographe | watch, wristwatch | reloj, orologio, uhr, armbanduhr, horloge + {heren/dames}, relogio | 30
 montre à gousset, montre de poche | pocket watch | | 60
+
+# watch | | accessory
+bracelet métallique de montre, ~bracelet | metal watch bracelet | | 5
 
 # jewellery | jewellery
 bague, alliance, chevalière, solitaire | ring, {engagement/wedding/signet} ring | anillo, anello, anel | 14

@@ -13,7 +13,7 @@ fauteuil, chauffeuse, bergère, rocking chair, cabriolet ancien | armchair, rock
 fauteuil relax, fauteuil {releveur/électrique/massant}, relax | recliner | | 160
 
 # furniture | mattress
-matelas | mattress | colchon, materasso, matratze, matras | 95 | 140cm
+matelas | mattress | colchon, materasso, matratze, matras | 95 | 140cm supplied
 surmatelas | mattress topper | | 35
 
 # furniture | furniture
@@ -27,18 +27,18 @@ table haute, mange debout, bar | bar table | | 60 | vague
 console d'entrée, meuble console, console {bois/en bois/extensible/ancienne}, ~console, console + {art déco/style/marbre/chêne/tiroir/verre/fer forgé/louis} | console table | | 60
 chaise | chair, dining chair, four [oak/wooden/pine/matching/vintage] [dining/kitchen] chairs | silla, sedia, sedie, stuhl, stuhle, stoel, stoelen | 20
 chaise de bureau, {fauteuil/siège} {de bureau/ergonomique}, {chaise/fauteuil/siège} {gamer/gaming} | office chair, {desk/gaming} chair | | 50
-tabouret [de bar], chaise de bar | stool | | 17
-banc | bench | | 42
-pouf, repose pieds | footstool, bean bag | | 22
+tabouret [de bar], chaise de bar | stool, bar stool | | 17
+banc | bench, {storage/hallway} bench | | 42
+pouf, repose pieds | footstool, bean bag, ottoman | | 22
 bureau, secrétaire | desk, {computer/writing/office} desk | escritorio, scrivania, schreibtisch | 50
 bureau assis-debout, bureau {électrique/réglable en hauteur} | standing desk, sit stand desk, {electric/height adjustable} desk | | 170
 commode, chiffonnier, semainier | chest of drawers, dresser, drawers, drawer {unit/chest} | comoda, cassettiera, kommode, ladekast | 65
 armoire, penderie, dressing, bonnetière | wardrobe, closet | armario, armadio, kleiderschrank, kledingkast | 95
 buffet, bahut, vaisselier, enfilade, confiturier, maie | sideboard, credenza, buffet cabinet | aparador, dressoir | 110
-bibliothèque | bookcase, bookshelf | libreria, bucherregal, boekenkast | 50
+bibliothèque | bookcase, bookshelf, book {shelf/case} | libreria, bucherregal, boekenkast | 50
 étagère, rayonnage | shelf, shelves, shelving unit, wall shelf | estanteria, scaffale, mensola, regal | 22
 vitrine | display cabinet | | 75
-meuble TV, {meuble/banc} {télé/tv/hifi/de télévision}, meuble de {tv/télé} | TV unit, tv {stand/cabinet}, tv bench, {media/tv} {console/table}, media unit | | 50
+meuble TV, {meuble/banc} {télé/tv/hifi/de télévision}, meuble de {tv/télé} | TV unit, tv {stand/cabinet}, tv bench, {media/tv} {console/table}, media unit, entertainment {unit/center} | | 50
 meuble à chaussures, range chaussures, {rangement/étagère/armoire} à chaussures | shoe cabinet, shoe rack | | 25
 meuble de rangement, caisson, colonne [de rangement], casier, placard | storage unit, cupboard, filing cabinet, storage cabinet, locker | | 32
 meuble de salle de bain, meuble [sous] {vasque/lavabo}, meuble salle bains | bathroom cabinet, vanity unit | | 60
@@ -47,7 +47,7 @@ cuisine équipée, cuisine {complète/aménagée} | fitted kitchen | | 600
 lit, cadre de lit, lit {double/simple/enfant/adulte} | bed, bed frame, {double/single/king size/toddler} bed, daybed | cama, letto, bett | 88 | 140cm
 lit superposé, [lit] mezzanine, lit {cabane/gigogne/combiné} | bunk bed, loft bed | | 115
 lit coffre, lit {électrique/escamotable}, chambre [à coucher] complète | storage bed | | 230
-sommier | bed base | | 42 | 140cm
+sommier | bed base, bed slats | | 42 | 140cm supplied
 tête de lit | headboard | | 45
 coiffeuse | dressing table | | 60
 coffre [à jouets], malle | chest, trunk, toy box | | 40
@@ -59,6 +59,7 @@ lit d'appoint, lit pliant | folding bed, guest bed | | 40
 fauteuil suspendu, fauteuil oeuf | hanging chair, egg chair | | 110
 armoire ancienne, armoire {normande/bretonne/parisienne/lorraine} | antique wardrobe | | 170
 bureau d'écolier, pupitre d écolier, bureau enfant | school desk, kids desk | | 38
+miroir ancien, trumeau, miroir + {doré ancien/ancien doré/louis philippe/cheminée/mercure} | antique mirror, overmantel mirror | | 100
 
 # home
 lampe [de chevet/de bureau/à poser] | lamp, {table/desk/bedside} lamp | lampara, lampada | 16
@@ -102,7 +103,7 @@ boîte, bocal, bocaux, pot, caisse, bac, panier, corbeille, coffret | box, jar, 
 poubelle | bin | | 15
 coffre-fort | safe box | | 60
 parfum, eau de {toilette/parfum} | perfume, cologne, fragrance | profumo | 34
-maquillage, palette, vernis, cosmétique | make-up | | 10
+maquillage, palette, vernis, cosmétique, rouge à lèvres, fond de teint, mascara | make-up, lipstick | | 10
 cintres | clothes hangers, coat hangers | | 7 | x10
 planche à repasser, table [planche] à repasser | ironing board | | 15
 étendoir, séchoir, tancarville | clothes airer, drying rack | | 12
@@ -131,7 +132,7 @@ compresseur | air compressor | compresor | 75
 poste à souder | welder | | 85
 cloueur, agrafeuse, décapeur, pistolet à peinture, outil multifonction | nail gun, multi tool | | 32
 niveau laser, télémètre | laser level | | 45
-nettoyeur haute pression, karcher | pressure washer | | 60
+nettoyeur haute pression, karcher | pressure washer, {jet/power} washer | | 60
 groupe électrogène | generator | | 200
 bétonnière | cement mixer | | 150
 pack d'outils sans fil, {pack/kit/lot/ensemble} + {machines/outils} + 18 v | power tool kit, combo kit | | 170
@@ -142,8 +143,8 @@ pompe à peinture, airless | paint sprayer | | 170
 cloueur à gaz | gas nailer | | 260
 
 # tool
-outil, outillage, marteau, pince, tournevis, clé, scie, serre joint, truelle, lime, foret, douilles, niveau, hache, auge | hand tool, tool, spanner | herramientas | 13 | vague x2
-caisse à outils, {boîte/mallette/coffret} [à/d] outils | toolbox | | 30
+outil, outillage, marteau, pince, tournevis, clé, scie, serre joint, truelle, lime, foret, douilles, niveau, hache, auge | hand tool, tool, spanner, hammer, screwdriver, pliers, wrench, clamps | herramientas | 13 | vague x2
+caisse à outils, {boîte/mallette/coffret} [à/d] outils | toolbox, tool {box/kit/set} | | 30
 servante [d atelier], établi | workbench, tool chest | | 110
 étau | vice | | 42
 multimètre, testeur, wattmètre, fer à souder, chalumeau | multimeter, soldering iron | | 22
@@ -200,7 +201,7 @@ robot tondeuse, tondeuse robot, ~robot | robot mower | | 360
 tracteur tondeuse, [tondeuse] autoportée | ride-on mower | | 950
 tronçonneuse, élagueuse | chainsaw | motosierra | 90
 débroussailleuse | brush cutter | | 85
-taille-haie | hedge trimmer | | 42
+taille-haie | hedge trimmer, hedge cutter | | 48
 motoculteur, motobineuse | rotavator, tiller | | 210
 broyeur [de végétaux] | garden shredder | | 110
 robot de piscine | pool robot | | 230
@@ -255,7 +256,7 @@ carré potager | raised bed | | 30
 
 # baby | pram
 poussette, landau | pram, pushchair, stroller, buggy | carrito, passeggino, kinderwagen, cochecito, buggy, wandelwagen | 70
-poussette trio, poussette {double/duo/3 en 1/jumeaux} | travel system, double buggy | | 140
+poussette trio, poussette {double/duo/3 en 1/jumeaux}, poussette + {trio/double/3 en 1}, pack trio | travel system, double buggy, {twin/double} {pram/stroller/pushchair} | | 140
 poussette canne | umbrella stroller | | 30
 
 # baby | child-seat
@@ -265,19 +266,19 @@ rehausseur | booster seat | | 14
 # baby
 lit bébé, lit à barreaux, berceau, cododo, couffin, lit évolutif | cot, crib, bassinet, moses basket, cot bed, bedside crib | cuna, culla, lettino, babybett, ledikant | 55
 lit parapluie | travel cot | | 25
-chaise haute, ~chaise | high chair | trona | 32
+chaise haute, ~chaise | high chair, highchair | trona | 32
 table à langer, commode à langer | changing table, changing {unit/station} | | 38
-transat bébé, balancelle, ~transat | baby bouncer, bouncer | | 27
+transat bébé, balancelle, ~transat | baby bouncer, bouncer, baby {swing/rocker} | | 30
 porte-bébé, écharpe de portage, sac [à dos] porte bébé, porte bébé randonnée | baby carrier, baby {sling/wrap} | marsupio neonato, draagzak | 27
-parc bébé, parc, barrière de sécurité | playpen, stair gate | | 28
+parc bébé, parc, barrière de sécurité | playpen, stair gate, baby gate, safety gate | | 28
 babyphone | baby monitor | | 30
 gigoteuse, turbulette, tour de lit, nid d ange, chancelière | baby sleeping bag | | 10
 chauffe-biberon, biberon, stérilisateur, baignoire bébé, {matelas à langer/coussin d allaitement} | bottle warmer | | 15
-tapis d'éveil, trotteur, youpala, mobile musical, veilleuse | play mat, baby walker | | 15
+tapis d'éveil, trotteur, youpala, mobile musical, veilleuse, mobile bébé | play mat, baby walker, cot mobile | | 15
 tire-lait | breast pump | | 45
 tour d'observation, tour d apprentissage, [triangle de] pikler, parcours de motricité | learning tower, climbing {triangle/frame} | | 50
 sac à langer | changing bag, {nappy/diaper} bag | | 18
-nacelle | carrycot | | 50
+nacelle, nacelle [de] poussette | carrycot | | 50 | accessory
 planche pour poussette, marchepied poussette | buggy board | | 35
 couches lavables | cloth nappies | | 35 | x6
 
@@ -321,8 +322,11 @@ décoration de mariage, déco [de] mariage, arche [de] mariage | wedding decorat
 # misc | | part
 housse, étui, protection, bâche, façade, sacoche [pour] {ordinateur/pc/appareil photo}, pochette [pour] {tablette/ordinateur/pc/ipad/macbook/switch} | case, cover, sleeve, skin | estuche | 11
 support, socle, fixation, pied | stand, mount, holder, wall {bracket/mount} | soporte | 13
-pièce détachée, pièces, moteur, filtre, lame, courroie, carte électronique, carte imprimante, résistance, châssis, brosse, buse, hélices, embout, tiroir, boîtier de charge, sac aspirateur, nappe de charge, connecteur de charge, hublot, sonde, lingettes, dosettes, bras, visière, maillon, lunette de rechange, porte filtre, bac à poussière, tube aspirateur, cuve de rechange, coussinets, capsules [de] café, range capsules | spare part, filter, motor, blade, brush, spares, replacement part, faceplate, wand, ear {pads/tips}, lens {cap/hood}, propellers, keycaps, nozzle, portafilter, tamper, bezel, lanyard, thumb grips | repuesto, piezas, chasis, tapa, guardabarros, placa, cubierta, cepillo, filtro, maneta, freno, recambio, centralita, controladora, escovas, ricambio, ersatzteil, onderdeel | 20
-accessoire | accessory, accessories, attachment | accesorios | 16
-bracelet de montre, bracelet [pour] apple watch, sangle | strap, watch {strap/band} | correa | 11
-boîte vide, boîte seule, carton vide, {boîte/caja} + {vide/vacia}, dustbag | empty box, box only, dust bag | caja vacia | 10
+pièce détachée, pièces, moteur, filtre, lame, courroie, carte électronique, carte imprimante, résistance, châssis, brosse, buse, hélices, embout, tiroir, boîtier de charge, sac aspirateur, nappe de charge, connecteur de charge, hublot, sonde, lingettes, dosettes, bras, visière, maillon, lunette de rechange, porte filtre, bac à poussière, tube aspirateur, cuve de rechange, coussinets, capsules [de] café, range capsules, pièces détachées, varoma, écouteur {gauche/droit}, boîtier airpods, lecteur de disque ps5 | spare part, filter, motor, blade, brush, spares, replacement part, faceplate, wand, ear {pads/tips}, lens {cap/hood}, propellers, keycaps, nozzle, portafilter, tamper, bezel, lanyard, thumb grips, waterblock, disc drive, {left/right} earbud | repuesto, piezas, chasis, tapa, guardabarros, placa, cubierta, cepillo, filtro, maneta, freno, recambio, centralita, controladora, escovas, ricambio, ersatzteil, onderdeel | 20
+accessoire, habillage pluie, ombrelle, organiseur, organisateur de sac, adaptateurs cosy | accessory, accessories, attachment, rain cover, bag organiser | accesorios | 16
+bracelet de montre, bracelet [pour] apple watch, sangle, bandoulière seule, anse | strap, watch {strap/band} | correa | 11
+boîte vide, boîte seule, carton vide, {boîte/caja} + {vide/vacia}, dustbag, sac en papier, notice [seule] | empty box, box only, dust bag, shoe {bag/box}, paper bag, instructions only | caja vacia | 10
+
+# misc | ticket
+carte cadeau, bon {cadeau/d achat}, coffret cadeau, wonderbox, smartbox | gift card, voucher | | 55
 `;

@@ -76,23 +76,24 @@ tenue de cyclisme, cuissard, {maillot/chaussures} de {vélo/cyclisme/vtt} | cycl
 remorque vélo | bike trailer | | 90
 porte-vélos | bike rack, bike carrier | | 80
 siège vélo, {siège/porte} {bébé/enfant} [pour] vélo, siège enfant | child bike seat | | 25
-pièce de vélo, pédales, pédalier, dérailleur, guidon, antivol, porte bagage, garde boue, selle, potence, cassette shimano, roues + {vélo/vtt}, pneu + {vélo/vtt}, {roue/pneu/panier/cadre/pompe/compteur} [de/pour/à] {vélo/vtt}, fourche [de] vélo | bike part, bike {lock/wheel/pump/lights} | | 22 | x2
+pièce de vélo, pédales, pédalier, dérailleur, guidon, antivol, porte bagage, garde boue, selle, potence, cassette shimano, roues + {vélo/vtt}, pneu + {vélo/vtt}, fourche [de] vélo, {roue/pneu/panier/pompe/compteur} [de/pour/à] {vélo/vtt} | bike part, bike {lock/wheel/pump/lights} | | 22 | x2
 roues de vélo, paire de roues + {vélo/route/vtt/carbone/700}, roues carbone | bike wheelset, wheelset, carbon wheels | | 150 | x2
 groupe de transmission, groupe {shimano/sram/campagnolo}, capteur de puissance | groupset, power meter | | 220
-batterie de vélo électrique, batterie [de/pour] {vélo/vae}, powerpack | e-bike battery | | 220
+batterie de vélo électrique, batterie [de/pour] {vélo/vae}, powerpack, batterie + {powerpack/powertube/vélo} | e-bike battery | | 220
 sacoches de vélo, sacoche [pour] vélo | panniers, bike bag | | 30 | x2
 gonfleur, compresseur portable | tyre inflator | inflador | 25
 selle de vélo, selle [de/pour] {vélo/vtt} | bike saddle | | 25
 fourche de VTT, fourche + {rockshox/fox/vtt} | suspension fork | | 170
 pied d'atelier | bike repair stand | | 45
+cadre de vélo, kit cadre, ~cadre | bike frame, frameset | | 130
 
 # sport | fitness-machine
-tapis de course, tapis de marche | treadmill, walking pad | cinta de correr | 180
-vélo d'appartement, vélo {spinning/de biking/appart} | exercise bike, spin bike | | 70
+tapis de course, tapis de marche | treadmill, walking pad, running machine | cinta de correr, tapis roulant, laufband, loopband | 180
+vélo d'appartement, vélo {spinning/de biking/appart} | exercise bike, spin bike, {stationary/spinning/indoor} bike | bicicleta estatica | 70
 vélo elliptique, elliptique | cross trainer, elliptical | | 105
 rameur | rowing machine, rower | | 110
 banc de musculation, banc muscu, {appareil/station} [de] musculation | weight bench, home gym | | 80
-home trainer | turbo trainer | | 130
+home trainer | turbo trainer, {bike/smart} trainer | | 130
 rack à squat, {cage/rack} [à/de] {squat/musculation}, smith machine, presse à cuisses | squat rack, power rack | | 230
 plateforme vibrante, stepper | vibration plate | | 50
 reformer [pilates] | Pilates reformer | | 600
@@ -100,14 +101,14 @@ reformer [pilates] | Pilates reformer | | 600
 # sport | ski-gear
 skis, paire de skis, ski de {randonnée/fond/piste} | skis | sci, esquis | 90
 snowboard, planche de snow | snowboard | | 90
-chaussures de ski, {boots/bottes/chaussures} [de] {snowboard/snow} | ski boots | | 40
+chaussures de ski, {boots/bottes/chaussures} [de] {snowboard/snow}, chaussure de ski | ski boots, snowboard boots | | 40
 
 # sport | helmet
 casque de vélo, casque [de/d] {vtt/ski/équitation/trottinette}, bombe équitation, ~casque | bike helmet, ski helmet, ~helmet | | 20
 
 # sport
 haltères, kettlebell, disques de {musculation/fonte}, poids | dumbbells, weights, dumbbell, kettlebells, weight plates | mancuernas, manubri, hanteln | 35 | x2
-raquette [de tennis/de badminton] | racket, racquet, tennis racket | | 30
+raquette [de tennis/de badminton] | racket, racquet, tennis racket, {badminton/squash} racket | | 30
 raquette de padel | padel racket | pala [de] padel | 60
 table de ping-pong, table de tennis de table | table tennis table | | 130
 baby-foot | table football | | 160
@@ -121,7 +122,7 @@ planche de surf, surf, planche à voile | surfboard | | 210
 combinaison de plongée, combinaison {néoprène/de surf}, gilet de sauvetage | wetsuit | | 40
 palmes, bâtons, tapis de {yoga/sol}, gants de boxe, ballon, masque de plongée | fins, goggles, yoga mat | | 12
 sac de frappe | punch bag | | 45
-canne à pêche, moulinet, canne | fishing rod | | 32
+canne à pêche, moulinet, canne | fishing rod, fishing {reel/gear/tackle} | | 32
 selle d'équitation, selle + {cheval/poney/mixte/dressage/obstacle}, ~selle | saddle, horse saddle | | 250
 boules de pétanque | petanque balls | | 45 | x3
 arc de tir, arc | archery bow | | 70
@@ -131,14 +132,14 @@ casque de moto, casque {intégral/modulable/jet/cross/scooter}, ~casque | motorc
 
 # motor | tyres | accessory
 pneus | tyres, tires | neumaticos | 80 | x2
-jantes, roues [complètes/hiver] | alloy wheels, wheels, rims, alloys | llantas, ruedas | 300 | x4
+jantes, roues [complètes/hiver], {jantes/roues} + pneus | alloy wheels, wheels, rims, alloys | llantas, ruedas | 300 | x4
 
 # motor | car-part | accessory
 pièce auto, pare chocs, rétroviseur, phare, feu {arrière/avant}, optique, capot, aile {avant/arrière}, portière, hayon, calandre, alternateur, démarreur, injecteur, amortisseur, embrayage, {plaquettes/disques/étrier} de frein, plage arrière, carénage, carburateur, volant, compteur, enjoliveur, vanne egr, réservoir, pièce moto, clignotant, cardan | car part, bumper, headlight, wing mirror, alternator | faro | 50
 boîte de vitesses, moteur {hdi/tdi/dci/essence/diesel/complet}, turbo | gearbox, engine | | 280 | vague
 pot d'échappement, [ligne d] échappement, silencieux | exhaust | | 130
 attelage, attache remorque | tow bar | | 90
-coffre de toit | roof box | | 140
+coffre de toit | roof box, roofbox | | 140
 barres de toit, galerie | roof bars, roof rack | | 50 | x2
 top case | top box | | 60
 autoradio | car stereo | | 45
@@ -168,8 +169,8 @@ ukulélé | ukulele | | 40
 # music | piano
 piano [droit] | piano, upright piano | | 600
 piano à queue, piano {quart/demi} [de] queue | grand piano | | 4500
-piano numérique, piano {électrique/électronique} | digital piano | | 240
-synthétiseur, synthé, clavier {arrangeur/maître/midi/piano}, ~clavier | synthesiser, synth, midi keyboard, ~keyboard | | 100
+piano numérique, piano {électrique/électronique} | digital piano, {electric/stage} piano | | 240
+synthétiseur, synthé, clavier {arrangeur/maître/midi/piano}, ~clavier, clavier {électronique/numérique} | synthesiser, synth, midi keyboard, ~keyboard, {electronic/electric/piano} keyboard | | 100
 
 # music | wind-instrument
 saxophone, saxo | saxophone, sax | | 380
@@ -216,7 +217,7 @@ miniature, maquette, hot wheels, majorette, dinky toys, norev, solido, burago | 
 figurine, funko [pop] | figurine, action figure | figura | 13
 peluche, doudou | soft toy, plush, teddy bear, cuddly toy, stuffed animal | kuscheltier, knuffel | 8
 poupée, poupon, barbie, {poussette/landau/lit/vêtements} [de/pour] {poupée/poupon} | doll | muneca, bambola, puppe | 13
-maison de poupée, cuisine {enfant/en bois}, cuisinière enfant, dînette, établi enfant, cheval à bascule, {maison/camping car} [de] barbie | doll's house, play kitchen | | 28
+maison de poupée, cuisine {enfant/en bois}, cuisinière enfant, dînette, établi enfant, cheval à bascule, {maison/camping car} [de] barbie | doll's house, play kitchen, toy kitchen, dolls house, dollhouse, rocking horse | | 32
 jeu de société, jeu [de cartes/de plateau/éducatif/d échecs], monopoly, scrabble, échiquier, cluedo, trivial pursuit, dobble, unlock, la bonne paye | board game, game, card game, chess set | juego de mesa, gioco da tavolo, brettspiel, bordspel | 14 | general
 puzzle | jigsaw puzzle | | 7
 jeu de construction, kapla, meccano | construction set | | 18
@@ -236,7 +237,7 @@ maquette de bateau, maquette + {bateau/voilier/navire/bois} | model ship | | 55
 tipi, tente enfant, piscine à balles | play tent, ball pit | | 22
 
 # media | book
-livre, roman, poche, dictionnaire, encyclopédie, manuel, guide, recettes, biographie, atlas, beau livre, bouquin | book, novel, paperback, textbook, cookbook, hardback | libro, libri, buch, boek, livro | 4.4
+livre, roman, poche, dictionnaire, encyclopédie, manuel, guide, recettes, biographie, atlas, beau livre, bouquin | book, novel, paperback, textbook, cookbook, hardback, paperbacks, novels | libro, libri, buch, boek, livro | 4.4
 bande dessinée, bd, comics, tintin, astérix, lucky luke, spirou, gaston lagaffe, blake et mortimer | comic book, graphic novel | fumetto, stripboek | 7
 manga, tome, {naruto/one piece/dragon ball/demon slayer/jujutsu kaisen/my hero academia/berserk/bleach/death note/attaque des titans} + {tome/intégrale/volume/collection} | manga | | 5
 revue, magazine, journal, partition, catalogue | magazine | | 4
@@ -250,5 +251,5 @@ DVD, blu ray, vhs | DVD | | 4
 coffret DVD, {coffret/intégrale} + {dvd/blu ray} | DVD box set, dvd boxset | | 14
 
 # misc | ticket
-billet, place [de/pour] {concert/match/spectacle/festival}, pass {festival/3 jours/4 jours}, places, entrées | ticket | entradas | 65 | vague
+billet, place [de/pour] {concert/match/spectacle/festival}, pass {festival/3 jours/4 jours}, places, entrées | ticket, concert ticket | entradas | 65 | vague
 `;

@@ -10,6 +10,7 @@ export const APPLIANCE_MODELS = `
 [Thermomix] TM5 | 2014 | 1139 | 400
 [Thermomix] TM6 | 2019 | 1399 | 690
 [Thermomix] TM7 | 2025-04 | 1599 | 1280
+Thermomix Friend | 2021 | 599 | 230
 
 # Moulinex | cooking-robot
 *[i-]Companion [XL] | 2018 | 699 | 220
@@ -261,7 +262,6 @@ AddWash | 2018 | 599 | 210 | 8
 
 # Braun | shaver
 Series 9 [Pro] | 2021 | 349 | 135
-Silk-épil [9/7] | 2020 | 149 | 48
 
 # Singer | sewing-machine
 Heavy Duty | 2015 | 299 | 155
@@ -336,4 +336,8 @@ EQ.9 | 2018 | 1599 | 560
 
 # Philips | steam-generator-iron
 ~*PerfectCare | 2019 | 299 | 85
+
+# Braun | epilator
+~*Silk-épil | 2020 | 79 | 28
+*Silk-épil 9 | 2020 | 159 | 60
 `;

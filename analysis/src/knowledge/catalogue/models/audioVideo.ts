@@ -123,7 +123,7 @@ SoundLink Micro | 2017 | 119 | 52
 SoundLink Max | 2024 | 449 | 270
 SoundTouch 30 | 2014 | 599 | 210
 Home Speaker {500/300} | 2018 | 429 | 190
-SoundDock | 2010 | 299 | 55
+SoundDock [II/III] | 2010 | 299 | 55
 Portable {Smart/Home} Speaker | 2019 | 399 | 200
 
 # Marshall | speaker | famous
@@ -172,14 +172,14 @@ Phantom | 2017 | 2190 | 1100
 Phantom {II/Reactor} | 2019 | 1190 | 700
 
 # Bang & Olufsen | speaker
-{Beosound/Beoplay} A1 | 2020 | 279 | 125
+{Beosound/Beoplay} A1 [2] | 2020 | 279 | 125
 Beolit | 2020 | 549 | 260
 Beoplay A9 | 2015 | 2750 | 1350
 
 # Harman Kardon | speaker
-Onyx [Studio] | 2020 | 249 | 95
-Aura [Studio] | 2020 | 299 | 145
-SoundSticks | 2015 | 249 | 100
+Onyx [Studio] [2/3/4/5/6/7/8] | 2020 | 249 | 95
+Aura [Studio] [2/3/4] | 2020 | 299 | 145
+SoundSticks [II/III/4] | 2015 | 249 | 100
 
 # Sony | speaker
 ~SRS | 2020 | 129 | 48
@@ -264,8 +264,8 @@ Mic [2] | 2023 | 349 | 180
 Mic Mini | 2024 | 169 | 85
 
 # Focusrite | audio-interface
-Scarlett Solo | 2019 | 119 | 62
-[Scarlett] 2i2 | 2019 | 169 | 88
+Scarlett Solo [2/3/4] | 2019 | 119 | 62
+[Scarlett] 2i2 [2/3/4] | 2019 | 169 | 88
 
 # Rode | audio-interface
 *RodeCaster [Pro] | 2020 | 649 | 340
@@ -274,8 +274,8 @@ Scarlett Solo | 2019 | 119 | 62
 *Apollo Twin | 2019 | 999 | 520
 
 # Apple | streaming-box
-Apple TV | 2015 | 159 | 50
-Apple TV 4K | 2021 | 169 | 105
+Apple TV [3/4/HD] | 2015 | 159 | 50
+Apple TV 4K [2/3] | 2021 | 169 | 105
 
 # Nvidia | streaming-box
 Shield [TV] [Pro] | 2019 | 219 | 135
@@ -368,13 +368,13 @@ Ambeo | 2020 | 1999 | 850
 
 # Sonos | amplifier
 Sonos Amp | 2019 | 799 | 520
-Connect[ Amp] | 2012 | 499 | 150
+Connect [Amp] | 2012 | 499 | 150
 
 # Apple | ipod
 iPod Classic | 2007 | 249 | 125
-iPod Nano | 2010 | 159 | 45
-iPod Shuffle | 2010 | 55 | 25
-iPod Touch | 2015 | 229 | 60
+iPod Nano [2/3/4/5/6/7] | 2010 | 159 | 45
+iPod Shuffle [2/3/4] | 2010 | 55 | 25
+iPod Touch [2/3/4/5/6/7] | 2015 | 229 | 60
 
 # Denon | hi-fi-system
 *Ceol | 2018 | 549 | 240

@@ -251,7 +251,7 @@ Pencil 2 | 2018 | 135 | 62
 Pencil Pro | 2024 | 149 | 90
 
 # Apple | keyboard
-*Magic Keyboard | 2021 | 109 | 58
+*Magic Keyboard [2] | 2021 | 109 | 58
 Magic Keyboard + iPad | 2020 | 339 | 150
 
 # Apple | mouse
@@ -380,12 +380,17 @@ Edge Explore [2] | 2022 | 299 | 160
 # Google | smart-speaker | famous
 Nest Hub [2] | 2021 | 99 | 45
 Nest Audio | 2020 | 99 | 48
-{Nest/Google Home} Mini | 2019 | 59 | 18
+{Nest/Google Home} Mini [2] | 2019 | 59 | 18
 
 # Amazon | smart-speaker | famous
-Echo Dot | 2022 | 65 | 24
+Echo Dot [2/3/4/5] | 2022 | 65 | 24
 Echo Show [5/8] | 2021 | 109 | 50
 Echo Studio | 2019 | 219 | 120
+
+# Raspberry Pi | single-board-computer
+{Raspberry Pi/raspberry} 3 | 2016 | 40 | 25
+{Raspberry Pi/raspberry} 4 | 2019 | 69 | 50
+{Raspberry Pi/raspberry} 5 | 2023 | 95 | 78
 
 # Epson | printer
 ~*EcoTank | 2021 | 249 | 120
@@ -411,7 +416,7 @@ DS224 Plus | 2023 | 379 | 300
 {DS920/DS923/DS423} Plus | 2021 | 619 | 430
 
 # Wacom | graphics-tablet
-*Intuos | 2018 | 89 | 40
+*Intuos [3/4/5] | 2018 | 89 | 40
 *Intuos Pro | 2017 | 379 | 150
 *Cintiq [16/13] | 2019 | 599 | 300
 *Cintiq 22 | 2019 | 999 | 520

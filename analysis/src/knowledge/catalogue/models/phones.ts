@@ -211,7 +211,7 @@ Redmi Note 14 Pro Plus | 2025-01 | 479 | 230 | 256
 Redmi 9[A/C/T/AT] | 2020 | 129 | 40 | 32
 Redmi 10[C/A] | 2021 | 179 | 55 | 64
 Redmi 12[C] | 2023 | 179 | 65 | 128
-Redmi 13[C] | 2024 | 159 | 70 | 128
+Redmi 13[C], xiaomi 13c | 2024 | 159 | 70 | 128
 Redmi 14C | 2024 | 149 | 75 | 128
 Redmi 15[C] | 2025 | 169 | 95 | 128
 Redmi A3 | 2024 | 109 | 48 | 64
@@ -338,7 +338,7 @@ Honor 400 | 2025 | 499 | 280 | 256
 Magic 5 Pro | 2023 | 1199 | 350 | 512
 Magic {V2/Vs} | 2024-01 | 1999 | 600 | 512
 Magic V3 | 2024-09 | 1999 | 820 | 512
-{X8/X7/X6}[a/b] | 2023 | 219 | 78 | 128
+{X8/X7/X6/X9}[a/b] | 2023 | 219 | 78 | 128
 
 # Nothing | smartphone
 Phone 1 | 2022 | 469 | 155 | 128
@@ -432,7 +432,7 @@ Galaxy Tab {4/3/2/E} | 2014 | 249 | 26 | 16
 [Galaxy] Tab {S2/S3} | 2016 | 499 | 65 | 32
 [Galaxy] Tab {S4/S5e} | 2019 | 499 | 110 | 64
 [Galaxy] Tab A11 [Plus] | 2025 | 219 | 135 | 64
-[Galaxy] Tab Active | 2020 | 499 | 130 | 64
+~[Galaxy] Tab Active | 2020 | 499 | 130 | 64
 [Galaxy] Tab S10 Lite | 2025 | 399 | 250 | 128
 
 # Xiaomi | tablet
@@ -460,7 +460,7 @@ Pixel Tablet | 2023 | 679 | 270 | 128
 
 # Amazon | e-reader
 ~Kindle | 2022 | 109 | 55
-[Kindle] Paperwhite | 2021 | 149 | 80
+[Kindle] Paperwhite [3/4/5] | 2021 | 149 | 80
 Kindle Oasis | 2019 | 249 | 125
 Kindle Scribe | 2022 | 369 | 230
 Kindle Colorsoft | 2024 | 289 | 185
@@ -472,10 +472,10 @@ Clara BW | 2024 | 149 | 100
 Clara {Colour/color} | 2024 | 169 | 120
 Libra [2/H2O] | 2021 | 189 | 115
 Libra {Colour/color} | 2024 | 229 | 170
-Aura | 2016 | 129 | 45
+Aura [2] | 2016 | 129 | 45
 Nia | 2020 | 99 | 50
 Sage | 2021 | 289 | 170
-Elipsa | 2021 | 399 | 210
+Elipsa [2E] | 2021 | 399 | 210
 Forma | 2018 | 279 | 125
 {Glo/Touch} | 2015 | 129 | 38
 
@@ -543,7 +543,7 @@ Vivoactive 3 | 2017 | 299 | 55
 Vivoactive 6 | 2025 | 329 | 230
 Lily [2] | 2022 | 229 | 115
 Fenix 3 | 2015 | 499 | 85
-Descent | 2021 | 1099 | 520
+Descent [Mark] [2/3] | 2021 | 1099 | 520
 Tactix | 2022 | 1099 | 580
 Approach | 2021 | 399 | 200
 
@@ -562,7 +562,7 @@ Pixel Watch 3 | 2024 | 399 | 185
 Pixel Watch 4 | 2025 | 399 | 270
 
 # Xiaomi | smartwatch
-~*Redmi Watch | 2024 | 69 | 32
+*Redmi Watch [2/3/4/5] [Lite/Active] | 2024 | 69 | 32
 Watch 2 [Pro] | 2024 | 229 | 100
 Watch {S3/S1/S4} | 2024 | 149 | 72
 

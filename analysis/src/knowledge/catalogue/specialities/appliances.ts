@@ -132,6 +132,7 @@ Philips | 140
 Weber | 150
 
 # air-fryer
+Cosori | 55
 Philips | 65
 ~Ninja | 105
 
@@ -182,4 +183,13 @@ Dyson | 260
 
 # clothes-steamer
 SteamOne | 60
+
+# hair-dryer
+Parlux | 60
+Laifen | 70
+ghd | 85
+
+# electric-toothbrush
+Oral-B | 28
+Sonicare | 40
 `;

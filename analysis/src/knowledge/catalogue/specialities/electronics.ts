@@ -120,7 +120,9 @@ KEF | 480
 Bowers & Wilkins | 520
 
 # headphones
+Logitech | 50
 Marshall | 55
+Jabra | 60
 Bose | 110
 Bowers & Wilkins | 180
 Bang & Olufsen | 190
@@ -175,4 +177,40 @@ Samsung | 70
 
 # projector
 ~Nebula | 170
+
+# drone
+Holy Stone | 65
+Hubsan | 120
+Potensic | 170
+HoverAir | 250
+
+# action-camera
+Akaso | 40
+
+# security-camera
+Tapo | 22
+~Blink | 35
+Reolink | 55
+Arlo | 85
+
+# sat-nav
+TomTom | 55
+
+# label-printer
+Dymo | 40
+~Zebra | 130
+
+# printer
+Epson | 50
+
+# dash-cam
+Nextbase | 70
+Viofo | 90
+BlackVue | 150
+
+# microphone
+Elgato | 85
+
+# single-board-computer
+Raspberry Pi, raspberry | 45
 `;

@@ -6,8 +6,12 @@ export const FASHION_SPECIALITIES = `
 # puffer-jacket
 Uniqlo | 25
 Jott | 50
+~Aigle | 70
+Napapijri | 70
+Schott | 70
 The North Face | 85
 Ralph Lauren | 85
+Lacoste | 85
 Patagonia | 105
 Woolrich | 130
 Pyrenex | 140
@@ -144,7 +148,14 @@ Eres | 95
 Carhartt | 35
 
 # jacket
+Levi's | 30
+Columbia | 35
 The North Face | 50
+Napapijri | 50
+~Aigle | 50
+Helly Hansen | 50
+Lacoste | 50
+Ralph Lauren | 60
 Carhartt | 70
 Patagonia | 75
 Barbour | 110

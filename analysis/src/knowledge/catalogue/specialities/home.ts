@@ -201,4 +201,9 @@ Yanmar | 14000
 Bobcat | 14000
 Kubota | 15000
 Takeuchi | 16000
+
+# wheelchair
+Vermeiren | 180
+Invacare | 190
+Küschall | 900
 `;

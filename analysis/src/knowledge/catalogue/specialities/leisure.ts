@@ -91,6 +91,7 @@ Norauto | 130
 Thule | 320
 
 # table-tennis-table
+Pongori | 150
 Cornilleau | 240
 
 # rc-car
@@ -149,4 +150,23 @@ Babolat | 110
 Bullpadel | 110
 Adidas | 110
 Nox | 120
+
+# classical-guitar
+Admira | 130
+~Cordoba | 260
+Alhambra | 290
+Esteve | 450
+
+# scale-model
+Airfix | 15
+Heller | 20
+Revell | 20
+
+# trampoline
+Domyos | 110
+~Berg | 380
+
+# electric-unicycle
+Kingsong | 650
+Begode | 900
 `;
