@@ -2,7 +2,19 @@ import { parseAmount } from '@analyser/contract/rules/amounts';
 import type { AdState } from '@analyser/contract/schemas/enums';
 import { type AdFields, BLANK_AD } from '../../types/ad.ts';
 import { categoryOfTrail } from '../siteCategories.ts';
-import { attributesFrom, centsAt, currencyAt, firstAt, type JsonObject, listAt, numberAt, objectsIn, parseJson, textAt } from './json.ts';
+import {
+  attributesFrom,
+  centsAt,
+  currencyAt,
+  firstAt,
+  integerAt,
+  type JsonObject,
+  listAt,
+  numberAt,
+  objectsIn,
+  parseJson,
+  textAt,
+} from './json.ts';
 import type { ScannedPage } from './scanPage.ts';
 
 /** The French site's wording for the codes in Facebook's data. */
@@ -67,8 +79,8 @@ function stateOf(parts: JsonObject[]): AdState {
 function ratingOf(parts: JsonObject[]): AdFields['sellerRating'] {
   const ratings = objectsIn(parts.map(part => part.marketplace_listing_seller)).find(object => object.seller_stats);
   const stars = numberAt(ratings, 'seller_stats.five_star_ratings_average');
-  const count = numberAt(ratings, 'seller_stats.five_star_total_rating_count_by_role');
-  return stars && count && !ratings?.seller_ratings_are_private ? { score: stars / 5, count } : null;
+  const count = integerAt(ratings, 'seller_stats.five_star_total_rating_count_by_role');
+  return stars && stars <= 5 && count && !ratings?.seller_ratings_are_private ? { score: stars / 5, count } : null;
 }
 
 export function readFacebookPage(page: ScannedPage, externalId: string | null): AdFields | null {

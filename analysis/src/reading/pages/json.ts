@@ -39,6 +39,11 @@ export function numberAt(root: unknown, path: string): number | null {
   return value >= 0 && value <= LIMITS.priceCents ? value : null;
 }
 
+export function integerAt(root: unknown, path: string): number | null {
+  const value = numberAt(root, path);
+  return Number.isInteger(value) ? value : null;
+}
+
 /** An amount in major units, bare or as `{amount}`. */
 export function centsAt(root: unknown, path: string): number | null {
   const amount = numberAt(root, path) ?? numberAt(root, `${path}.amount`);

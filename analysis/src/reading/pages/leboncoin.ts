@@ -1,8 +1,9 @@
+import { parseAdLink } from '@analyser/contract/rules/links';
 import type { AdState, Category } from '@analyser/contract/schemas/enums';
 import { type AdFields, BLANK_AD } from '../../types/ad.ts';
 import { toKey } from '../lines.ts';
 import { flightObjects, readFlight } from './flight.ts';
-import { at, attributesFrom, centsAt, listAt, numberAt, objectsIn, parseJson, textAt } from './json.ts';
+import { at, attributesFrom, centsAt, integerAt, listAt, numberAt, objectsIn, parseJson, textAt } from './json.ts';
 import type { ScannedPage } from './scanPage.ts';
 
 const CATEGORY_IDS: [Category, number[]][] = [
@@ -35,9 +36,10 @@ const LABELS: [RegExp, string][] = [
   [/^vehicle_technical_inspection_a$/, 'Date de fin de validité du contrôle technique'],
 ];
 
-function findAd({ scripts }: ScannedPage, externalId: string | null): unknown {
+function findAd({ scripts, meta }: ScannedPage, externalId: string | null): unknown {
   const data = parseJson(scripts.find(({ attributes }) => attributes.id === '__NEXT_DATA__')?.body ?? '');
-  const isLinkedAd = (object: unknown): boolean => Boolean(textAt(object, 'subject')) && textAt(object, 'list_id') === (externalId ?? '');
+  const id = externalId ?? parseAdLink(meta.get('og:url') ?? '')?.externalId;
+  const isLinkedAd = (object: unknown): boolean => Boolean(textAt(object, 'subject')) && textAt(object, 'list_id') === id;
   return at(data, 'props.pageProps.ad') ?? [...objectsIn(data), ...flightObjects(readFlight(scripts), /"list_id"/)].find(isLinkedAd);
 }
 
@@ -61,23 +63,23 @@ export function readLeboncoinPage(page: ScannedPage, externalId: string | null):
 
   const attributes = listAt(ad, 'attributes') ?? [];
   const codes = attributesFrom(attributes.map(attribute => [textAt(attribute, 'key'), textAt(attribute, 'value')]));
-  const [score, count] = [numberAt(codes, 'rating_score'), numberAt(codes, 'rating_count')];
+  const [score, count] = [numberAt(codes, 'rating_score'), integerAt(codes, 'rating_count')];
   const [lowCents, highCents] = [centsAt(codes, 'car_price_min'), centsAt(codes, 'car_price_max')];
   const isGift = codes.donation === '1' || codes.donation === 'true';
   return {
     ...BLANK_AD,
     title,
     // `price` is rounded up to the euro.
-    askedPriceCents: numberAt(ad, 'price_cents') ?? centsAt(ad, 'price.0') ?? centsAt(ad, 'price') ?? (isGift ? 0 : null),
+    askedPriceCents: integerAt(ad, 'price_cents') ?? centsAt(ad, 'price.0') ?? centsAt(ad, 'price') ?? (isGift ? 0 : null),
     description: textAt(ad, 'body'),
-    photosCount: numberAt(ad, 'images.nb_images') ?? listAt(ad, 'images.urls')?.length ?? null,
+    photosCount: integerAt(ad, 'images.nb_images') ?? listAt(ad, 'images.urls')?.length ?? null,
     attributes: attributesFrom(attributes.map(each => [labelOf(each), textAt(each, 'value_label') ?? textAt(each, 'value')])),
     state: stateOf(page, codes.transaction_status),
     wanted: textAt(ad, 'ad_type') === 'demand',
     siteCategory: categoryOf(numberAt(ad, 'category_id')),
     sellerName: textAt(ad, 'owner.name'),
     professional: textAt(ad, 'owner.type') === 'pro',
-    sellerRating: score !== null && count ? { score, count } : null,
+    sellerRating: score !== null && score <= 1 && count ? { score, count } : null,
     shippable: codes.shippable ? codes.shippable === 'true' : null,
     formerPriceCents: centsAt(codes, 'old_price'),
     siteEstimate: lowCents && highCents ? { lowCents, highCents } : null,

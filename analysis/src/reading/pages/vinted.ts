@@ -9,6 +9,7 @@ import {
   centsAt,
   currencyAt,
   firstAt,
+  integerAt,
   type JsonObject,
   listAt,
   numberAt,
@@ -81,11 +82,11 @@ function sellerOf({ parts, plugin }: Item, objects: JsonObject[]): Pick<AdFields
   const accounts = objects.filter(object => object.login && textAt(object, 'id') === sellerId);
   const seller = [plugin('user_info_header'), ...accounts, plugin('seller_badges_info')];
   const score = firstAt(numberAt, seller, 'feedback_reputation');
-  const count = firstAt(numberAt, seller, 'feedback_count', 'positive_feedback_count');
+  const count = firstAt(integerAt, seller, 'feedback_count', 'positive_feedback_count');
   return {
     sellerName: firstAt(textAt, seller, 'login', 'username', 'name'),
     professional: seller.some(each => at(each, 'business') === true),
-    sellerRating: score !== null && count ? { score, count } : null,
+    sellerRating: score !== null && score <= 1 && count ? { score, count } : null,
   };
 }
 
@@ -110,7 +111,7 @@ export function readVintedPage(page: ScannedPage, externalId: string | null): Ad
     askedPriceCents: firstAt(centsAt, priced, 'price', 'price_numeric') ?? tags.askedPriceCents,
     currency: firstAt(currencyAt, priced, 'price.currency_code', 'price.currencyCode', 'currency') ?? tags.currency,
     description: firstAt(textAt, [plugin('description'), ...pictured, tags, ...parts], 'content.description', 'description'),
-    photosCount: firstAt(listAt, [plugin('gallery'), ...parts], 'photos')?.length ?? firstAt(numberAt, parts, 'imageCount'),
+    photosCount: firstAt(listAt, [plugin('gallery'), ...parts], 'photos')?.length ?? firstAt(integerAt, parts, 'imageCount'),
     attributes: { ...tags.attributes, ...attributesOf(item, page) },
     state: stateOf(item) ?? tags.state,
     siteCategory: categoryOfTrail(trail.join(' ')) ?? tags.siteCategory,
