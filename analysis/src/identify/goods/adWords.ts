@@ -21,7 +21,7 @@ export interface AdWords {
 
 const TITLE_LENGTH = 200;
 const DESCRIPTION_LENGTH = 600;
-const OPENING_WORDS = 20;
+const OPENING_WORDS = 30;
 const WEARERS = ['homme', 'femme', 'mixte', 'unisexe', 'fille', 'garcon', 'enfant'];
 
 export function readAdWords({ title, description, attributes }: AdFields): AdWords {

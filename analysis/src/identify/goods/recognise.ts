@@ -5,7 +5,7 @@ import { findItem, isAccessory, type Item } from './findItem.ts';
 import { guessKind } from './guessKind.ts';
 import { mendTypos } from './mendTypos.ts';
 import { scan, type Scan } from './scan.ts';
-import { offerLength } from './splitTitle.ts';
+import { isAside, offerLength } from './splitTitle.ts';
 
 export interface Recognition {
   title: Scan;
@@ -93,6 +93,6 @@ export function recognise(ad: AdWords): Recognition {
   const subjectBrand = brands.find(brand => brand === clearBrand);
   const item = complete(titled, guessKind(ad, subjectBrand), ad, brands);
   const isUnbranded = brands.length === 0 && ad.brand.length === 0;
-  const described = isUnbranded ? brandsIn(scan(ad.opening)).filter(({ ambiguous }) => !ambiguous) : [];
+  const described = isUnbranded ? scan(ad.opening).brands.filter(({ ambiguous, start }) => !ambiguous && !isAside(ad.opening, start)) : [];
   return { title, item, brands: [...brands, ...described.map(({ entry }) => entry)], clearBrand, newerThanKnown: false };
 }

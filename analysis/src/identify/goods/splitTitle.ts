@@ -22,6 +22,10 @@ export const offerLength = (words: string[]): number => lengthBefore(words, word
 /** Whether the name at this position is only what the item resembles: "table style Knoll". */
 export const isImitated = (words: string[], position: number): boolean => LIKE.has(words[position - 1] ?? '');
 
+/** Whether the name at this position is only what the item fits or resembles. */
+export const isAside = (words: string[], position: number): boolean =>
+  words.slice(Math.max(0, position - 2), position).some(word => ABOUT.has(word));
+
 /** The words of each thing that comes with the item: "2 manettes" and "fifa" in "PS5 avec 2 manettes et FIFA". */
 export function extrasOf(words: string[], itemEnd: number): string[][] {
   const extras: string[][] = [];

@@ -6,7 +6,7 @@ const LESS = /\b(sans|sin)[ -](?=fil\b|huile|sacs?\b|manches?\b|cable|aceite|bol
 const SENTENCE_REWRITES: [RegExp, string][] = [
   [/[^\S\n]+/g, ' '],
   // Amounts are dropped, so that an asked price repeated in the text is never read as a model or a size.
-  [/(?:\ba )?(?:\b1[ .](?=\d{3}))?\d{1,6}(?:[.,]\d\d)? ?(?:€|euros?\b|eur\b)|\b(?:prix|price) ?:? ?€? ?\d+|€ ?\d+/g, ' , '],
+  [/(?:\ba )?(?:\b(?:1 |\d\d?[.,])(?=\d{3}))?\d{1,6}(?:[.,]\d\d)? ?(?:€|euros?\b|eur\b)|\b(?:prix|price) ?:? ?€? ?\d+|€ ?\d+/g, ' , '],
   [/\b(?:a (?:vendre|saisir|debattre|reparer)|for (?:sale|parts)|pour pieces|para piezas)\b/g, ' , '],
   // Who it is for, where any other "pour" tells what it fits.
   [/\b(?:pour|for) (?=(?:femme|homme|enfant|bebe|fille|garcon|adulte|debutant|women|men|kid|baby|girl|boy|beginner)s?\b)/g, ''],

@@ -16,7 +16,7 @@ mini lave-vaisselle, lave vaisselle {compact/de table/6 couverts} | countertop d
 
 # white | fridge
 réfrigérateur, frigo, frigidaire | fridge, refrigerator | frigorifico, nevera, frigorifero, kuhlschrank, koelkast | 110 | 220l
-réfrigérateur combiné, {réfrigérateur/frigo} {congélateur/congélo/combiné}, combiné {frigo/réfrigérateur}, {frigo/réfrigérateur/frigidaire} + {congélateur/combiné} | fridge-freezer, fridge + freezer | frigorifico + combi | 165 | 290l
+réfrigérateur combiné, {réfrigérateur/frigo} {congélateur/congélo/combiné}, combiné {frigo/réfrigérateur}, {frigo/réfrigérateur/frigidaire} + {congélateur/combiné}, {combi/combiné} + {réfrigérateur/frigo} | fridge-freezer, fridge + freezer | frigorifico + combi, nevera + combi | 165 | 290l
 réfrigérateur américain, {frigo/réfrigérateur} {américain/multi portes}, {frigo/réfrigérateur} + {américain/side by side} | American fridge [freezer], american style fridge [freezer], side by side fridge | | 420
 petit réfrigérateur, {mini/petit} frigo, {frigo/réfrigérateur} [table] top, mini bar | mini fridge, under counter fridge | | 55
 congélateur, congélo, congélateur {coffre/armoire/bahut} | freezer, {chest/upright} freezer | congelador, congelatore, gefrierschrank, gefriertruhe, vriezer | 118 | 180l
@@ -138,4 +138,5 @@ couverture chauffante, {surmatelas/plaid/coussin} chauffant | electric blanket, 
 épilateur | epilator | | 22
 tondeuse à cheveux, tondeuse [à] barbe | hair clippers, beard trimmer | | 18
 lampe à ongles, lampe uv + ongles, ponceuse [à] ongles | nail lamp | | 15
+poêle à granulés, poêle à pellets | pellet stove | | 600
 `;

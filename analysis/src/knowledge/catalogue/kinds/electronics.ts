@@ -71,7 +71,7 @@ station d'accueil, dock, hub usb | docking station | | 35 | accessory
 clé USB, carte {sd/mémoire/micro sd}, micro sd | memory card, usb stick, sd card | pendrive | 10 | accessory
 stylet | stylus | lapiz | 25 | accessory
 cartouche d'encre, toner, encre, cartouches | ink cartridge | cartucho, tinta | 15 | accessory
-système wifi maillé, wifi mesh | mesh wifi, access point | | 85
+système wifi maillé, wifi mesh, {répéteur/routeur} + {deco/orbi/mesh} | mesh wifi, access point | | 85
 étiqueteuse, imprimante {thermique/étiquettes}, plastifieuse, destructeur de documents | label printer, laminator, paper shredder | | 30
 terminal de paiement, tpe, caisse enregistreuse, terminal sumup, lecteur de carte bancaire | card reader, cash register | | 50
 

@@ -101,7 +101,7 @@ casserole, poêle, faitout, marmite, wok, sauteuse, crêpière en fonte | saucep
 cocotte [minute/en fonte], autocuiseur | casserole dish, pressure cooker, dutch oven | | 30
 boîte, bocal, bocaux, pot, caisse, bac, panier, corbeille, coffret | box, jar, storage basket | caja | 9 | vague x2
 poubelle | bin | | 15
-coffre-fort | safe box | | 60
+coffre-fort | safe box | | 75
 parfum, eau de {toilette/parfum} | perfume, cologne, fragrance | profumo | 34
 maquillage, palette, vernis, cosmétique, rouge à lèvres, fond de teint, mascara | make-up, lipstick | | 10
 cintres | clothes hangers, coat hangers | | 7 | x10
@@ -145,7 +145,7 @@ cloueur à gaz | gas nailer | | 260
 # tool
 outil, outillage, marteau, pince, tournevis, clé, scie, serre joint, truelle, lime, foret, douilles, niveau, hache, auge | hand tool, tool, spanner, hammer, screwdriver, pliers, wrench, clamps | herramientas | 13 | vague x2
 caisse à outils, {boîte/mallette/coffret} [à/d] outils | toolbox, tool {box/kit/set} | | 30
-servante [d atelier], établi | workbench, tool chest | | 110
+servante [d atelier], établi | workbench, tool chest | | 130
 étau | vice | | 42
 multimètre, testeur, wattmètre, fer à souder, chalumeau | multimeter, soldering iron | | 22
 aspirateur de chantier, aspirateur + {chantier/eau et poussière} | workshop vacuum | | 50
@@ -163,7 +163,6 @@ baignoire | bathtub | | 75
 quincaillerie, vis, serrure, poignée, raccord, charnière, collier de serrage, verrou, cadenas, boulons, tuyau, joint, poignée de porte, visserie | hardware, screws, padlock | | 12 | x4 vague
 disjoncteur, interrupteur, prise, tableau électrique, rallonge, câble électrique, transformateur, contacteur, gaine, différentiel | circuit breaker, socket | | 14 | x2
 poêle à bois, insert, cheminée | wood burner, wood stove | | 260
-poêle à granulés, poêle à pellets | pellet stove | | 600
 panneau solaire | solar panel | | 90
 bois de chauffage, stère | firewood | | 70
 pont élévateur | car lift | | 1300
@@ -322,7 +321,7 @@ décoration de mariage, déco [de] mariage, arche [de] mariage | wedding decorat
 # misc | | part
 housse, étui, protection, bâche, façade, sacoche [pour] {ordinateur/pc/appareil photo}, pochette [pour] {tablette/ordinateur/pc/ipad/macbook/switch} | case, cover, sleeve, skin | estuche | 11
 support, socle, fixation, pied | stand, mount, holder, wall {bracket/mount} | soporte | 13
-pièce détachée, pièces, moteur, filtre, lame, courroie, carte électronique, carte imprimante, résistance, châssis, brosse, buse, hélices, embout, tiroir, boîtier de charge, sac aspirateur, nappe de charge, connecteur de charge, hublot, sonde, lingettes, dosettes, bras, visière, maillon, lunette de rechange, porte filtre, bac à poussière, tube aspirateur, cuve de rechange, coussinets, capsules [de] café, range capsules, pièces détachées, varoma, écouteur {gauche/droit}, boîtier airpods, lecteur de disque ps5 | spare part, filter, motor, blade, brush, spares, replacement part, faceplate, wand, ear {pads/tips}, lens {cap/hood}, propellers, keycaps, nozzle, portafilter, tamper, bezel, lanyard, thumb grips, waterblock, disc drive, {left/right} earbud | repuesto, piezas, chasis, tapa, guardabarros, placa, cubierta, cepillo, filtro, maneta, freno, recambio, centralita, controladora, escovas, ricambio, ersatzteil, onderdeel | 20
+pièce détachée, pièces, moteur, filtre, lame, courroie, carte électronique, carte imprimante, résistance, châssis, brosse, buse, hélices, embout, tiroir, boîtier de charge, sac aspirateur, nappe de charge, connecteur de charge, hublot, sonde, lingettes, dosettes, bras, visière, maillon, lunette de rechange, porte filtre, bac à poussière, tube aspirateur, cuve de rechange, coussinets, capsules [de] café, range capsules, pièces détachées, varoma, écouteur {gauche/droit}, boîtier airpods, lecteur de disque ps5 | spare part, filter, motor, blade, brush, spares, replacement part, faceplate, wand, ear {pads/tips}, lens {cap/hood}, propellers, keycaps, nozzle, portafilter, tamper, bezel, lanyard, thumb grips, waterblock, disc drive, {left/right} earbud | repuesto, piezas, chasis, tapa, guardabarros, placa, cubierta, cepillo, filtro, maneta, freno, recambio, centralita, controladora, escovas, ricambio, ersatzteil, onderdeel, rueda, luz trasera | 20
 accessoire, habillage pluie, ombrelle, organiseur, organisateur de sac, adaptateurs cosy | accessory, accessories, attachment, rain cover, bag organiser | accesorios | 16
 bracelet de montre, bracelet [pour] apple watch, sangle, bandoulière seule, anse | strap, watch {strap/band} | correa | 11
 boîte vide, boîte seule, carton vide, {boîte/caja} + {vide/vacia}, dustbag, sac en papier, notice [seule] | empty box, box only, dust bag, shoe {bag/box}, paper bag, instructions only | caja vacia | 10

@@ -22,7 +22,7 @@ VTT électrique, vttae, [vélo] vtt [tout suspendu] + {électrique/ae} | electri
 vélo cargo, longtail, biporteur, triporteur, vélo cargo électrique, vélo électrique + {cargo/longtail} | cargo bike | | 1500
 
 # ride | electric-scooter
-trottinette électrique, {trotinette/trottinete} électrique, ~trottinette, ~trotinette, trottinette + électrique | electric scooter, e scooter | patinete [electrico], patin electrico, monopattino | 170
+trottinette électrique, {trotinette/trottinete} électrique, ~trottinette, ~trotinette, trottinette + électrique | electric scooter, e scooter | patinete [electrico], patin electrico, monopattino, scooter electrica | 170
 gyroroue, monoroue | electric unicycle | | 500
 
 # sport
@@ -107,7 +107,7 @@ chaussures de ski, {boots/bottes/chaussures} [de] {snowboard/snow}, chaussure de
 casque de vélo, casque [de/d] {vtt/ski/équitation/trottinette}, bombe équitation, ~casque | bike helmet, ski helmet, ~helmet | | 20
 
 # sport
-haltères, kettlebell, disques de {musculation/fonte}, poids | dumbbells, weights, dumbbell, kettlebells, weight plates | mancuernas, manubri, hanteln | 35 | x2
+haltères, kettlebell, disques de {musculation/fonte}, poids, kg de fonte | dumbbells, weights, dumbbell, kettlebells, weight plates | mancuernas, manubri, hanteln | 35 | x2
 raquette [de tennis/de badminton] | racket, racquet, tennis racket, {badminton/squash} racket | | 30
 raquette de padel | padel racket | pala [de] padel | 60
 table de ping-pong, table de tennis de table | table tennis table | | 130
@@ -132,7 +132,7 @@ casque de moto, casque {intégral/modulable/jet/cross/scooter}, ~casque | motorc
 
 # motor | tyres | accessory
 pneus | tyres, tires | neumaticos | 80 | x2
-jantes, roues [complètes/hiver], {jantes/roues} + pneus | alloy wheels, wheels, rims, alloys | llantas, ruedas | 300 | x4
+jantes, roues [complètes/hiver], {jantes/roues} + pneus | alloy wheels, wheels, rims, alloys | llantas | 300 | x4
 
 # motor | car-part | accessory
 pièce auto, pare chocs, rétroviseur, phare, feu {arrière/avant}, optique, capot, aile {avant/arrière}, portière, hayon, calandre, alternateur, démarreur, injecteur, amortisseur, embrayage, {plaquettes/disques/étrier} de frein, plage arrière, carénage, carburateur, volant, compteur, enjoliveur, vanne egr, réservoir, pièce moto, clignotant, cardan | car part, bumper, headlight, wing mirror, alternator | faro | 50

@@ -175,7 +175,6 @@ Oltre | 2020 | 5500 | 2500
 *M365 | 2017 | 399 | 115
 [Scooter] Essential | 2020 | 299 | 115
 [Scooter] 1S | 2020 | 399 | 145
-[Scooter] Pro 2 | 2020 | 549 | 195
 {Scooter/xiaomi/mi} 3 | 2021 | 449 | 170
 {Scooter/xiaomi} 4 [Lite] | 2023 | 449 | 200
 {Scooter/xiaomi} 4 Pro | 2022 | 749 | 290
@@ -183,6 +182,7 @@ Oltre | 2020 | 5500 | 2500
 {Scooter/xiaomi} 5 [Pro/Max] | 2025 | 499 | 300
 {Scooter/xiaomi} Elite | 2025 | 399 | 240
 {Scooter/xiaomi} Pro, m365 pro | 2019 | 499 | 160
+{Scooter/xiaomi} Pro 2, pro 2 | 2020 | 549 | 195
 
 # Ninebot | electric-scooter
 [Max] G30 | 2019 | 799 | 290

@@ -192,4 +192,7 @@ ghd | 85
 # electric-toothbrush
 Oral-B | 28
 Sonicare | 40
+
+# centrifugal-juicer
+Magimix | 85
 `;

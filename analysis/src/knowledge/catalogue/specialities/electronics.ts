@@ -213,4 +213,7 @@ Elgato | 85
 
 # single-board-computer
 Raspberry Pi, raspberry | 45
+
+# 3d-printer
+Phrozen | 230
 `;

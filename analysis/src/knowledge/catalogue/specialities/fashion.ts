@@ -57,9 +57,9 @@ Fred Perry | 22
 Lacoste | 24
 
 # wedding-dress
-Cymbeline | 500
-Pronovias | 600
-Rosa Clará | 650
+Cymbeline | 430
+Pronovias | 500
+Rosa Clará | 550
 Rembo Styling | 750
 Rime Arodaky | 1400
 Laure de Sagazan | 1700

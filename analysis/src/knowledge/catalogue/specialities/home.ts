@@ -206,4 +206,8 @@ Takeuchi | 16000
 Vermeiren | 180
 Invacare | 190
 Küschall | 900
+
+# safe-box
+Hartmann | 220
+Fichet | 380
 `;
