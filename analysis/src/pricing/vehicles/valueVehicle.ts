@@ -20,6 +20,8 @@ export interface Valuation {
 
 /** About three prices in four lie within this many mean errors of the estimate. */
 const SPREAD_PER_MEAN_ERROR = 1.35;
+/** Each other site has a price level of its own, which the errors left after fitting it do not show. */
+const OTHER_SITE_SPREAD = 0.025;
 
 const COLLECTABLE = { spread: 0.38, usualAgeYears: 25, mileageEffect: 0.25 };
 const CURVE_SPREAD = { base: 0.13, perYear: 0.006, noModel: 0.13, noYear: 0.12, noMileage: 0.04 };
@@ -45,7 +47,9 @@ function valueCar(profile: Profile, onOurSites: boolean, calibration: Calibratio
   const loss = wear.reduce((sum, band) => sum + Math.min(0, effectOf(band)), 0);
   return {
     euros: runningValue(profile) + profile.reference.price * Math.exp(effectOf(level) + loss),
-    spread: SPREAD_PER_MEAN_ERROR * weigh(spreadTerms(profile, onOurSites), SPREAD_PRIORS, calibration.spread),
+    spread:
+      SPREAD_PER_MEAN_ERROR * weigh(spreadTerms(profile, onOurSites), SPREAD_PRIORS, calibration.spread) +
+      (onOurSites ? 0 : OTHER_SITE_SPREAD),
   };
 }
 
