@@ -1,6 +1,6 @@
 import { fold } from '../../text/fold.ts';
 import { opensWith, toKey, wholly } from '../lines.ts';
-import { STAMP } from './furniture.ts';
+import { isChatFurniture, STAMP } from './furniture.ts';
 import type { Speaker } from './message.ts';
 
 /** What may be a speaker's name, before a message or on a line of its own. Only the whole chat can tell whether it is one. */
@@ -15,11 +15,12 @@ export interface Label {
 }
 
 const BUYER = wholly(
-  /moi|me|myself|vous|you|toi|q|(?:l')?achet(?:eur|euse)|(?:the )?buyer|ma question|mon message/,
+  /moi|me|myself|vous|you|toi|q|(?:l')?achet(?:eur|euse)|(?:the )?buyer|(?:ma )?question|mon message/,
   /vous avez (?:envoye|repondu(?: a .+)?)|you (?:sent|replied(?: to .+)?)|(?:moi|me|acheteur) \(.+\)|.+ \((?:moi|me|vous|you|acheteur|buyer)\)/
 );
 const SELLER = wholly(
-  /lui|elle|him|her|them|r|(?:sa )?reponse(?: du vendeur| de la vendeuse)?|(?:his|her|their) (?:reply|answer)/,
+  /lui|elle|him|her|them|r|(?:sa )?reponse|answer|(?:reponse|message) (?:du vendeur|de la vendeuse)|(?:his|her|their) (?:reply|answer)/,
+  /(?:il|elle) (?:(?:m')?a (?:repondu|dit|ecrit)|(?:me )?(?:repond|dit))|(?:s?he|they) (?:said|says|replied|wrote|answered)/,
   /(?:le |la |the )?(?:vendeur|vendeuse|seller)(?: \(.+\))?|.+ \((?:vendeur|vendeuse|seller)\)/
 );
 
@@ -39,14 +40,18 @@ const ORDINARY_WORD = opensWith(
 const HANDLE = /^@?[a-z][a-z\d]*(?:[._][a-z\d]+)+$/;
 const INLINE_NAME = /^(?:~ ?|@)?\p{L}[\p{L}\d_.'-]*(?: [^\s,!?]+){0,2}$|^\+\d[\d ()-]{7,20}$/u;
 const HEADING_NAME = /^\p{Lu}[\p{L}'-]+(?: \p{Lu}(?:[\p{L}'-]+|\.)?){0,2}$|^@?[a-zA-Z]{2,20}[\d_.]\w[\w.]*$/u;
+/** A bullet, a number or an emoji before a name, and bold marks around it. */
+const DECORATION = /^(?:[-•]|\d\d?[.)]|\p{Extended_Pictographic}\S{0,6}) |\*/gu;
 const LONGEST_LABEL = 90;
 
 const LEADING_STAMP = new RegExp(String.raw`^[[(]?${STAMP}[\])]?\s{0,3}(?:- )?`);
 const TRAILING_STAMP = new RegExp(String.raw`[ ,·•|-]{1,3}[[(]?${STAMP}[\])]?$`);
+/** No sentence opens this way, so what follows is a contact's name, however the buyer saved it. */
+const EXPORT_STAMP = /^\[.+\]|\d[/.]\d.* - $/;
 const REPORTING_VERB = / (?:a ecrit|wrote|(?:vous |m')?a repondu|replied(?: to you)?|a envoye|sent|dit|says)$/;
 /** A colon that is not part of a time or of a link. */
 const LABEL_END = /(?<!\d):(?!\/\/)|:(?![\d/])/;
-const ROLE_THEN_DASH = /^(?:\[(\w{2,9})\]|(\w{2,9})(?: (?:-|>|->|=>|→) |\t))/;
+const NAME_THEN_DASH = /^(?:\[([a-z][\w.]{1,24})\]|([a-z][\w.]{1,24})(?: (?:-|>|->|=>|→) |\t))/;
 
 function roleOf(name: string): Speaker | null {
   if (BUYER.test(name)) return 'buyer';
@@ -55,29 +60,35 @@ function roleOf(name: string): Speaker | null {
 
 const isOrdinary = (name: string): boolean => ORDINARY_WORD.test(name) && !HANDLE.test(name);
 
-function roleBeforeDash(text: string): Label | null {
-  const match = ROLE_THEN_DASH.exec(fold(text.slice(0, LONGEST_LABEL)));
+function nameBeforeDash(text: string): Label | null {
+  const match = NAME_THEN_DASH.exec(fold(text.slice(0, LONGEST_LABEL)));
   const name = match?.[1] ?? match?.[2] ?? '';
   const role = roleOf(name);
-  return match && role ? { name, role, stamped: false, said: text.slice(match[0].length).trim() } : null;
+  return match && (role || !isOrdinary(name)) ? { name, role, stamped: false, said: text.slice(match[0].length).trim() } : null;
 }
 
+export const leadingStamp = (line: string): string => LEADING_STAMP.exec(fold(line.slice(0, LONGEST_LABEL)))?.[0] ?? '';
+
+/** The label of words whose speaker the layout gives away. */
+export const saidBy = (role: Speaker, said: string): Label => ({ name: role, role, stamped: false, said });
+
 export function readLabel(line: string): Label | null {
-  const stampLength = LEADING_STAMP.exec(fold(line.slice(0, LONGEST_LABEL)))?.[0].length ?? 0;
-  const text = line.slice(stampLength);
-  const dashed = roleBeforeDash(text);
-  if (dashed) return dashed;
+  const stamp = leadingStamp(line);
+  const text = line.slice(stamp.length);
+  const dashed = nameBeforeDash(text);
+  if (dashed && !isChatFurniture(toKey(dashed.said))) return dashed;
 
   const colon = text.search(LABEL_END);
-  const head = (colon < 0 ? text : text.slice(0, colon)).replace(/^[-•] |\*/g, '').trim();
+  const head = (colon < 0 ? text : text.slice(0, colon)).replace(DECORATION, '').trim();
   if (head.length > LONGEST_LABEL) return null;
   const written = head.slice(0, TRAILING_STAMP.exec(fold(head))?.index);
   const reported = REPORTING_VERB.test(toKey(written)) && !roleOf(toKey(written));
   const name = reported ? toKey(written).replace(REPORTING_VERB, '') : toKey(written);
   const role = roleOf(name);
   const looksLikeName = colon >= 0 || reported ? INLINE_NAME.test(name) : HEADING_NAME.test(written);
-  if (!role && (!looksLikeName || isOrdinary(name))) return null;
+  const isExported = colon > 0 && EXPORT_STAMP.test(stamp);
+  if (!role && !isExported && (!looksLikeName || isOrdinary(name))) return null;
 
   const said = colon < 0 ? '' : text.slice(colon + 1).replace(/^[\s*]+/, '');
-  return { name, role, stamped: stampLength > 0 || written !== head, said };
+  return { name, role, stamped: stamp !== '' || written !== head, said };
 }

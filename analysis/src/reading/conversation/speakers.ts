@@ -19,20 +19,40 @@ interface Candidate {
 
 const LEANINGS: [RegExp, number][] = [
   [/\?/, 1],
-  [/\b(?:dispo|disponible|available|a vendre|en vente|for sale)\b[^.!?,]{0,25}\?|\bis (?:it|this) still|\best-(?:il|elle)/, 3],
+  [/\b(?:dispo|disponible|available|a vendre|en vente|for sale)\b[^.!?,]{0,25}\?|\bis (?:it|this) still|(?:\best|-t)-(?:il|elle)/, 3],
   [/\b(?:avez[- ]vous|vous avez (?:la|le|les|encore)|as[- ]tu|t'as|tu as|do you have|puis-je|can i|could i|est[- ]ce qu)/, 1],
   [/m'interesse|je suis interesse|i'm interested|votre (?:annonce|dernier prix)|your (?:ad|listing)\b|je (?:le|la|les) prends/, 2],
   [/je peux (?:venir|passer|avoir|l'essayer|le voir|la voir)|je (?:vous )?pa[iy]e|how (?:do|can) i pay/, 2],
+  [/(?:je peux|puis-je|je dois) (?:vous |te )?(?:payer|regler|verser)|acceptez[- ]vous|vous acceptez|do you (?:take|accept)/, 2],
   [/(?:^|: ?)(?:(?:bonjour|bonsoir|bjr|hi|hello)\W{1,3})?(?:oui|non|yes|no)\b/, -1],
   [
     /je (?:le |la |les )?vends|i'm selling|je (?:vous |te )?(?:l'envoie|l'ai achete)|j'expedie|autres? acheteurs?|i(?:'ll| will| can) (?:ship|post)/,
     -2,
   ],
   [/vous pouvez (?:venir|passer)|you can (?:come|collect)|\b(?:payez|reglez)\b|(?:vous etes|etes[- ]vous|are you) (?:\w+ )?interes/, -2],
+  [/\bvendeu(?:r|se)\b[^:?]{0,40}:/, -5],
 ];
 const SURE = 1000;
 
 const leaningOf = (key: string): number => LEANINGS.reduce((sum, [pattern, points]) => sum + (pattern.test(key) ? points : 0), 0);
+
+const ANSWER =
+  /^\W{0,2}(?:(?:bonjour|bonsoir|bjr|hi|hello)\W{1,3})?(?:oui|ouais|non|nan|yes|yeah|no|nope|bien sur|aucune?|jamais|pas du tout)\b/;
+/** What a seller asks for, and a scammer above all. */
+const SELLERS_REQUEST =
+  /\b(?:codes?|sms|bancaire|card|iban|rib|identite|e?-?mail|whatsapp|(?:votre|ton|your) (?:num\w*|tel\w*|phone)|pay\w*|regler|verser|virement|transfer|acompte|arrhes|deposit|wero|lydia|coupons?|pcs|lien|link|https?|interesse\w*|interested)\b/;
+
+/** With no name to go by, questions about the item are the buyer's once one of them clearly is: a seller asks questions too. */
+export function buyersQuestions(keys: string[]): boolean[] {
+  const evidence = keys.map((key, index) => {
+    const next = keys[index + 1];
+    if (next === undefined || !key.endsWith('?') || key.split(/[.!] /).length > 2) return 0;
+    const points = leaningOf(key) + Number(ANSWER.test(next));
+    return SELLERS_REQUEST.test(key) && points < 4 ? 0 : points;
+  });
+  const isDialogue = evidence.some(points => points >= 2);
+  return evidence.map(points => isDialogue && points > 0);
+}
 
 /** The ad says "Camille R." where the chat says "Camille". */
 const knownAs = (cast: Cast, name: string): Speaker | undefined => cast.get(name) ?? cast.get(firstName(name));

@@ -1,26 +1,30 @@
 import { parseAmount } from '@analyser/contract/rules/amounts';
 import { fold } from '../../text/fold.ts';
+import type { ImageLine } from '../../types/image.ts';
 import type { Fact, FactName } from '../../types/passage.ts';
+import { cellUnder, textOf } from '../layout/blocks.ts';
 import { opensWith, toKey } from '../lines.ts';
 import { findDate } from './dates.ts';
 import { findImei, findSerial, findVin } from './identifiers.ts';
 
 type Reading = Pick<Fact, 'value' | 'quote'>;
 type ValueFinder = (text: string) => Fact['value'] | null;
-type FactReader = (rows: string[]) => Reading | null;
+type FactReader = (rows: ImageLine[][]) => Reading | null;
 
-/** The value follows its label, on the same row or the next. */
+/** The value follows its label, on the same row, in the cell under it or on the next row. */
 const labelled =
   (label: RegExp, find: ValueFinder): FactReader =>
   rows => {
-    for (const [index, row] of rows.entries()) {
+    for (const [index, cells] of rows.entries()) {
+      const row = textOf(cells);
       const match = label.exec(fold(row));
       if (!match) continue;
       const beside = find(row.slice(match.index + match[0].length));
       if (beside !== null) return { value: beside, quote: row };
-      const next = rows[index + 1] ?? '';
-      const below = find(next);
-      if (below !== null) return { value: below, quote: `${row} ${next}` };
+      const cell = cells.find(({ text }) => label.test(fold(text)));
+      const under = cell && cellUnder(cell, rows.slice(index + 1, index + 4).flat());
+      const below = anywhere(find)([under ? [under] : [], rows[index + 1] ?? []]);
+      if (below) return { ...below, quote: `${cell?.text ?? row} ${below.quote}` };
     }
     return null;
   };
@@ -28,7 +32,10 @@ const labelled =
 const anywhere =
   (find: ValueFinder): FactReader =>
   rows =>
-    rows.map(quote => ({ value: find(quote), quote })).find((reading): reading is Reading => reading.value !== null) ?? null;
+    rows
+      .map(textOf)
+      .map(quote => ({ value: find(quote), quote }))
+      .find((reading): reading is Reading => reading.value !== null) ?? null;
 
 const firstOf =
   (...readers: FactReader[]): FactReader =>
@@ -77,14 +84,31 @@ const findPricedArticle = (text: string): string | null => (text.search(AMOUNT) 
 
 const findYear = (text: string): number | null => Number(findDate(text)?.slice(0, 4)) || null;
 
-const findSize = (text: string): string | null => /^[\s:]*(\d{2}(?:[.,]5)?|X{0,3}[SL]|M)\b/.exec(text)?.[1] ?? null;
+/** The point of a half size is often too small to be read. */
+const findSize = (text: string): string | null =>
+  /^[\s:]*(\d{2}(?:[.,]?5)?|X{0,3}[SL]|M)\b/.exec(text)?.[1]?.replace(/(?<=\d\d)[.,]?5/, '.5') ?? null;
+
+/** An online order gives the article's name, perhaps on two lines, then its price. */
+const readNameAbovePrice: FactReader = rows => {
+  const price = rows.findIndex(cells => /^€?[\d ,.]+[.,]\d\d ?€?$/.test(textOf(cells)));
+  const column = rows[price]?.[0];
+  const above = rows.slice(Math.max(price - 2, 0), price).flat();
+  return column ? anywhere(findArticle)([above.filter(({ left }) => Math.abs(left - column.left) < column.height)]) : null;
+};
 
 const readProduct = firstOf(
   labelled(/nom du (?:modele|produit)|(?:model|product) name/, findArticle),
   labelled(/^(?:designation|description|articles?|produits?|libelle|items?)\b(?: ?:|.*)/, findArticle),
   anywhere(findPricedArticle),
+  readNameAbovePrice,
   labelled(/^modele?\b(?! n)/, findArticle)
 );
+
+const readStorageOfProduct: FactReader = rows => {
+  const quote = readProduct(rows)?.quote ?? '';
+  const value = findStorage(quote);
+  return value ? { value, quote } : null;
+};
 
 export const FACT_READERS: Partial<Record<FactName, FactReader>> = {
   product: readProduct,
@@ -101,9 +125,7 @@ export const FACT_READERS: Partial<Record<FactName, FactReader>> = {
     anywhere(integer(/(?<![\d.,])(\d{1,3}[ .,]\d{3}|\d{4,7}) ?km\b(?!\/)/, MAX_MILEAGE_KM)),
     anywhere(integer(/^(\d{5,6})$/, MAX_MILEAGE_KM))
   ),
-  storage_gb: firstOf(labelled(/^(?:capacite|capacity|stockage|storage)\b/, findStorage), rows =>
-    anywhere(findStorage)([readProduct(rows)?.quote ?? ''])
-  ),
+  storage_gb: firstOf(labelled(/^(?:capacite|capacity|stockage|storage)\b/, findStorage), readStorageOfProduct),
   ram_gb: labelled(/^(?:memoire(?: vive)?|memory|ram)\b/, integer(/^\W{0,3}(\d{1,3}) ?g[ob]\b/, 192)),
   size: firstOf(labelled(/\beur?(?![a-z])/, findSize), labelled(/\b(?:taille|size|pointure|fr)\b/, findSize)),
   year: labelled(/(?:1\S{0,3}|premiere) (?:immatriculation|mise en circulation)|first registration|^\(?b\b/, findYear),
@@ -113,7 +135,8 @@ export const FACT_READERS: Partial<Record<FactName, FactReader>> = {
   ),
   new_price_cents: firstOf(
     labelled(/total ttc|montant ttc|net a payer|total (?:a payer|paye|paid)|grand total/, findTotal),
-    labelled(/(?<!sous[- ])\btotal\b(?! ht| tva)/, findTotal)
+    labelled(/(?<!sous[- ])\btotal\b(?! ht| tva)(?=.*\d)/, findTotal),
+    labelled(/(?<!sous[- ])\btotal$/, findTotal)
   ),
   inspection_date: firstOf(
     labelled(/date du controle|date de (?:la )?visite|(?:controle|effectue) le|(?:date of test|test date)/, findDate),

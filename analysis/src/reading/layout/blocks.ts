@@ -20,6 +20,16 @@ export function rowsOf(lines: ImageLine[]): ImageLine[][] {
   return rows.map(row => row.toSorted((a, b) => a.left - b.left));
 }
 
+/** In a grid, the cell under a label. */
+export const cellUnder = (label: ImageLine, lines: ImageLine[]): ImageLine | undefined =>
+  lines.find(
+    line =>
+      middleOf(line) > bottomOf(label) &&
+      line.top < bottomOf(label) + 2.5 * label.height &&
+      line.left < rightOf(label) &&
+      rightOf(line) > label.left
+  );
+
 /** The next line of the same paragraph: aligned on the left and no further down than line spacing explains. */
 export function sitsUnder(line: ImageLine, above: ImageLine): boolean {
   const size = Math.max(line.height, above.height);

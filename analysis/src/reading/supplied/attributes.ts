@@ -43,7 +43,7 @@ const LABELS: [string, RegExp][] = [
   ['Univers', /univers/],
   ['Plateforme', /plateforme|platform/],
   [LISTING_DETAIL, /ajoute|uploaded|nombre de vues|vues|views|interesses?|interested|emplacement|modes de paiement|payment options/],
-  [LISTING_DETAIL, /duree de disponibilite des pieces(?: detachees)?/],
+  [LISTING_DETAIL, /duree de disponibilite des pieces(?: detachees)?|categor(?:ie|y)/],
 ];
 
 const LABEL = new RegExp(`^(?:${LABELS.map(([, spelling]) => `(${spelling.source})`).join('|')})`);
@@ -79,9 +79,11 @@ export const isCondition = (key: string): boolean => CONDITION.test(key);
 
 export const isSize = (key: string): boolean => SIZE.test(key);
 
-/** The line under a title: "M · Très bon état · Levi's" or "Le Mans · 2021 · 62 300 km". OCR reads its dots as other signs. */
+/** The line under a title: "M · Très bon état · Levi's" or "Le Mans · 2021 · 62 300 km". OCR changes or loses its dots. */
 export function readSummary(text: string): Attribute[] {
-  const parts = text.split(/[·•]| [-+*:«.] /).map(part => part.trim());
+  const parts = text
+    .split(/[·•]| [-+*:«.] |(?<=[-+*:«.·•] (?:Très bon état|Bon état|Satisfaisant|Very good|Good)) (?=\p{L})/u)
+    .map(part => part.trim());
   const labels = parts.map(part => SUMMARY_PARTS.find(([, pattern]) => pattern.test(toKey(part)))?.[0]);
   const conditionAt = labels.indexOf('État');
   const isVinteds = conditionAt === 0 || (conditionAt === 1 && labels[0] === 'Taille');

@@ -1,5 +1,7 @@
+import { parseAdLink } from '@analyser/contract/rules/links';
 import { isSiteNotice } from '../siteNotices.ts';
 import { type AdLine, isSitesAttribute, seek } from './adLines.ts';
+import { LISTING_DETAIL } from './attributes.ts';
 import { DELIVERY_HEADING, DELIVERY_TERMS, LISTED } from './siteWording.ts';
 
 const CUT_MARK = /(?:\.{3}|…)?\s?(?<!pour (?:en )?|to )(?:see (?:more|less)|voir (?:plus|moins))$/i;
@@ -18,15 +20,16 @@ const endsAd = (lines: AdLine[], index: number): boolean =>
 function endsDescription(lines: AdLine[], index: number): boolean {
   const [line, below] = [lines[index], lines[index + 1]];
   if (line?.role === 'attributesHeading') return line.key !== 'details' || isSitesAttribute(below);
+  if (isSitesAttribute(line) && below?.attributes[0]?.[0] === LISTING_DETAIL) return true;
   return endsAd(lines, index) || (line?.role === 'control' && below?.role === 'control');
 }
 
 /** Above the title, a link or "Urgent" is the site's; in the description it is the seller's. */
-const isSellersWords = ({ role, key }: AdLine): boolean => role === 'words' || /^https?:|^urgent$/.test(key);
+const isSellersWords = ({ role, key }: AdLine): boolean => role === 'words' || (/^https?:|^urgent$/.test(key) && !parseAdLink(key));
 
 const isSellersRow = ({ role, key }: AdLine): boolean => role !== 'badge' && role !== 'place' && /: ?\S/.test(key);
 
-/** Facebook has no heading for the description: it follows the details, which follow the date. */
+/** With no heading, Facebook's description follows the details, which follow the date. Vinted's follows the date, its last detail. */
 function afterListingHeader(lines: AdLine[], from: number): number {
   const own = lines.slice(
     0,
@@ -34,7 +37,9 @@ function afterListingHeader(lines: AdLine[], from: number): number {
   );
   const listed = seek(own, from, ({ key }) => LISTED.test(key));
   const details = seek(own, listed, ({ role }) => role === 'attributesHeading');
-  return [details, listed].find(index => index < own.length) ?? from;
+  const uploaded = seek(own, from, line => isSitesAttribute(line) && /^(?:ajoute|uploaded)/.test(line.key));
+  const afterUpload = seek(own, uploaded, isSellersWords);
+  return [details, listed, afterUpload].find(index => index < own.length) ?? from;
 }
 
 function descriptionStart(lines: AdLine[], from: number): number {

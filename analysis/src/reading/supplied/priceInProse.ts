@@ -23,7 +23,7 @@ const CUES_BEFORE: [RegExp, number][] = [
     NOT_ASKED,
   ],
   [
-    /\b(?:livraison|envoi|port|shipping|postage|delivery|relay|colissimo)(?: possible)?\W{0,3}(?:(?:pour|a|de|des|for|from) )?$|\blivrer\b|(?:\+|\bdes) ?$/g,
+    /\b(?:livraison|envoi|port|shipping|postage|delivery|relay|colissimo)(?: possible)?\W{0,3}(?:(?:pour|a|de|des|for|from) )?$|\blivrer\b|(?:\+|\bdes|\b(?:ou|en) \d\d? ?(?:x|fois)(?: de)?) ?$/g,
     NOT_ASKED,
   ],
   [
@@ -53,6 +53,10 @@ const BARE_NUMBER = /(\d{1,3}(?:[ .]\d{3})|\d{1,6})/.source;
 const BARE_PRICE = new RegExp(
   String.raw`\b(?:prix|price|asking|j'en (?:demande|veux))(?: ferme)? ?[:=]? ?${BARE_NUMBER}(?![.,]?\d| ?(?:%|km|g[ob]))|\b${BARE_NUMBER} (?:a debattre|ferme|negociable|o[bn]o)\b`
 );
+/** A number that stands alone after the title, unless it could be a year, a size, a capacity or a postcode. */
+const LONE_NUMBER = new RegExp(
+  String.raw`^.+(?:\n|, | - | pour | for )(?!(?:19[5-9]|20[0-3]|[34])\d\b|(?:64|128|256|512)\b|\d{4}[1-9])${BARE_NUMBER}(?:\n|$)`
+);
 const GIFT = /^\W{0,8}(?:bonjour\W{1,3})?(?:(?:je )?donne|don|free|gratuit|giving away)\b|\ba donner\b|\bgratuit\W{0,3}$/;
 const GIFT_ANYWHERE = /\b(?:donne|cede)\w* gratuitement|\bje (?:le|la|les) donne\b(?! avec)|\bfree to (?:a good|collect)|^gratuit\b/;
 
@@ -77,7 +81,7 @@ export function findPriceInProse(keys: string[]): Price | null {
   const [best] = scored.filter(({ score }) => score >= 2 * DOUBTFUL).sort((a, b) => b.score - a.score);
   if (best && best.score >= 0) return best;
 
-  const bare = BARE_PRICE.exec(keys.join('\n'));
+  const bare = BARE_PRICE.exec(keys.join('\n')) ?? LONE_NUMBER.exec(keys.join('\n'));
   const isGift = GIFT.test(keys[0] ?? '') || keys.some(key => GIFT_ANYWHERE.test(key));
   const cents = parseAmount(bare?.[1] ?? bare?.[2] ?? '') ?? (isGift ? 0 : null);
   return cents === null ? (best ?? null) : { cents, currency: 'EUR' };

@@ -47,7 +47,7 @@ export const BADGE = wholly(
   /baisse de prix|prix en baisse|(?:tres )?bonne affaire|prix equitable|exclusivite|(?:paiement|transaction) securisee?|en stock|in stock/,
   /(?:ancien prix ?: ?)[^a-z]+|(?:(?:livraison|envoi|postage|shipping) ?:? )?(?:a partir de|des|from) [^a-z]*[€£$][^a-z]*|prix|price/,
   /(?:ou |des |a partir de |payez en .{1,40})?[^a-z]*(?:\/ ?|par )(?:mois|m2)\*?|(?:payez |ou )en \d.{0,50}|un credit vous engage.*/,
-  /(?:aujourd'hui|hier|[a-z]+ dernier|\d\d\/\d\d\/\d{4}|\d{1,2} [a-z]+(?: \d{4})?),? (?:a )?\d\d?:\d\d|il y a \w+ \w+|(?:\d+|an?) \w+ ago|(?:in|dans) [^,]{2,40}, \w{2,3}/,
+  /(?:aujourd'hui|(?:avant-)?hier|[a-z]+ dernier|\d\d\/\d\d\/\d{4}|\d{1,2} [a-z]+(?: \d{4})?),? (?:a )?\d\d?:\d\d|(?:ajoute )?il y a \w+ \w+|(?:uploaded )?(?:\d+|an?) \w+ ago|(?:in|dans) [^,]{2,40}, \w{2,3}/,
   /[^·•]{2,40} [·•] (?:(?:aujourd'hui|hier|\d\d\/\d\d\/\d{4})[\da:, ]{0,9}|il y a \w+ \w+)|door (?:pickup|dropoff)|public meetup/,
   /\d+ (?:membres? interesses?|vues|views|favoris|annonces?)|(?:[\d.,]{1,3} ?)?\(\d+(?: avis)?\)|\d\d?:\d\d/
 );
@@ -69,8 +69,8 @@ export const OTHER_ADS_HEADING = wholly(
 
 /** No seller writes these, and nothing after them is the description. */
 export const AFTER_DESCRIPTION = wholly(
-  /\W{0,4}(?:voir (?:plus|moins)|see (?:more|less)|(?:en )?(?:lire|afficher) (?:plus|la suite))|\W{1,4}(?:plus|more)/,
-  /signaler (?:l'|cette )annonce|report (?:this )?listing|vos droits et obligations|sponsored|sponsorise|vendu par|a propos du (?:vendeur|boncoin)|localisation/,
+  /\W{0,4}(?:voir (?:plus|moins)|see (?:more|less)|(?:en )?(?:lire|afficher) (?:plus|la suite))|\W{0,4}(?:plus|more)/,
+  /signaler (?:l'|cette )annonce|report (?:this )?listing|vos droits et obligations|sponsored|sponsorise|vendu par|vendeur|seller|a propos du (?:vendeur|boncoin)|localisation/,
   /informations? (?:sur le |du )?vendeur\S*|details du vendeur|seller (?:information|details)|(?:membre depuis|a rejoint facebook|joined facebook).{0,30}/,
   /.{0,60}(?:location is approximate|(?:localisation|emplacement|lieu) (?:est )?approximati(?:f|ve))\.?/,
   /(?:frais de )?protection (?:acheteurs?|leboncoin)|buyer protection(?: fee)?|achete et vends en toute securite|protegez votre achat.*/

@@ -9,6 +9,8 @@ const SELLING =
   /^(?:(?:cause|suite a|urgent)\b.{0,50}?)?(?:je (?:vends?|mets en vente)|nous vendons|vends?|a vendre|(?:i'm |i am )?selling)\b[ :]*(?:(?:mon|ma|mes|notre|my) )?/;
 const LEADS_TO_PRICE =
   /(?:(?:^|[\s,:;(|-]+)(?:achete[es]{0,2}|paye[es]{0,2}|vendu[es]{0,2}|prix|price|pour|for|a|asking|paid))*[\s,:;(|/=-]*$/;
+const ASKING =
+  /^(?:il|elle|on|je|j'|s?he|(?:le |la |the )?(?:vendeur|vendeuse|seller)) ?(?:en |me |is )?(?:demande|veu[tx]|propose|vend|wants|asks|is)$/;
 const SENTENCE_END = /(?<=[\p{L}\d)%€]{2} ?)[.!?]+ /gu;
 const LONGEST_HEADLINE = 110;
 const LONGEST_LEAD = 160;
@@ -31,7 +33,8 @@ function besidePrice(text: string): string {
   const price = findMentions(key).find(({ start, end }) => !/\de$/.test(key.slice(start, end)) || countWords(key.slice(0, start)) > 3);
   if (!price) return text;
   const before = text.slice(0, key.slice(0, price.start).search(LEADS_TO_PRICE));
-  return /\p{L}{2}/u.test(before) ? before : text.slice(price.end).replace(/^[\s,:;)|–—-]+/, '');
+  const namesItem = /\p{L}{2}/u.test(before) && !ASKING.test(fold(before));
+  return namesItem ? before : text.slice(price.end).replace(/^[\s,:;)|–—-]+(?:(?:pour|for) (?:(?:une?|son|sa|ce|le|la|an?|the) )?)?/, '');
 }
 
 /** The title within its line: all of a headline, or the words that name the item in a seller's first sentence. */

@@ -1,12 +1,9 @@
-import type { ImageLine, ImageText } from '@analyser/analysis/types/image';
+import type { ImageText } from '@analyser/analysis/types/image';
 import { storableText } from '@analyser/contract/schemas/scalars';
-import sharp from 'sharp';
-import Tesseract, { type PSM } from 'tesseract.js';
 import type { ImageReader } from './ImageReader.ts';
-import { inkOf, type Size } from './inkOf.ts';
-import { linesOf } from './linesOf.ts';
 import { OcrThreads } from './OcrThreads.ts';
 import { QrThread } from './QrThread.ts';
+import { readLines } from './readLines.ts';
 
 interface Threads {
   ocr: OcrThreads;
@@ -14,27 +11,6 @@ interface Threads {
 }
 
 const IDLE_MS = 20_000;
-/** Under this width of a character, as in a desktop screenshot, words are lost unless the image is enlarged. */
-const SMALL_PRINT_PX = 7.5;
-const SMALLEST_SIDE_PX = 16;
-const FEW_LINES = 3;
-
-const countCharacters = (lines: ImageLine[]): number => lines.reduce((sum, { text }) => sum + text.length, 0);
-
-const characterWidth = (lines: ImageLine[]): number => lines.reduce((sum, { width }) => sum + width, 0) / countCharacters(lines);
-
-async function readLines(ocr: OcrThreads, jpeg: Buffer, { width, height }: Size): Promise<ImageLine[]> {
-  const readAt = async (scale: number, layout: PSM): Promise<ImageLine[]> => {
-    const ink = await inkOf(jpeg, { width: Math.ceil(width * scale), height: Math.ceil(height * scale) });
-    return linesOf(await ocr.recognise(ink, layout), scale);
-  };
-  if (Math.min(width, height) < SMALLEST_SIDE_PX) return [];
-  const first = await readAt(1, Tesseract.PSM.AUTO);
-  if (first.length > FEW_LINES && characterWidth(first) >= SMALL_PRINT_PX) return first;
-  // A close-up of a dial or a tag has a few large words and no page layout.
-  const second = await (first.length > FEW_LINES ? readAt(2, Tesseract.PSM.AUTO) : readAt(0.5, Tesseract.PSM.SPARSE_TEXT));
-  return countCharacters(second) > countCharacters(first) ? second : first;
-}
 
 /** Reads images off the event loop. Its threads start with the first image and stop when none has come for a while. */
 export class TesseractImageReader implements ImageReader {
@@ -68,8 +44,7 @@ export class TesseractImageReader implements ImageReader {
 
   private async recognise(jpeg: Buffer): Promise<ImageText> {
     const { ocr, qr } = (this.threads ??= { ocr: new OcrThreads(), qr: new QrThread() });
-    const { width, height } = await sharp(jpeg).metadata();
-    const [lines, codes] = await Promise.all([readLines(ocr, jpeg, { width, height }), qr.read(jpeg)]);
-    return { width, height, lines, codes: codes.map(storableText) };
+    const [text, codes] = await Promise.all([readLines(ocr, jpeg), qr.read(jpeg)]);
+    return { ...text, codes: codes.map(storableText) };
   }
 }

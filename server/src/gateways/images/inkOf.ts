@@ -1,19 +1,12 @@
-import sharp, { type Sharp } from 'sharp';
-
-export interface Size {
-  width: number;
-  height: number;
-}
+import sharp from 'sharp';
+import { enlarge, fromPixels, greyPixels, type Size } from './pixels.ts';
+import { textureMask } from './textureMask.ts';
 
 const BACKGROUND_SHRINK = 4;
 const BACKGROUND_WINDOW = 11;
 /** How far the median moves the corner of a chat bubble, in shrunk pixels. */
 const EDGE_SLACK = 2;
 const CONTRAST = 2;
-
-const greyPixels = (image: Sharp): Promise<Buffer> => image.greyscale().raw().toBuffer();
-
-const fromPixels = (pixels: Buffer, size: Size): Sharp => sharp(pixels, { raw: { ...size, channels: 1 } });
 
 /** The darkest and the lightest value around each pixel. sharp's own erode and dilate handle black and white only. */
 function localRange(pixels: Buffer, { width }: Size): Buffer[] {
@@ -32,13 +25,11 @@ function localRange(pixels: Buffer, { width }: Size): Buffer[] {
 /**
  * Dark text on white, at the given size, whatever the colours were. Tesseract sets one threshold for the whole image, and would lose
  * coloured bubbles and shadowed paper. Ink is how far a pixel lies outside the range of the backgrounds around it, so that the edge
- * between two backgrounds leaves no mark.
+ * between two backgrounds leaves no mark. Ink up to `faintest` is left out.
  */
-export async function inkOf(jpeg: Buffer, size: Size): Promise<Buffer> {
+export async function inkOf(jpeg: Buffer, size: Size, faintest = 0): Promise<Buffer> {
   const shrink = (side: number): number => Math.max(Math.round(side / BACKGROUND_SHRINK), BACKGROUND_WINDOW);
   const small = { width: shrink(size.width), height: shrink(size.height) };
-  const enlarge = (pixels: Buffer): Promise<Buffer> =>
-    greyPixels(fromPixels(pixels, small).resize({ ...size, fit: 'fill', kernel: 'nearest' }));
 
   const grey = await greyPixels(sharp(jpeg).resize({ ...size, fit: 'fill' }));
   const background = await greyPixels(
@@ -46,16 +37,17 @@ export async function inkOf(jpeg: Buffer, size: Size): Promise<Buffer> {
       .resize({ ...small, fit: 'fill' })
       .median(BACKGROUND_WINDOW)
   );
-  const [darkest, lightest] = await Promise.all(localRange(background, small).map(enlarge));
+  const [darkest, lightest] = await Promise.all(localRange(background, small).map(pixels => enlarge(pixels, small, size)));
 
   const raw = { ...size, channels: 1 } as const;
   const ink = fromPixels(grey, size).composite([
     { input: darkest, raw, blend: 'lighten' },
     { input: lightest, raw, blend: 'darken' },
     { input: grey, raw, blend: 'difference' },
+    { input: await textureMask(grey, size), raw, blend: 'multiply' },
   ]);
   return fromPixels(await ink.extractChannel(0).raw().toBuffer(), size)
-    .linear(-CONTRAST, 255)
+    .linear(-CONTRAST, 255 + CONTRAST * faintest)
     .toColourspace('b-w')
     .png({ compressionLevel: 1 })
     .toBuffer();

@@ -4,20 +4,32 @@ import type { Line, Page, Word } from 'tesseract.js';
 const CONFIDENT = 70;
 const CERTAIN = 85;
 /** In line heights. A wider gap parts two columns, or a label from its value. */
-const COLUMN_GAP = 1.5;
+const COLUMN_GAP = 1.1;
+/** In line heights. Digits of the line's own type reach 0.7. */
+const SMALL_DIGITS = 0.58;
 
 function splitAtColumns({ words, rowAttributes }: Line): Word[][] {
   const runs: Word[][] = [];
   for (const word of words) {
     const run = runs.at(-1);
     const previous = run?.at(-1);
-    if (run && previous && word.bbox.x0 - previous.bbox.x1 < COLUMN_GAP * rowAttributes.rowHeight) run.push(word);
+    const isNear = previous && word.bbox.x0 - previous.bbox.x1 < COLUMN_GAP * rowAttributes.rowHeight;
+    const isTimeInBubble = /^\d[\d:.-]{2,4}$/.test(word.text) && word.bbox.y1 - word.bbox.y0 < SMALL_DIGITS * rowAttributes.rowHeight;
+    if (run && isNear && !isTimeInBubble) run.push(word);
     else runs.push([word]);
   }
   return runs;
 }
 
-const isLegible = ({ text, confidence }: Word): boolean => confidence >= CONFIDENT && /\p{L}{2}|[\dSML]/u.test(text);
+/** No dictionary holds a link, a serial number or a price, so Tesseract doubts them even when it reads them right. */
+const UNSPELLABLE = /^https?:|^www\.|^(?=.*\d{4})[A-Z\d]{10,20}$|^\d+[.,]\d\d$|^\d[\d.,]*€$/;
+
+const isLegible = ({ text, confidence }: Word): boolean =>
+  UNSPELLABLE.test(text) || (confidence >= CONFIDENT && /\p{L}{2}|[\dSML€]/u.test(text));
+
+/** In sans-serif type, "I", "l" and "|" are one stroke. */
+const mendStrokes = (text: string): string =>
+  text.replace(/(?<!\S)(?:[Il|][!|]|[l|1][lI])(?= [a-zé])/g, 'Il').replace(/(?<!\S)(?:\|(?= [a-z]|')|l(?='(?:m|ll|ve|d) ))/g, 'I');
 
 /** Tesseract finds stray letters in any texture, but is hardly ever certain of a whole word or of two short ones in a row. */
 const provesText = ({ words }: Line): boolean =>
@@ -29,13 +41,18 @@ function toImageLine(words: Word[], height: number, scale: number): ImageLine {
   const right = Math.max(...words.map(({ bbox }) => bbox.x1));
   const middle = words.reduce((sum, { bbox }) => sum + (bbox.y0 + bbox.y1) / 2, 0) / words.length;
   const unscaled = (pixels: number): number => Math.round(pixels / scale);
-  const text = words.map(word => word.text).join(' ');
+  const text = mendStrokes(words.map(word => word.text).join(' '));
   return { text, left: unscaled(left), top: unscaled(middle - height / 2), width: unscaled(right - left), height: unscaled(height) };
 }
 
+const allLines = ({ blocks }: Page): Line[] => (blocks ?? []).flatMap(({ paragraphs }) => paragraphs).flatMap(({ lines }) => lines);
+
+export const runsVertically = (page: Page): boolean =>
+  allLines(page).filter(({ bbox, text }) => text.length > 8 && bbox.y1 - bbox.y0 > 3 * (bbox.x1 - bbox.x0)).length > 1;
+
 /** The legible lines of a page that was read at `scale` times the image's size, in the image's own pixels. */
-export function linesOf({ blocks }: Page, scale: number): ImageLine[] {
-  const lines = (blocks ?? []).flatMap(({ paragraphs }) => paragraphs).flatMap(paragraph => paragraph.lines);
+export function linesOf(page: Page, scale: number): ImageLine[] {
+  const lines = allLines(page);
   if (!lines.some(provesText)) return [];
   return lines.flatMap(line =>
     splitAtColumns(line)
