@@ -59,9 +59,11 @@ export function brandFactor({ factors, specialities }: Brand, kind: Kind): numbe
   return neighbour ? (usedPrice / neighbour.usedPrice) ** SIDELINE_POWER : null;
 }
 
-/** What a brand that stands in no tier is first known for. */
+/** What a brand sells when an ad does not say: its first speciality if it stands in no tier, or the only one in its only sector. */
 export function usualKindOf({ factors, specialities }: Brand): Kind | undefined {
-  return factors.size === 0 ? [...specialities.keys()][0] : undefined;
+  const [first] = specialities.keys();
+  const isNarrow = specialities.size === 1 && factors.size === 1 && !first?.sector.usualKindId && factors.has(first?.sector.id ?? '');
+  return factors.size === 0 || isNarrow ? first : undefined;
 }
 
 export function mainSectorOf(brand: Brand): Sector | undefined {

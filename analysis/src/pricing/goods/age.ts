@@ -4,7 +4,7 @@ import type { PricingInput } from '../../types/estimate.ts';
 import type { Curve, Goods } from '../../types/goods.ts';
 
 const TIME_AGO = /\bachete\w* (?:\w+ ){0,3}il y a (\d\d?|un) (an|mois)|\bbought (?:\w+ ){0,3}(\d\d?|a) (year|month)s? ago/;
-const TITLE_YEAR = /\b20[0-3]\d\b(?! ?(?:€|eur|w\b))/;
+const TITLE_YEAR = /\b(?!2000)20[0-3]\d\b(?! ?(?:€|eur|w\b))/;
 
 /** Sellers mostly state an age that flatters, and a model's used price already reflects its generation. */
 const AGE_WEIGHT = 0.75;

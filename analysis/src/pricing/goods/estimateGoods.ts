@@ -24,8 +24,8 @@ const SPREAD_FOR_MEDIUM_CONFIDENCE = 0.56;
 /** A price is bait rather than a bargain this many half-widths under the range's middle, and never above a share of it. */
 const FLOOR_IN_SPREADS = 2.7;
 const HIGHEST_FLOOR_SHARE = 0.48;
-/** The estimate from which a floor is worth having; a bare kind is never sure enough. */
-const FLOOR_FROM_EUROS: Partial<Record<EstimateBasis['level'], number>> = { model: 110, brand: 250 };
+/** The estimate from which a floor is safe: even a dear brand has its cheap line, and a bare kind is never sure enough. */
+const FLOOR_FROM_EUROS = { model: 110, line: 250, parts: 250, brand: 400, kind: Infinity };
 
 /** Sellers of something dear look up its price, so they agree more. Wear never changes the group, or it could lift the top of a range. */
 export function spreadGroup(goods: Goods): string {
@@ -41,9 +41,9 @@ function confidenceOf(spread: number, { level }: EstimateBasis): Confidence {
   return level === 'model' && spread <= SPREAD_FOR_HIGH_CONFIDENCE ? 'high' : 'medium';
 }
 
-function floorCentsOf(euros: number, spread: number, { doubtful }: Goods, basis: EstimateBasis): number | null {
-  const isUnsure = doubtful || (basis.defects && confidenceOf(spread, basis) !== 'high');
-  if (isUnsure || euros < (FLOOR_FROM_EUROS[basis.level] ?? Infinity)) return null;
+function floorCentsOf(euros: number, spread: number, goods: Goods, basis: EstimateBasis): number | null {
+  const isUnsure = goods.doubtful || (basis.defects && confidenceOf(spread, basis) !== 'high');
+  if (isUnsure || euros < FLOOR_FROM_EUROS[precisionOf(goods)]) return null;
   return toCents(Math.round(euros * Math.min(HIGHEST_FLOOR_SHARE, Math.exp(-FLOOR_IN_SPREADS * spread))));
 }
 

@@ -400,7 +400,6 @@ Tivoli
 Mackie
 KRK
 ~Mission
-Davis Acoustics
 Hifiman
 Schiit
 Topping
@@ -413,6 +412,7 @@ Libratone
 Polk Audio
 Canton
 Elac
+Davis Acoustics, ~davis
 
 # audio | 4.5
 Sonos

@@ -21,6 +21,7 @@ réfrigérateur américain, {frigo/réfrigérateur} {américain/multi portes}, {
 petit réfrigérateur, {mini/petit} frigo, {frigo/réfrigérateur} [table] top, mini bar | mini fridge, under counter fridge | | 55
 congélateur, congélo, congélateur {coffre/armoire/bahut} | freezer, {chest/upright} freezer | congelador, congelatore, gefrierschrank, gefriertruhe, vriezer | 118 | 180l
 cave à vin | wine cooler, wine fridge | | 130
+petit congélateur, congélateur [table] top, mini congélateur | under-counter freezer, {mini/small/table top} freezer | | 65
 
 # white | oven
 four | oven | horno, forno, backofen | 75

@@ -88,7 +88,7 @@ machine de découpe, plotter [de découpe] | cutting machine, vinyl cutter | | 1
 téléviseur, tv, télé, télévision, smart tv, écran plat | television, tv, telly, flat screen | televisor, televisore, fernseher, televisie, tele | 92 | 43in
 
 # tv | projector
-vidéoprojecteur, rétroprojecteur, projecteur {vidéo/4k/home cinéma}, ~projecteur | projector | proyector, proiettore, beamer | 120
+vidéoprojecteur, rétroprojecteur, projecteur {vidéo/4k/home cinéma}, ~projecteur, projecteur + {1080p/wifi/portable/hd} | projector | proyector, proiettore, beamer | 120
 
 # tv
 box TV, décodeur, chromecast, fire [tv] stick, boîtier {tv/android}, récepteur tnt, apple tv, nvidia shield, freebox | streaming box, tv {box/stick}, smart tv stick, roku | decodificador | 25

@@ -10,6 +10,7 @@ veste, blouson, bomber, coupe vent, imperméable, ciré, softshell, saharienne, 
 veste en cuir, {blouson/manteau} [en] cuir, perfecto, {veste/blouson} + cuir | leather jacket, {biker/suede} jacket | lederjacke, giacca [di/in] pelle, {chaqueta/cazadora} [de] {cuero/piel}, leren jas, chiodo, giubbotto [di/in] pelle | 26
 veste de ski, {combinaison/pantalon/manteau/blouson} de ski, {salopette/ensemble/tenue} de ski | ski jacket, ski suit, ski {trousers/pants}, snowboard jacket | skijacke, skihose, skipak, tuta [da] sci | 22
 manteau de fourrure, {manteau/veste} + {vison/astrakan/renard/lapin} | fur coat, mink coat | pelliccia, pelzmantel, bontjas | 80
+combinaison pilote | baby snowsuit, pramsuit | | 9 | child
 
 # clothing | formal-wear
 costume, smoking, tailleur, costume {2/3} pièces | suit, tuxedo | traje, completo, abito uomo, anzug, kostuum, pak, herrenanzug, hosenanzug, fato, maatpak | 46

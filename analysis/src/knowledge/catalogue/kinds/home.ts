@@ -5,7 +5,7 @@
 export const HOME_KINDS = `
 # furniture | sofa
 canapé, divan, salon {cuir/marocain/oriental/complet}, canapé {2/3/4} places, salon [en] cuir, canapé chesterfield | sofa, couch, settee, loveseat | divano, zetel, bankstel | 170 | 3seat
-canapé d'angle, canapé panoramique, canapé [convertible] + angle | corner sofa, {l shaped/l shape/sectional/modular} {sofa/couch}, corner couch, sectional | ecksofa, hoekbank, divano angolare | 320
+canapé d'angle, canapé panoramique, canapé [convertible] + angle, canapé [d] angle + convertible | corner sofa, {l shaped/l shape/sectional/modular} {sofa/couch}, corner couch, sectional | ecksofa, hoekbank, divano angolare | 320
 canapé convertible, canapé lit, convertible, canapé + convertible, rapido | sofa bed, sleeper sofa | sofa cama, divano letto, schlafsofa, slaapbank | 220
 clic-clac, bz, banquette, futon, canapé [lit] {bz/clic clac} | futon | | 80
 méridienne | chaise longue sofa | | 110

@@ -118,7 +118,7 @@ tente | tent, camping tent | tienda de campana, tenda, zelt | 70
 tente de toit | roof tent | | 950
 paddle, stand up paddle | paddle board | | 160
 kayak, canoë | kayak | | 320
-planche de surf, surf, planche à voile | surfboard | | 210
+planche de surf, surf, planche à voile | surfboard | | 180
 combinaison de plongée, combinaison {néoprène/de surf}, gilet de sauvetage | wetsuit | | 40
 palmes, bâtons, tapis de {yoga/sol}, gants de boxe, ballon, masque de plongée | fins, goggles, yoga mat | | 12
 sac de frappe | punch bag | | 45

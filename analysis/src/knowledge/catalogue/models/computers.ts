@@ -405,6 +405,7 @@ Echo Studio | 2019 | 219 | 120
 # Canon | printer | famous
 ~Pixma | 2019 | 89 | 32
 ~Selphy | 2019 | 139 | 70
+~Maxify | 2021 | 299 | 130
 
 # Synology | nas
 {DS218/DS216/DS215/DS214}[j/play] [Plus] | 2017 | 279 | 140
@@ -430,4 +431,5 @@ Wacom One | 2020 | 399 | 160
 {C920/C922} | 2016 | 99 | 35
 Brio | 2017 | 219 | 80
 StreamCam | 2020 | 159 | 55
+{C270/C310} | 2012 | 35 | 14
 `;

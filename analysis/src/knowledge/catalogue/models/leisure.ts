@@ -555,6 +555,7 @@ Hot Rod [Deluxe] | 1996 | 1050 | 560
 {Mustang/Champion} | 2018 | 199 | 110
 Rumble | 2014 | 279 | 170
 {Twin/Deluxe/Princeton} Reverb | 1993 | 1700 | 1050
+Frontman | 2005 | 99 | 52
 
 # Vox | guitar-amp
 AC15 | 2010 | 799 | 480

@@ -176,6 +176,9 @@ Ingenico | 70
 Samsung | 70
 
 # projector
+Vankyo | 45
+Wanbo | 85
+Yaber | 85
 ~Nebula | 170
 
 # drone
@@ -216,4 +219,18 @@ Raspberry Pi, raspberry | 45
 
 # 3d-printer
 Phrozen | 230
+
+# speaker
+Wharfedale | 170
+Elipson | 220
+JMlab | 220
+Klipsch | 260
+~Triangle | 300
+~Dali | 300
+Monitor Audio | 320
+Davis Acoustics | 330
+Cabasse | 330
+~Focal | 380
+Bowers & Wilkins | 400
+KEF | 420
 `;

@@ -94,17 +94,37 @@ Hermès | 900
 Chanel | 1200
 
 # handbag
+Desigual | 20
+Liu Jo | 32
 Guess | 33
 Lancaster | 42
+Fossil | 42
+Lacoste | 42
+Bimba y Lola | 45
+Paul Marius | 45
+Coccinelle | 55
+Karl Lagerfeld | 60
 Le Tanneur | 65
+Mac Douglas | 65
 Michael Kors | 70
+Nat & Nin | 70
 Longchamp | 75
 Furla | 75
+Kate Spade | 75
+Gérard Darel | 80
+Pinko | 85
+Maje | 85
 ~Coach | 100
+Sandro | 100
+Marc Jacobs | 110
+Tory Burch | 120
 Lancel | 130
+Ba&sh | 130
 Zadig & Voltaire | 140
 Sézane | 150
 Jérôme Dreyfuss | 210
+A.P.C. | 220
+Isabel Marant | 230
 Polène | 300
 Louis Vuitton | 850
 

@@ -131,7 +131,10 @@ Iseki | 2800
 Kubota | 3000
 
 # barbecue
+Campingaz | 115
 Weber | 170
+Char-Broil | 190
+Broil King | 330
 Traeger | 550
 Ofyr | 900
 

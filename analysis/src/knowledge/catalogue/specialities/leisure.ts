@@ -169,4 +169,7 @@ Domyos | 110
 # electric-unicycle
 Kingsong | 650
 Begode | 900
+
+# guitar-amp
+Fender | 190
 `;
