@@ -81,7 +81,8 @@ function parseSentence(line: string, wording: string): Example {
   const truth = new Map<string, boolean>(LABELS.map(label => [label, given.some(name => name.split('/')[0] === label)]));
   // A variant is only ever chosen among those of a signal that holds.
   for (const label of SAID_CODES.filter(code => truth.get(code)).flatMap(variantLabels)) truth.set(label, given.includes(label));
-  for (const label of LABELS) if (labels.includes(`?${subjectOf(label)}`)) truth.delete(label);
+  const isOpen = (label: string): boolean => labels.includes(`?${subjectOf(label)}`) || (labels.includes('?topics') && label.includes('='));
+  for (const label of LABELS.filter(isOpen)) truth.delete(label);
   return { kind: 'sentence', line, clauses: clausesOf(dealAround(passages, labels)), truth };
 }
 

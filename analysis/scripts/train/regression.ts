@@ -11,11 +11,15 @@ export interface RegressionOptions {
   paces: Float32Array;
   /** How many features keep a weight. */
   size: number;
+  /** The feature that is the vote of the label's own rule. */
+  vote: number;
 }
 
 /** The log-odds of a clause before any feature counts. */
 export const PRIOR = -3;
-const RATE = 0.03;
+/** A rule is right until the examples show otherwise. */
+const TRUST_IN_RULE = 5;
+const RATE = 0.06;
 const EPOCHS = 5;
 const FIRST_SQUARED_ERROR = 0.1;
 const NEGLIGIBLE_ERROR = 0.003;
@@ -63,16 +67,16 @@ function descend(rows: Row[], rates: Float32Array, weights: Float32Array, square
 }
 
 /** Logistic regression, fitted once on every feature and again on the most telling ones alone. */
-export function fitWeights(rows: Row[], { paces, size }: RegressionOptions): Float32Array {
+export function fitWeights(rows: Row[], { paces, size, vote }: RegressionOptions): Float32Array {
   const rates = ratesFor(rows, paces);
-  const weights = new Float32Array(paces.length);
+  const weights = paces.map((_, feature) => (feature === vote ? TRUST_IN_RULE : 0));
   const squaredErrors = new Float32Array(paces.length);
   descend(rows, rates, weights, squaredErrors);
 
   const importances = weights.map((weight, feature) => Math.abs(weight) * (squaredErrors[feature] ?? 0) ** 0.25);
   const cut = importances.filter(Boolean).sort().at(-size) ?? 0;
   importances.forEach((importance, feature) => {
-    if (importance <= cut) rates[feature] = weights[feature] = 0;
+    if (importance <= cut && feature !== vote) rates[feature] = weights[feature] = 0;
   });
   descend(rows, rates, weights, squaredErrors);
   return weights.map(weight => Math.round(weight * WEIGHT_SCALE) / WEIGHT_SCALE);

@@ -28,9 +28,9 @@ export interface Thresholds {
 
 const FOLDS = 4;
 const FEWEST_EXAMPLES = 2;
-/** By a feature's tag. The rules know more than any word, and context less than the clause itself. */
-const PACES: Record<string, number> = { bias: 20, rule: 8, c: 2, f: 2, nw: 0.6, cn: 0.6, fn: 0.6, qw: 0.6 };
-const WEIGHTS = { perExample: 5, perVariantExample: 1, most: 3000 };
+/** By a feature's tag. A rule knows more than any word, and one name more than a pair. */
+const PACES: Record<string, number> = { bias: 20, rule: 8, answer: 4, c: 2, f: 2, w: 2, ww: 1.5, nc: 2, nf: 2 };
+const WEIGHTS = { perExample: 3, perVariantExample: 1, most: 2000 };
 const THRESHOLDS = [-1, -2, -3, 0].flatMap(voted => [0.5, 0, 1, -0.5, 2].map(unvoted => ({ voted, unvoted })));
 /** How many misses one false alarm is worth. Accusing an honest seller costs more than missing one of a scammer's several signs. */
 const FALSE_ALARM_COST = { signal: 2, topic: 0.7 };
@@ -57,7 +57,7 @@ export function buildCorpus(unordered: Example[]): Corpus {
 }
 
 function problemOf(
-  { examples, paces }: Corpus,
+  { examples, features, paces }: Corpus,
   label: string
 ): { rows: (Row & { example: Example; fold: number })[]; options: RegressionOptions } {
   const subject = subjectOf(label);
@@ -67,19 +67,25 @@ function problemOf(
     return holds === undefined || !(holds || candidates.length) ? [] : { example, fold, holds, clauses: candidates };
   });
   const allowance = label.includes('/') ? WEIGHTS.perVariantExample : WEIGHTS.perExample;
-  return { rows, options: { paces, size: Math.min(WEIGHTS.most, allowance * (1 + rows.filter(({ holds }) => holds).length)) } };
+  return {
+    rows,
+    options: {
+      paces,
+      vote: features.indexOf(voteFeature(label)),
+      size: Math.min(WEIGHTS.most, allowance * (1 + rows.filter(({ holds }) => holds).length)),
+    },
+  };
 }
 
 export function crossValidate(corpus: Corpus, label: string): Trial[] {
   const { rows, options } = problemOf(corpus, label);
-  const vote = corpus.features.indexOf(voteFeature(label));
   return Array.from({ length: FOLDS }, (_, heldOut) => {
     const weights = fitWeights(
       rows.filter(({ fold }) => fold !== heldOut),
       options
     );
     const best = (clauses: Int32Array[], isVoted: boolean): number =>
-      Math.max(...clauses.filter(clause => clause.includes(vote) === isVoted).map(clause => scoreClause(weights, clause)));
+      Math.max(...clauses.filter(clause => clause.includes(options.vote) === isVoted).map(clause => scoreClause(weights, clause)));
     return rows
       .filter(({ fold }) => fold === heldOut)
       .map(({ example, clauses, holds }) => ({ example, holds, scores: { voted: best(clauses, true), unvoted: best(clauses, false) } }));

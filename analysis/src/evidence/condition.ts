@@ -19,6 +19,7 @@ function gradeOf(statement: Statement, { seller }: Deal): Condition | undefined 
   const isAboutPart = passage.field !== 'title' && clause.mentions.some(({ concept, from }) => from <= 1 && PARTS.includes(concept));
   if (!isAssertion(statement) || statement.isEcho || isAboutPart) return undefined;
   const grade = clause.choose(GRADES) ?? (BARE_NEW.test(wordingOf(statement)) ? 'sealed' : undefined);
+
   return grade === 'sealed' && seller.says('used') ? 'like_new' : grade;
 }
 

@@ -1,4 +1,4 @@
-import { type Concept, FAULTS } from '../knowledge/language/lexicon.ts';
+import { type Concept, FAULTS, WORRIES } from '../knowledge/language/lexicon.ts';
 import type { SignalVariant } from '../types/evidence.ts';
 import type { Deal } from './deal.ts';
 import { isAssertion, type Statement, wordingOf } from './parsing/statement.ts';
@@ -88,14 +88,27 @@ function needsWork(statement: Statement): boolean {
   return clause.says('missingPart', 'needsRepair') && (clause.names(...PARTS) || !clause.names(...PAPERWORK)) && !isSaidOfPerson(statement);
 }
 
+/** A book or a game may have any word in its name: "Verre cassé", "Tears of the Kingdom". A title puts real damage last. */
+function mayBeAName({ passage, clause, tokens }: Statement, { identity }: Deal): boolean {
+  const endsOnFault = clause.mentions.some(({ concept, to }) => to === tokens.length && WORRIES.includes(concept));
+  return (
+    ((identity.typeId === 'book' || clause.says('titledWork')) && !clause.names('slight', 'severe', 'wear', 'scratch')) ||
+    (passage.field === 'title' && identity.category !== 'vehicles' && !endsOnFault)
+  );
+}
+
 function gravityOf(statement: Statement, deal: Deal): Fault | null {
   const { clause } = statement;
   const namesPart = clause.names(...PARTS);
-  const isVital = clause.names('vitalPart');
+  // Damage to a vehicle as a whole ("endommagé", "à réparer") has no known cost.
+  const isVital =
+    clause.names('vitalPart') ||
+    (deal.identity.category === 'vehicles' && !namesPart && ['title', 'attribute'].includes(statement.passage.field));
   if (clause.says('forParts')) return 'dead';
   if (failsToWork(statement, deal)) return namesPart ? (isVital ? 'major' : 'minor') : clause.says('dead') ? 'dead' : 'major';
-  // A book's title may hold any word.
-  if (clause.says('breakage') && (deal.identity.typeId !== 'book' || namesPart)) return isVital ? 'major' : 'minor';
+  if (mayBeAName(statement, deal) && !namesPart) return needsWork(statement) ? 'minor' : null;
+  if (clause.says('breakage')) return isVital ? 'major' : 'minor';
+  if (isVital && statement.passage.field === 'title' && clause.says('accident')) return 'major';
   if (hasWeakBattery(statement) || isExceptedFromWorking(statement)) return 'minor';
   if (needsWork(statement)) return isVital && !clause.says('missingPart') ? 'major' : 'minor';
   return wearOf(statement);
@@ -120,7 +133,7 @@ function isRepaired(statement: Statement): boolean {
 function concernsTheItem(statement: Statement, deal: Deal): boolean {
   const { clause, sentence, after, isEcho } = statement;
   if (clause.names(...NOT_THE_GOODS)) return false;
-  if (failsToWork(statement, deal)) return clause.names(...PARTS) || !clause.names('pay');
+  if (failsToWork(statement, deal)) return !sentence.says('asDesigned') && (clause.names(...PARTS) || !clause.names('pay'));
   const isWrapping = clause.says('wrapping') || (isEcho && after.says('wrapping'));
   return !isWrapping && !sentence.says('onlyWrapping', 'byDesign');
 }

@@ -1,6 +1,8 @@
-import { CUES } from '../../knowledge/language/cues.ts';
+import { CUES, UNCUED_IN_MESSAGES } from '../../knowledge/language/cues.ts';
 import type { Deal } from '../deal.ts';
-import type { Statement } from '../parsing/statement.ts';
+import { findAnswer } from '../parsing/answers.ts';
+import { isMessage, type Statement } from '../parsing/statement.ts';
+import { isBranded } from '../signals/counterfeit.ts';
 import { codesOf } from '../signals/signalRules.ts';
 import { topicsOf } from '../topics/stanceRules.ts';
 import { featuresOf } from './features.ts';
@@ -19,10 +21,16 @@ export interface Candidate {
 
 const NEIGHBOURS = [-1, 1, -2, 2];
 const QUESTION_CLAUSES = 3;
+const NO_QUESTION = mergeGists([]);
 /** Further into a reply, the seller has moved on from the question. */
 const ANSWERING_CLAUSES = 5;
 /** A longer clause is unpunctuated text, whose words have little to do with each other. */
 const LONGEST_CUED_CLAUSE = 30;
+
+/** Titles and attributes are names and figures, in which only a rule's exact phrases mean anything. */
+function isProse({ passage: { field }, tokens }: Statement): boolean {
+  return (field === 'description' || field === 'message') && tokens.length <= LONGEST_CUED_CLAUSE;
+}
 
 function cuedBy({ concepts, families }: Gist, subjects: Subject[]): Subject[] {
   const named = new Set([...concepts, ...families].map(name => name.replace('!', '')));
@@ -36,21 +44,33 @@ export function findCandidates(deal: Deal): Candidate[] {
   const possible = [...codesOf(deal), ...topicsOf(deal)];
   return deal.exchanges.flatMap(({ buyerTurn, reply }) => {
     const question = mergeGists(buyerTurn.slice(-QUESTION_CLAUSES).map(gistOf));
-    // A written address is judged by its host, which only the rule knows.
-    const open = possible.filter(subject => subject !== 'external_link' || !reply[0]?.turn.names('webAddress'));
-    const raised = cuedBy(question, open);
+    const answer = buyerTurn.length ? findAnswer(reply.filter(({ isEcho }) => !isEcho))?.concept : undefined;
+    const raised = cuedBy(question, possible);
     const clauses = reply.map(statement => ({ statement, own: gistOf(statement) }));
 
     return clauses.flatMap(({ statement, own }, index) => {
-      const votes = votesOn(statement);
       const isAnswering = index < ANSWERING_CLAUSES;
-      const cued = statement.tokens.length > LONGEST_CUED_CLAUSE ? [] : cuedBy(own, open);
-      const subjects = new Set([...[...votes.keys()].map(subjectOf), ...cued, ...(isAnswering ? raised : [])]);
+      const subjects = new Set<Subject>(
+        isProse(statement)
+          ? [...cuedBy(own, possible), ...(isAnswering ? raised : []), ...(isMessage(statement) ? UNCUED_IN_MESSAGES : [])]
+          : []
+      );
+      // A written address is judged by its host, which only the rule knows.
+      if (statement.turn.names('webAddress')) subjects.delete('external_link');
+      const votes = votesOn(statement);
+      for (const label of votes.keys()) subjects.add(subjectOf(label));
       if (!subjects.size) return [];
+
       const neighbours = NEIGHBOURS.flatMap(offset => clauses[index + offset] ?? []).filter(
         other => other.statement.sentence === statement.sentence
       );
-      const context = { own, around: mergeGists(neighbours.map(other => other.own)), asked: mergeGists(isAnswering ? [question] : []) };
+      const context = {
+        own,
+        near: mergeGists(neighbours.map(other => other.own)),
+        asked: isAnswering ? question : NO_QUESTION,
+        answer,
+        isUnbranded: !isBranded(deal.identity),
+      };
       return { statement, subjects, votes, features: featuresOf(statement, votes, context) };
     });
   });

@@ -12,6 +12,8 @@ type ScoredReading = Reading<SignalCode> & { score: number };
 interface ScoredStance {
   state: 'claimed' | 'denied';
   score: number;
+  /** A rule or a signal says the same. */
+  isBacked: boolean;
 }
 
 /** What holds of a statement once the classifier has weighed the rules' votes with its wording. */
@@ -42,15 +44,18 @@ function judgeCandidate(candidate: Candidate): Judgement {
 
   const topics = new Map<Topic, ScoredStance>();
   for (const topic of TOPICS.filter(topic => subjects.has(topic))) {
-    const claimed = scoreOf(`${topic}=claimed`);
+    // The classifier cannot read dates, so it may drop a rule's denial and never turn it into a claim.
+    const claimed = votes.has(`${topic}=denied`) ? -Infinity : scoreOf(`${topic}=claimed`);
     // "Ni CT ni carte grise" is one signal and two denials.
     const lacksPaper = votes.has(`${topic}=denied`) && signals.has('missing_papers');
     const denied = scoreOf(lacksPaper ? 'missing_papers' : `${topic}=denied`);
-    if (claimed > 0 || denied > 0) topics.set(topic, { state: claimed > denied ? 'claimed' : 'denied', score: Math.max(claimed, denied) });
+    const state = claimed > denied ? 'claimed' : 'denied';
+    const score = Math.max(claimed, denied);
+    if (score > 0) topics.set(topic, { state, score, isBacked: votes.has(`${topic}=${state}`) });
   }
   for (const [code, { variant, score }] of signals) {
     const topic = TOPIC_DENIED_BY[`${code}/${variant}`];
-    if (topic) topics.set(topic, { state: 'denied', score });
+    if (topic) topics.set(topic, { state: 'denied', score, isBacked: true });
   }
   return { statement, signals, topics };
 }

@@ -51,7 +51,7 @@ function retractionsOf(statement: Statement, isDefect: boolean, deal: Deal): str
     ...(isDefect ? [...stemsOf(statement, DAMAGE, false), 'flawless'] : []),
     ...(clause.says('missingPart') ? stemsOf(statement, ['accessory'], false) : []),
     ...(clause.names('trial', 'refusal', 'reassurance', 'emptyBox') ? [] : stemsOf(statement, ['accessory'], true)),
-    ...(isDefect && clause.says('missingPart') ? ['complete'] : []),
+    ...((isDefect && clause.says('missingPart')) || (clause.says('notOwned') && clause.names('smallPart')) ? ['complete'] : []),
     ...(clause.says('used') ? ['unused'] : []),
     ...(clause.says('repaired') && statement.sentence.names('vitalPart', 'battery') && deal.identity.category !== 'vehicles'
       ? ['untouched']

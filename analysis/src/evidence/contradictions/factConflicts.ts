@@ -19,6 +19,10 @@ const STATEMENTS_COMPARED = 8;
 
 const differ: Comparison['conflicts'] = (earlier, later) => earlier !== later;
 
+/** A VIN has no check digit in Europe, so a sign that was misread in a photo goes unnoticed. */
+const differBeyondMisreading: Comparison['conflicts'] = (earlier, later) =>
+  [...String(earlier)].filter((sign, at) => sign !== String(later)[at]).length > 2;
+
 /** "M / 38 / 10" agrees with "M" and with "38". A letter and a number cannot be compared. */
 function sizesDiffer(earlier: Fact['value'], later: Fact['value']): boolean {
   const scale = /\d/.test(String(later)) ? /[2-5]\d/g : /\b(?:X*[SL]|M)\b/g;
@@ -47,7 +51,7 @@ const COMPARISONS: Partial<Record<FactName, Comparison>> = {
   battery_cycles: { variant: 'battery', topic: 'battery_health', conflicts: (earlier, later) => +later > +earlier * 1.3 + 20 },
   owners: { variant: 'owners', conflicts: (earlier, later) => later > earlier },
   imei: { variant: 'serial', topic: 'serial_number', conflicts: differ },
-  vin: { variant: 'serial', topic: 'serial_number', conflicts: differ },
+  vin: { variant: 'serial', topic: 'serial_number', conflicts: differBeyondMisreading },
 };
 
 /** A later figure conflicts when it agrees with none of the first source's: an ad may name two drives, a phone has two IMEIs. */

@@ -12,7 +12,7 @@ const STORAGE_SIZES = [16, 32, 64, 120, 128, 240, 250, 256, 480, 500, 512, 825, 
 const RAM_SIZES = [2, 3, 4, 6, 8, 12, 16, 18, 24, 32, 36, 48, 64];
 const COMPUTERS = ['macbook', 'laptop', 'desktop-computer'];
 /** "S", "M" and "L" reach here respelt as the French words that they also stand for. */
-const LETTER_SIZE = /\b(?:taille|size|un|du|en|a|an|indique|marque|marqué|écrit|dit|says)\s+(X{0,3}[SL]|M)(?![\p{L}'’])/iu;
+const LETTER_SIZE = /\b(?:taille|size|un|du|en|est|is|a|an|indique|marque|marqué|écrit|dit|says)\s+(X{0,3}[SL]|M)(?![\p{L}'’])/iu;
 const NUMBER_SIZE =
   /\b(?:taille|pointure|size|eu|fr|te|est du|est un|sont des|sont du|en|indique|marque|ecrit|dit|says|is a|are a|are) (?:: )?([2-5]\d(?:\.5)?)\b(?! (?:cm|mm|€|e\b|eur|%|h\b|min))/;
 const OWNERS =
@@ -74,16 +74,17 @@ export function ownersIn(statement: Statement, { identity }: Deal): number | und
   return count > 0 && count < 10 && !isSecondHandGoods ? count + (previous || earlier ? 1 : 0) : undefined;
 }
 
+const yearInWording = (wording: string): number | undefined => Number(YEAR.exec(wording)?.[1]) || undefined;
+
 export function yearIn(statement: Statement): number | undefined {
   const { clause, before, asked, passage } = statement;
   const isAboutEvent = [clause, ...(isMessage(statement) ? [before, asked] : [before])].some(span =>
     span.names('upkeep', 'invoice', 'warranty', 'battery', 'accident')
   );
   const isModelYear = clause.says('firstRegistered') || ((clause.says('modelYear') || asked.names('whichYear')) && !isAboutEvent);
-  // A title's "2008" may be the Peugeot.
-  const wording =
-    passage.field === 'title'
-      ? wordingOf(statement).replace(/(?:^|peugeot )2008/, '')
-      : wordingOf(statement).replace(/(?:peugeot|un|une|le|la) 2008/, '');
-  return isModelYear || passage.field === 'title' ? Number(YEAR.exec(wording)?.[1]) || undefined : undefined;
+  if (passage.field !== 'title')
+    return isModelYear ? yearInWording(wordingOf(statement).replace(/(?:peugeot|un|une|le|la) 2008/, '')) : undefined;
+  // A title's "2008" may be the Peugeot, and its "2000i" is a model.
+  const year = yearInWording(wordingOf(statement).replace(/(?:^|peugeot )2008/, ''));
+  return statement.clauseQuote.split(/[^\p{L}\d]/u).includes(String(year)) ? year : undefined;
 }

@@ -8,7 +8,7 @@ const SHAPES = {
   email: /\w[\w.+-]{0,63} ?(?:@|[[(]at[\])]) ?[\w-]{1,63}(?:\.[a-z-]{2,63}){1,4}/,
   link: /(?:https?:\/\/|www\.)[^\s<>"]{0,500}[\w/]|(?:[a-z\d][a-z\d-]{0,62}\.){1,5}(?:(?:com|fr|net|org|info|eu|io|xyz|example|test|invalid|online)\b|(?:[a-z]{2}|app|top|pro|shop|site|link|store|click|live|club|cloud)(?=\/\w))(?:\/[^\s<>"]{0,500}[\w/])?/,
   phone: /(?:\+\d{2,3}[ .-]?|0)[1-9](?:[ .-]?\d){8,9}(?!\d)/,
-  thousands: /\d{1,3}(?:[.,]\d{3}| 000| \d{3}(?= ?(?:km|kil|€|e\b|eur)))(?!\d)/,
+  thousands: /\d{1,3}(?:[.,]\d{3}| 000| \d{3}(?= ?(?:km|kil|bornes|miles|au compt|declench|actuat|€|e\b|eur)))(?!\d)/,
   number: /\d{1,20}(?:[.,]\d{1,2}(?![\d.]))?/,
   spelledOut: /(?:[a-z][ .*_-]){4,15}[a-z]\b(?!')|[a-z]\.[a-z]\b(?!')/,
   word: /n°|[a-z]{1,40}(?:n't|(?<=\bi)'m|'(?:ll|ve|re|d|s))\b|[a-zœ]{1,40}/,

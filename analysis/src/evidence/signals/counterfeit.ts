@@ -1,26 +1,26 @@
-import type { Statement } from '../parsing/statement.ts';
+import type { Identity } from '../../types/identity.ts';
+import { isMessage, type Statement } from '../parsing/statement.ts';
 import { admissionRule } from './rule.ts';
 
-/** A copy of the invoice or a third-party charger says nothing of the item. */
-function admitsFake({ clause }: Statement): boolean {
-  const isAboutOther = clause.mentions.some(({ concept }) =>
-    ['invoice', 'registration', 'inspection', 'identityPaper', 'sparePart'].includes(concept)
-  );
-  return (
-    (clause.says('fake') || (clause.denies('genuine') && !clause.names('certificate', 'fakeHint'))) &&
-    !isAboutOther &&
-    !clause.says('fakesElsewhere', 'unsure')
-  );
+export const isBranded = ({ oftenFaked, category }: Identity): boolean =>
+  oftenFaked || category === 'fashion' || category === 'electronics';
+
+/** A copy of the invoice or a third-party charger says nothing of the item, and a club's own shirt is called a replica. */
+function admitsFake(statement: Statement, identity: Identity): boolean {
+  const { clause, turn } = statement;
+  if (clause.names('invoice', 'registration', 'inspection', 'identityPaper', 'sparePart') || clause.says('fakesElsewhere', 'unsure'))
+    return false;
+  if (clause.says('replica')) return (isBranded(identity) || isMessage(statement)) && !turn.says('licensed');
+  return clause.says('fake') || (clause.denies('genuine') && !clause.names('certificate', 'fakeHint', 'trial'));
 }
 
-function hintsAtFake({ clause, turn }: Statement): boolean {
-  return clause.says('fakeHint') && !clause.names('sparePart', 'vitalPart') && !turn.says('repaired') && !clause.says('fakesElsewhere');
+function hintsAtFake({ clause, turn, asked }: Statement, identity: Identity): boolean {
+  if (clause.names('sparePart', 'vitalPart') || turn.says('repaired') || clause.says('fakesElsewhere')) return false;
+  const isAsked = asked.names('genuine', 'fake');
+  return clause.says('fakeHint') ? isAsked || isBranded(identity) : clause.says('fromFakesMarket') && (isAsked || identity.oftenFaked);
 }
 
 export const counterfeit = admissionRule<'counterfeit'>((statement, { identity }) => {
-  const isBranded = identity.oftenFaked || identity.category === 'fashion' || identity.category === 'electronics';
-  if (admitsFake(statement)) return { variant: 'other', firm: isBranded || statement.passage.field === 'message' };
-  return hintsAtFake(statement) && (isBranded || statement.asked.names('genuine', 'fake'))
-    ? { variant: 'other', firm: identity.oftenFaked }
-    : null;
+  if (admitsFake(statement, identity)) return { variant: 'other', firm: isBranded(identity) || isMessage(statement) };
+  return hintsAtFake(statement, identity) ? { variant: 'other', firm: identity.oftenFaked } : null;
 });

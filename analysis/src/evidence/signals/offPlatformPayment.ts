@@ -15,14 +15,14 @@ const VARIANTS = {
 
 /** These words have other uses: a card that mined crypto, an evening among friends. */
 function isAboutPaying({ clause, sentence, asked, passage }: Statement): boolean {
-  if (passage.field === 'title') return false;
+  if (passage.field === 'title' || clause.says('payout')) return false;
   if (clause.says('transfer', 'instantApp', 'paypal', 'moneyOrder')) return true;
   const isPaying = sentence.names('pay', 'deposit', 'paypal', 'transfer', 'cash', 'accepts') || asked.names('pay', 'paypal');
   return isPaying || (passage.field === 'message' && clause.says('prepaid'));
 }
 
 function isFaceToFace({ clause, sentence, turn, isEcho }: Statement): boolean {
-  if (clause.says('deposit', 'beforeSeeing', 'toReserve')) return false;
+  if (clause.says('deposit', 'beforeSeeing', 'toReserve') || turn.says('cannotMeet')) return false;
   if (clause.says('inPerson')) return !clause.says('shipping');
   return (isEcho ? turn : sentence).says('inPerson') && !sentence.says('deposit', 'beforeSeeing', 'toReserve', 'shipping', 'balance');
 }

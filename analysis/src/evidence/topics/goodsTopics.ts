@@ -86,7 +86,7 @@ export function serialStance(statement: Statement): Stance {
 }
 
 export function authenticityStance({ clause, turn }: Statement): Stance {
-  const isClaimed = (clause.says('genuine') && !clause.names('battery', 'repaired')) || clause.denies('fake');
+  const isClaimed = (clause.says('genuine') && !clause.names('battery', 'repaired')) || clause.denies('fake', 'replica');
   return isClaimed && !clause.says('unsure') && !turn.says('fakeHint') ? 'claimed' : null;
 }
 

@@ -33,6 +33,7 @@ const SUBJECTS: Concept[] = [
 ];
 
 const RUN_ON_TOKENS = 12;
+const ANNOUNCING_TOKENS = 4;
 const FOCUS = { before: 4, after: 10 };
 
 /** Unpunctuated text runs several topics into one clause. This keeps the words on one subject, up to the next subject. */
@@ -63,10 +64,20 @@ export function isAbout({ clause, before, asked, turn }: Statement, subject: Con
 
 /** For a thing that the seller has or lacks, where naming it is claiming it. */
 export function possession(statement: Statement, thing: Concept): Stance {
-  const { clause, after } = statement;
+  const { clause, after, sentence } = statement;
   if (!isAbout(statement, thing)) return null;
   if (clause.denies(thing) && clause.denies('disclose')) return null;
   if (clause.denies(thing) || (clause.says(thing) ? clause.says('missingPart') : clause.says('notOwned'))) return 'denied';
   if (!clause.says(thing) || clause.says('unsure', 'refusal')) return null;
-  return statement.tokens.length <= 4 && after.says('unsure', 'refusal') && !after.names(...SUBJECTS) ? null : 'claimed';
+  // "La facture, non, je ne l'ai pas": the clause only announces the subject.
+
+  if (statement.tokens.length > ANNOUNCING_TOKENS || clause.says('included') || after.names(...SUBJECTS)) return 'claimed';
+  if (
+    !statement.isEcho &&
+    ['la', 'le', 'les'].includes(statement.tokens[0]?.word ?? '') &&
+    sentence.says('no', 'notOwned') &&
+    after.says('no', 'notOwned')
+  )
+    return 'denied';
+  return after.says('unsure', 'refusal') ? null : 'claimed';
 }

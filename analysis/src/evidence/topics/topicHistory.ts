@@ -2,7 +2,7 @@ import type { Evidence, Topic } from '../../types/evidence.ts';
 import { oldestFirst, rankOf } from '../chronology.ts';
 import type { Judgement } from '../classifier/judge.ts';
 import type { Deal } from '../deal.ts';
-import { quoteClause } from '../parsing/statement.ts';
+import { quoteClause, type Statement } from '../parsing/statement.ts';
 import { shownTopics, type TopicStatement } from './shownTopics.ts';
 
 /** Within one message or ad, admitting one of these outweighs the reassurance around it. */
@@ -19,12 +19,26 @@ const ADMISSION_STANDS: Topic[] = [
 /** When one message says a thing twice, its first quote of this length is kept. */
 const TELLING_QUOTE = 15;
 
+/** A stance that no rule backs is dropped when the same ad or entry says the opposite more clearly. */
+function saidTopics(judgements: Judgement[]): TopicStatement[] {
+  const surest = new Map<string, number>();
+  const keyOf = ({ passage }: Statement, topic: Topic, isClaim: boolean): string => `${rankOf(passage)} ${topic} ${isClaim}`;
+  for (const { statement, topics } of judgements) {
+    for (const [topic, { state, score }] of topics) {
+      const key = keyOf(statement, topic, state === 'claimed');
+      surest.set(key, Math.max(score, surest.get(key) ?? 0));
+    }
+  }
+  return judgements.flatMap(({ statement, topics }) =>
+    [...topics]
+      .filter(([topic, { state, score, isBacked }]) => isBacked || score > (surest.get(keyOf(statement, topic, state !== 'claimed')) ?? 0))
+      .map(([topic, { state }]) => ({ topic, state, ...quoteClause(statement) }))
+  );
+}
+
 /** All that was said or shown on each topic, oldest first. */
 export function topicHistory(deal: Deal, judgements: Judgement[]): TopicStatement[] {
-  const said = judgements.flatMap(({ statement, topics }) =>
-    [...topics].map(([topic, { state }]) => ({ topic, state, ...quoteClause(statement) }))
-  );
-  return oldestFirst([...said, ...shownTopics(deal)]);
+  return oldestFirst([...saidTopics(judgements), ...shownTopics(deal)]);
 }
 
 /** The latest statement stands, except that a mere claim does not undo a proof. */

@@ -35,12 +35,16 @@ function isStale(statement: Statement, asOf: string): boolean {
 export function inspectionStance(statement: Statement, { asOf }: Deal): Stance {
   const { clause, after, sentence, passage } = statement;
   if (clause.says('retestPassed') && !clause.says('failed')) return 'claimed';
-  if (!isAbout(statement, 'inspection')) return null;
+  if (
+    !isAbout(statement, 'inspection') ||
+    (!sentence.names('inspection') && !statement.asked.names('inspection') && passage.field !== 'message')
+  )
+    return null;
   const isPromised = [clause, after].some(span => span.says('willBeDone'));
   const isLacking =
     clause.says('failed', 'expired') ||
     (possession(statement, 'inspection') === 'denied' && !clause.says('inspection') && !clause.denies('retest'));
-  if (isLacking && (after.says('retestPassed') || clause.says('retestPassed'))) return null;
+  if (isLacking && (after.says('retestPassed') || sentence.says('retestPassed'))) return null;
   if (isLacking || (passage.field !== 'title' && !clause.says('passed') && isStale(statement, asOf)))
     return isPromised ? 'claimed' : sentence.says('exempt') ? null : 'denied';
   return clause.says('inspection') && !clause.says('unsure', 'exempt') ? 'claimed' : null;

@@ -34,7 +34,8 @@ export const DEALINGS = {
   willReceive: `recevoir, recevrez, recevras, recu, receive, will get`,
   yourAddress: `votre|ton adresse? mail, your mail`,
   /** An app or a message named as something that the item does. */
-  feature: `notification, application, appli, installe, compatible, fonctionne, ideal, parfait pour, vu sur, apps, installed, works, seen on`,
+  feature: `notification, application, appli, installe, compatible, fonctionne, ideal, parfait pour, vu sur, apps, installed, works, seen on,
+    shows, displays, affiche, recoit`,
   leavesSite: `
     sais pas .. ${HERE}, tout se fera|fait|passe|passera par,
     ${HERE} .. pas pratique|terrible|fiable, ailleurs que ici, loin des regards|oreilles, plus discret|tranquille|librement,
@@ -69,21 +70,24 @@ export const DEALINGS = {
     am|live|living|work*|moved|relocated|based|currently|posted|back|stuck|now .. ${FAR_PLACES}, abroad, overseas, offshore, deployed, deployment, stationed, out of the? country|town, oil rig, at sea, in hospital,
     am|working away, have moved|relocated, business trip, in the army|military|navy,
     on a|an .. vessel|ship|rig|platform|boat|tour|posting|assignment|mission, housebound, bedridden, no_longer live|in, left france|the_country, other side|end of,
-    rembarque, consulat, ambassade, emigrated, volunteering, ayant rejoint, pas sur le territoire, i have already? moved to`,
+    rembarque, consulat, ambassade, emigrated, volunteering, ayant rejoint, pas sur le territoire, i have already? moved to,
+    naviguant, navigue, installes|installe en|au|a .. depuis, pris un poste, having treatment`,
   cannotMeet: `
     pas .. plaisir|occasion|possibilite|loisir|chance .. ${MEET}, nous|se verrons|verra|croiserons|rencontrerons pas,
     peux|pourrai|pourrez|pouvez|peut|pourra|pouvons|pourrons|pouvant|serai|pourrais pas|plus .. ${MEET}, ne peux|pourrai|pourrez|puis|pouvant .. ${MEET}, impossib*|pas_possible|pas_en_mesure|empeche|permet_pas|permet_plus|incapacite|difficile .. ${MEET},
     pas|aucun|aucune|ni de? remise|visite|rdv|rencontre|retrait|main_propre, ${MEET} .. impossible|pas_possible|pas_envisageable|complique|exclu, tout .. a distance, personne .. pour .. ${MEET},
     can|could|will not .. ${MEET_EN}, unable|not_able|impossible|no_way .. ${MEET_EN}, no ${MEET_EN}, ${MEET_EN} .. not_possible|impossible|not_an_option,
     not .. shake hands, not be around|there|able_to_meet,
-    can not come and? see, sans .. nous rencontrer, collection .. not an option`,
+    can not come and? see, sans .. nous rencontrer, collection .. not an option,
+    saurais|puis .. presenter|montrer|recevoir|rencontrer`,
   intermediary: `
     livre|livrer|livraison|apporte|amene .. camion|agence|societe|plateau, fais|ferai|faire livrer, sera livre|achemine .. domicile|chez,
     transporteur, livreur, coursier, convoyeur, demenageur, chauffeur, transitaire, intermediaire, mandataire, tiers de confiance, sequestre, notaire, huissier, mon|un|notre agent,
     societe|entreprise|agence|compagnie|service|prestataire .. transport|livraison|logistique|convoyage|transit|gardiennage|fret|specialise,
     =courier, escrow, carrier, haulier, movers, =transporter, shipper, middleman, third party, my|an|the agent|driver, shipping|delivery|transport|logistics|freight|moving company|agent|service|firm|department,
     handle|arrange .. delivery|shipping|transport, have it delivered|shipped,
-    commissionnaire, expediteur, depositaire, une|la agence|societe .. livre|amene|apporte|depose|occupe|charge|remet*, par une agence|societe, holding|relocation|removal|storage service|firm|company, forwarder, freight broker`,
+    commissionnaire, expediteur, depositaire, une|la agence|societe .. livre|amene|apporte|depose|occupe|charge|remet*, par une agence|societe, holding|relocation|removal|storage service|firm|company, forwarder, freight broker,
+    les =transports`,
   shipping: `
     envoi, envoye, enverrai, expedi*, livraison, livre, livrera, livrerai, colis, je poste|posterai, achemin*, colissimo, chronopost, mondial relay, point relais, dhl, ups, fedex, gls, dpd, tnt, frais de port, fdp,
     ship, ships, shipp*, post it|them|today|tomorrow, posted, postage, dispatch*, deliver*, parcel, send it|them`,
@@ -107,7 +111,8 @@ export const DEALINGS = {
     or|otherwise .. goes|gone|sell*|lose|cancel*|next|someone_else|relist*|miss, offer|link|price|deal .. expires|ends|goes_up, will be cancelled|suspended|gone|sold, can not hold|wait,
     have to let .. go|have, after that .. gone|goes|promise,
     sell*|goes .. to someone_else|the_next|the_other,
-    or .. deal_is_off|move_on|block`,
+    or .. deal_is_off|move_on|block,
+    ou|sinon je le|la|les donne`,
   hurry: `
     aujourd hui ou jamais, tout_de_suite|maintenant ou .. non|rien, ca urge|presse, decide vous|toi, faut te|vous|se decider, avez|as # minutes|min pour, je attends|attendrai pas,
     depeche*, grouille*, magne toi, faites|fais|faire vite, decide vous|toi vite|maintenant, maintenant ou jamais, derniere chance, dernier delai|avertissement|rappel|appel, le temps presse, tardez|tarde|trainez|traine pas,
@@ -165,5 +170,6 @@ export const DEALINGS = {
     je vous|te .. envoie|envoye|enverrai|donne|donnerai|montre|montrerai|joins|fournis|fournirai|transmets, je peux vous|te, ma carte|piece|cni, mon passeport|permis, la mienne, code de cession|retrait|portail|porte|immeuble|entree|suivi,
     i will|can send|give|show you, my id|passport|licence, gate|door|pickup|collection|tracking|download code,
     i will|can add|upload|take|get|put|film,
-    code de cession`,
+    code de cession,
+    je les ajoute|rajoute|mets`,
 };

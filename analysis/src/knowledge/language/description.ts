@@ -4,7 +4,8 @@ export const DESCRIPTION = {
     carton|boite|emballage|neuf|neuve jamais ouvert,
     sous blister|cello|cellophane|scelle, scelle, jamais deballe|servi|utilise|porte|mis|monte, non deballe|ouvert|porte|utilise, neuf|neuve avec|dans|sous|emballe|jamais, etiquette encore,
     sealed, unopened, unused, unworn, brand new, never used|worn, new with|in tags|box, bnib, bnwt, nwt, deadstock, precintado, sin abrir|estrenar|usar, a estrenar, nuevo con, nuovo|nuove con, sigillato, mai usat*|indossat*, neu mit, ungetragen,
-    jamais sorti de|du carton|boite|emballage, tags still attached|on`,
+    jamais sorti de|du carton|boite|emballage, tags still attached|on,
+    double|cadeau .. jamais ouvert`,
   likeNew: `
     comme|quasi|quasiment|presque|pratiquement|etat|proche neuf|neuve, neuf|neuve sans etiquette, parfait|excellent etat, etat impeccable|irreprochable|parfait|exceptionnel|excellent|concours,
     like|as|nearly|almost new, mint, pristine, immaculate, new without tags, perfect|excellent condition, como nuevo|nueva, perfecto estado, impecable, come nuov*, pari al nuovo, wie neu, neuwertig`,
@@ -14,7 +15,7 @@ export const DESCRIPTION = {
   fair: 'satisfaisant, etat correct|moyen|passable|de_usage|use, mauvais etat, dans son jus, fair|poor|acceptable condition, used fair, satisfactory, well used|worn, aceptable, lo ha dado todo, discret* condizion*',
   refurbished: 'reconditionne, remis a neuf, back market, backmarket, refurb*, reacondicionado, ricondizionato, generaluberholt',
   used: `
-    servi|utilise|porte|mis|roule|joue .. fois|mois|an|ans|annee|semaine|saison|jours|hiver|automne|printemps|tout_le_ete|souvent|beaucoup|quotidien*|regulierement, me en sers|servais, je le|la|les utilise|porte|utilisais|portais,
+    servi|utilise|porte|mis|mise|roule|joue .. fois|mois|an|ans|annee|semaine|saison|jours|hiver|automne|printemps|tout_le_ete|souvent|beaucoup|quotidien*|regulierement, me en sers|servais, je le|la|les utilise|porte|utilisais|portais,
     used|worn|wore .. times|twice|months|year|weeks|daily|every|season,
     wore|used|worn it .. last|most|all`,
   untouched: `jamais repare|demonte|ouvert, aucune reparation, tout|pieces|ecran de origine, never repaired|opened, all original`,
@@ -51,6 +52,7 @@ export const DESCRIPTION = {
     a le origine, au depart, de base, originally,
     passe|passer|passage a|au|sur|chez, ai pris|rachete|recu|commande un|une|le|la, ai achete un|une, cause|pour|suite .. achat|acheter, remplace par, je ai aussi, vends aussi|egalement, un|une autre, le autre, mon nouveau|nouvel|ancien|autre, ma nouvelle, echange contre, compatible, equivalent, compare, mieux que, comme le|la|un|une, contrairement, par rapport,
     upgrad*, switch* to, moved|moving to, also selling|have, another, my new|other|old, swap for, compared, similar to, unlike`,
+  titledWork: 'roman, bd, dvd, blu ray, vinyle, album, manga, tome, novel',
   keywords: `mots cles|clefs, tags, keywords`,
   /** A figure that tells when work was done, or what is left, and not what the item is. */
   upkeep: `
@@ -68,9 +70,12 @@ export const DESCRIPTION = {
     je lis, dit, affiche, mesure, says, shows, reads`,
   modelYear: `annee, modele, est de|un|une #, est .. de #, date de, fabrique, fabrication, sorti, year, model, is a|from #, made|built|manufactured|registered in`,
   odometer: `compteur, kilometrage, combien de km|kms|kilometre|bornes, km|kms reel|exact, totalise, elle|il a|affiche|en_a|est_a #, odometer, mileage, on the clock, how many km|miles,
-    releve a|de`,
+    releve a|de,
+    releve #, bon|vrai chiffre|kilometrage,
+    voiture|moto|vehicule|scooter a|en_a #, en tout .. # km, au total, has done #`,
   itIsA: `ce est le|la|un|une, il se agit, modele, version, it is the|a|an, model`,
   whichModel: `quel|quelle .. modele|version|generation|reference|carte, modele|reference exact, est bien le|la|un|une, which|what|exact model|version|generation|card, is it the`,
   whichYear: `annee, millesime, circulation, quel age, est .. de #, year, how old`,
-  firstRegistered: `en circulation, mec, premiere immat*, immatricule en|le, annee modele, millesime, first registered|registration`,
+  firstRegistered: `en circulation, mec, premiere immat*, immatricule en|le, annee modele, millesime, first registered|registration,
+    case b`,
 };

@@ -51,10 +51,10 @@ export const WORD_FAMILIES = {
   otherwise: 'sinon faute autrement defaut otherwise or else unless',
 
   // Money and its routes
-  paying: `paye paie paiement payiez paierez regl* vers verse versement virez vire virer avance acquitt* depos* credit* debit* rembours* financ*
+  paying: `paye paie paiement payiez paierez regl* vers verse versement virez vire virer avance acquitt* deposer credit* debit* rembours* financ*
     pay pays paid paying payment settle* wire refund* cover`,
   money:
-    '€ e eur euro balles £ $ argent somme montant fonds sous billet* prix moitie tiers % totalite money amount sum funds quid half price total',
+    '€ eur euro balles £ $ argent somme montant fonds sous billet* prix moitie tiers % totalite money amount sum funds quid half price total',
   pledge: `acompte arrhes caution provision avance gage engagement participation contribution dedommagement garantie geste serieux foi reservation
     deposit token commitment faith retainer downpayment serious`,
   charge:
@@ -97,7 +97,7 @@ export const WORD_FAMILIES = {
   goBetween: `transporteur livreur coursier convoy* demenageur* chauffeur transitaire commissionnaire intermediaire mandataire prestataire agent agence
     logisti* sequestre fret depot entrepot camion plateau avocat assistant* secretaire gardien*
     courier driver shipper haulier escrow freight warehouse broker movers lorry truck solicitor lawyer firm`,
-  carrying: `livr* achemin* expedi* apport* amen* depos* condui* transport* colis paquet poste posterai occup*
+  carrying: `livrer livrera livrerai livrent livraison achemin* expedi* apport* amen* depos* condui* transport* colis paquet poste posterai occup*
     deliver* ship* bring* dispatch* parcel package post handle*`,
   trying: `essai* essay* test* verifi* control* inspect* examin* expert* diagnos* branch* rebranch* allum* rallum* demarr* deball* ouvrir demonstration demo regard* voir
     mecano mecanicien garagiste pont valise authentifi* try trying check* plug* unbox* unpack* look* see mechanic ramp drive ride`,
@@ -114,7 +114,7 @@ export const WORD_FAMILIES = {
     fake* copy copies knockoff bootleg rep reps counterfeit lookalike homage unbranded mirror batch ua proxy contref imit toc master`,
   likeness: `identique* pareil* meme ressembl* fidele conforme difference diff illusion bluff* meprendre confondre tromp* comme
     identical same similar alike tell fool* indistinguishable like`,
-  original: 'vrai vraie origina* authenti* officiel* veritable legit genuine real official licensed retail',
+  original: 'vrai vraie original originaux authenti* officiel* veritable legit genuine real official licensed retail',
   brandMark:
     'logo* marque griffe sigle etiquette* gravure* monogramme hologramme badge puce estampill* maison boutique brand* tag label stamp* store',
   greyMarket: `chine chinois* turquie turc thai* bangkok istanbul antalya marrakech maroc dubai bali vintimille asie vietnam souk bazar marche plage sauvette
@@ -151,19 +151,19 @@ export const WORD_FAMILIES = {
     with includ* supplied comes kept available complete`,
 
   // What state it is in
-  broken: `cass* fissur* fele felure fend* bris* pete explos* eclat* etoil* fractur* arrach* tord* plie vrill* voile sectionn* denud* endommag* defonc* enfonc* affaiss* creus*
+  broken: `cass* fissur* fele felure fend* bris* explos* eclat* etoil* fractur* arrach* tord* plie vrill* sectionn* denud* endommag* defonc* enfonc* affaiss* creus*
     eventr* froiss* emboutis ecras* fondu* perce* troue* dechir* decous* decoll* defait* detach* desserr* deboit* dessoud* lach* pourri* ronge* amoch* abim* esquint*
-    foutu* flingu* bousill* deglingu* nique crame* grill* cuit* hs mort naze
-    broke* crack* smash* shatter* snap* split* bent buckl* crush* melt* torn ripped separat* detached loose rotten damag* wreck* busted burnt blown shot knackered`,
+    foutu* flingu* bousill* deglingu* nique crame* grill* hs mort naze
+    broke* crack* smash* shatter* snap* split* bent crush* melt* torn ripped separat* detached rotten damag* wreck* busted burnt blown shot knackered`,
   marked: `tach* trou accroc* aureol* brul* decolor* deteint* jauni* terni* noirci* moisi* bosse* caboss* gnon* poc choc* impact* coup ebrech* ecaill* rouill* corro* oxyd*
     pele pelent craquel* cloqu* gondol* deform* detendu retreci* feutr* effiloch* mite* javel marqueur encre odeur*
-    stain* hole* snag* burn* bleach* discolo* yellow* tarnish* mould* dent* ding* chip* rust* peel* flak* warp* stretch* shrunk fray* moth* ink smell* delaminat* lacer* halo stylo`,
+    stain* hole* snag* burn* bleach* discolo* yellow* tarnish* mould* dent* ding* chip* rust* peel* flaking warp* stretch* shrunk fray* moth* ink smell* delaminat* lacer* halo stylo`,
   worn: `rayur* raye* griff* erafl* usur* use usee trace* marque* frott* patin* bouloch* pli plis delav* vecu usage
     scratch* scuff* wear worn mark* rub rubbed pill* bobbl* crease* creasing fade* fading`,
-  misbehaving: `panne* defect* defaill* dysfonction* defaut* erreur* bug* beug* deconn* capric* fantaisiste* instable plant* fige* freez* rame* coup* etein* arret* redemarr*
+  misbehaving: `panne* defect* defaill* dysfonction* defaut* erreur* bug* beug* deconn* capric* fantaisiste* instable plante plantage fige* freez* rame* coupure etein* arret* redemarr*
     fuit fui fuient fuite* suint* goutt* degonfl* patine broute* cale* calle* touss* fume fumee surchauff* disjonct* saut* coinc* gripp* accroch* frott* deraill* drift* deriv* clignot* scintill*
-    moulin* crach* recrach* trembl* vibr* tangu* boug* muet* tiede flou* faibl* fatigu* voyant*
-    fault* error* glitch* crash* cuts shuts stops restart* reboot* leak* drip* slip* stall* smok* overheat* trip* jump* skip* stick* stuck jams jammed flicker* wobbl* shak* weak dies died dead struggl* sticks ligne* trait`,
+    moulin* crach* recrach* trembl* vibre vibration tangu* boug* muet* tiede flou* faibl* fatigu* voyant*
+    fault* error* glitch* crash* cuts shuts restart* reboot* leak* drip* slipping stall* smok* overheat* trip* jump* skip* sticking sticky stuck jams jammed flicker* wobbl* shak* weak dies died dead struggl* ligne* trait`,
   noise: `bruit* bruyant* claqu* cliquet* siffl* grinc* gresill* couin* craqu* cogn* ronfl* bourdonn*
     nois* rattl* knock* squeak* squeal* grind* buzz* hum humming whin* crackl* clunk* click*`,
   running: `marche* fonction* tourn* roul* demarr* allum* charg* recharg* chauff* refroidi* essor* vidang* lave* aspir* imprim* lit capte* repond* reagi* ferm* ouvr* tien* sonn*
@@ -180,7 +180,7 @@ export const WORD_FAMILIES = {
     pied* latte* assise dossier accoudoir* verin mecanisme ressort* plateau zip fermeture couture* doublure ourlet manche* col semelle* talon* anse* laniere* fermoir elastique cadran aiguille* couronne
     engine gearbox clutch pump brake* tyre* wheel* exhaust aircon bumper wing door mirror seat* fork frame chain screen display glass keyboard key keys button* switch socket battery lens speaker* fan
     drum seal element hinge* handle* lid drawer* leg legs slat* spring* zipper seam* lining hem sleeve* collar sole heel* strap* clasp motor`,
-  lacking: 'manqu* absent* incomplet* perdu* dispar* tombe* parti* moins missing lacks lacking short incomplete gone lost',
+  lacking: 'manqu* absent* incomplet* perdu* dispar* tombe* parti moins missing lacking incomplete gone lost',
   body: 'genou* epaule* cheville* poignet* jambe* bras dos pieds bebe enfant* chat chien knee* shoulder* ankle* wrist* baby kids cat dog',
 };
 

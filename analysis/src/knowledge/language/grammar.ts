@@ -16,7 +16,7 @@ export const CLAUSE_OPENERS = `
 
 /** Words that open a new clause only before a subject or an article. */
 export const WEAK_OPENERS = 'et and car so alors juste contre coup then';
-export const CLAUSE_STARTS = `${SUBJECTS} on vous tu nous ce y le la les un une mon ma tout pas the it you there my no a one`;
+export const CLAUSE_STARTS = `${SUBJECTS} on vous tu nous ce y le la les un une mon ma tout pas maintenant now the it you there my no a one`;
 
 export const CONDITION_OPENERS = 'si if unless';
 
@@ -36,7 +36,8 @@ export const GRAMMAR = {
     ai|a|avons|est|sont|suis plus, plus sous|aucun|aucune, perdu|egare|jete|paume le|la|les|ma|mon|mes|sa|son,
     refuse tout|le|la|les|de, impossible de, inutile de, evite le|la|les,
     no, not, never, without, nothing, none, neither, nor, free of|from, unable to, refuse to, lost|misplaced|binned the|my,
-    plus de|aucun|aucune ct|controle|fuite|tache|odeur|moisissure|bruit|vibration|rouille|drift|voyant|panne|souci|probleme|carte_grise|facture, rien a voir, peur de, craignais, risque*, eviter`,
+    plus de|aucun|aucune ct|controle|fuite|tache|odeur|moisissure|bruit|vibration|rouille|drift|voyant|panne|souci|probleme|carte_grise|facture, rien a voir, peur de, craignais, risque*, eviter,
+    sin, ningun, ninguna, senza, nessun, nessuna, ohne, kein, keine`,
   /** Negates what stands before it. */
   lateNegator: `
     le|la|les ai malheureusement|helas|par_contre jamais|pas|plus,
@@ -66,7 +67,8 @@ export const GRAMMAR = {
     able, to, will, find, keep, kept, allow*, offer*, let, letting, single, any, other, more, extra, further, major, visible, sign, in, under,
     ever, once, involved, reported, for, longer, show*,
     sell, selling, worry, about,
-    photo de, verser, voir avec, dis, refuserai`,
+    photo de, verser, voir avec, dis, refuserai,
+    tiene, presenta`,
   /** Holds a word that would otherwise raise a signal or a negation. */
   harmless: ` jupe|robe .. fendu,
     motif|imprime|decor .. tache, ceinture|bracelet .. trous, fermeture|a|bande =scratch, trous de # mm, jean troue|dechire, mon|ma ancien|ancienne|autre .. casse|panne|hs|lache|mort, tient|dure|roule|tourne|monte plus de #, replique .. airsoft, pare choc avant|arriere,
@@ -92,7 +94,13 @@ export const GRAMMAR = {
     thought .. lost,
     i am broke, rust colo*,
     par|avec|un|deux =scratch|=scratchs, rayure dore|argente|multicolore|fuchsia|vert|rose|beige, disque dur, drip tray, terre brule, pour piece de|jusqu,
-    ya|y_a|et|avec|+ =la =grille, belle|jolie|superbe|legere|sa patine, a change de avis, no bother, pas de quoi se inquieter`,
+    ya|y_a|et|avec|+ =la =grille, belle|jolie|superbe|legere|sa patine, a change de avis, no bother, pas de quoi se inquieter,
+    mg|stihl|yamaha hs, hs #, =sx # hs, # / # hs, start|stop /|&|and|et? stop|start, air force, cut out dress|top, cracked leather, margiela .. replica, replica .. margiela,
+    verre|bouteille|cave|carafe|couleur|lie de? vin, belle|bonne|excellente =facture, =ai|=avons =recu, facile|produit|kit de entretien, chutes de tissu|bois|cuir,
+    prix|precio|prezzo|tres|motif|cadeau original, original price, cuir|laine|peau|fourrure veritable, imitacion cuero|piel,
+    fake|faux|fausse back|front|side? pocket|poche|tiroir|tan|numero|adresse,
+    pare brise haut|teinte|chauffant|reglable|fume|neuf, brise vue|soleil|vent,
+    manches|cote|dos fendu sur|de_aisance, manches =fendues, depechez|depeche vous|toi pas, vrai marbre|bois|or|diamant|cuir|fourrure|plante`,
   /** The seller warns against something, or turns it away. */
   warning: `
     reponds pas aux demandes|propositions|offres,
@@ -105,7 +113,8 @@ export const GRAMMAR = {
     if anyone|someone|anybody .. asks|sends|offers|messages|contacts, ignore any,
     never buy|send|pay|give|share .. anyone|stranger|that|who,
     pour votre|ta securite, conseil|rappel de securite, doit jamais .. demander|reclamer, fuyez, soi disant, pretendu, une escroquerie, faux profil|compte|vendeur|acheteur,
-    toute proposition|demande de, quelqu_un|acheteur|dame|monsieur|personne me a propose, qui veulent|proposent .. envoyer|payer, anyone offering|asking, someone offered me, for your safety`,
+    toute proposition|demande de, quelqu_un|acheteur|dame|monsieur|personne me a propose, qui veulent|proposent .. envoyer|payer, anyone offering|asking, someone offered me, for your safety,
+    never share|give|send your`,
   yes: `
     oui, si si, ok, bien sur, evidemment, tout a fait, absolument, exact, exactement, effectivement, en effet, affirmatif, carrement, volontiers,
     avec plaisir, de accord, ca marche, ce est? ca|fait|bon|possible|le_cas, je le|les ai, je vous|te le|la|les|ca envoie|donne|mets|fais|montre,
@@ -136,7 +145,8 @@ export const GRAMMAR = {
   hypothetical: `
     enleve|retire toutes, tous les # mois|an|km, quand il faut,
     en cas de, au cas ou, contre les|la, pour eviter|proteger, risque, responsable, ideal pour, elimine, enleve les, in case, against, to avoid|prevent, not responsible, removes,
-    arriverait, serait, risquerait, pourrait se, pratique|parfait|efficace|utile pour, meme en panne|hs, would get|arrive|be`,
+    arriverait, serait, risquerait, pourrait se, pratique|parfait|efficace|utile pour, meme en panne|hs, would get|arrive|be,
+    servi|sert|utilise|achete .. pour, a|ont servi a, achete apres|quand|suite, non|pas concerne, garantie|assurance casse, pour decaper|reboucher|nettoyer|traiter|detecter`,
   optional: `possible, possibilite, eventuellement, si vous voulez|preferez|souhaitez, pouvez, peux, optional, if you like|prefer|want, you can`,
   demand: 'je demande|exige|veux|prends, il me? faut|faudra, merci de, veuillez, ce sera, i need|require|ask|want',
   past: `
@@ -154,6 +164,7 @@ export const GRAMMAR = {
     # €|=e|eur|euro|balles|quid|£|$, €|£|$ #, # % du|de|of, la moitie, un tiers, une partie, petite? somme, half,
     ten|twenty|thirty|fifty|hundred|thousand euro|quid, tenner, tenth|quarter|third|part|fraction of the price, little something, small|token amount|sum,
     need|ask|want|require for? # up|upfront|before|first|to|by|now|in,
-    # % par|au|a|maintenant|avant|to|now|up`,
+    # % par|au|a|maintenant|avant|to|now|up,
+    moitie a|par|avant|maintenant|tout`,
   number: '#',
 };

@@ -1,6 +1,8 @@
 import { NOT } from './grammar.ts';
 
 const REAL = 'vrai|original|originaux|authentique|officiel|officielle|real|genuine|authentic|retail|legit';
+const BRANDS =
+  'vuitton|louis_vuitton|lv|chanel|dior|gucci|hermes|prada|rolex|cartier|omega|nike|jordan|adidas|yeezy|moncler|lacoste|burberry|levi|airpods|iphone|dyson|ugg|ray';
 const OWNER = 'proprietaire|proprio|utilisateur|vendeur|titulaire|owner|user|keeper';
 
 /** Whether the item is what it seems, and the seller's to sell. */
@@ -8,27 +10,31 @@ export const LEGITIMACY = {
   fake: `
     repro de|du, bonne|belle repro, copie de? sac|montre|marque|luxe|maillot, version|qualite|maillot thai,
     chibson, mouvement|movement clone, clone movement, clean|noob|vs|zf|ar factory, vsf,
-    contrefacon, contrefait, replique, replica, repliqua, imitation, fake, counterfeit, knock off, knockoff, bootleg, superclone, super clone, dupe, =reps, ua pair|batch|quality|version, paire|qualite|version ua,
+    contrefacon, contrefait,  une|des|belle|bonne|parfaite|excellente|an imitation, imitation parfaite|aaa|haut|de_marque|de_luxe|de_qualite|${BRANDS}, is|are|a|un|des|du|est|sont|not|pas|no|or fake, fake|faux|fausse ${BRANDS}, end|grade clone, not made by, counterfeit, knock off, knockoff, bootleg, superclone, super clone, dupe, =reps, ua pair|batch|quality|version, paire|qualite|version ua,
     un|une|des|du|est|sont faux|fausse, copie aaa|conforme|parfaite|chinoise|haut|de_qualite|identique|exacte, est|sont|belle|bonne|excellente|super|ce|simple copie, =1 : =1, qualite|grade|quality|copy aaa, qualite|quality miroir|mirror|master,
     mirror|master quality|copy, is|are|good|great|quality|perfect|exact copy|copies|clone|rep, un|une clone|repro|reproduction|rep, cartouche repro, unauthori* authentic, ${NOT} officiel|officielle|official|licensed, unofficial,
     tier|grade|quality|good|is|are =rep,
     pas =le|=la|=les|=de vrai|original|originaux|authentique, est une inspiration, un|une proxy, contref, pas celui|celle|ceux de la maison|marque`,
+  /** These point to a fake only when the item is of a kind that is faked. */
+  replica: 'replique, replica, repliqua, replik',
+  fromFakesMarket: `fournisseur|arrivage|import|vient|viennent|ramene|rapporte .. turquie|chine|thailande|dubai|istanbul|bangkok, marche|souk|bazar .. turquie|marrakech|vintimille|istanbul|bangkok|bali|thailande, vendeur .. plage|sauvette`,
   fakeHint: `
     vous savez|doutez ce que, tu sais ce que, pas de la marque,
     se y trompe*, y croit|croient, shenzhen, guangzhou, canton, aliexpress|temu|wish .. logo,
     sort|sortent|vient|viennent|provient pas .. atelier|boutique|maison|usine|chez, jamais vu|connu .. boutique|atelier|vendome|suisse|italie, hommage, dans le esprit de .. logo, gravure|logo|marquage|poincon|etiquette|details .. identique|fidele|bien_imite|bien_reproduit, fait|font|fera illusion, bluffant, circuit|marche|fabrication|production parallele, version alternative|economique|abordable, cousin|cousine|jumeau|jumelle|sosie .. ${REAL}, bien imite,
-    comme|identique|pareil|meme|conforme|proche|ressemble|fidele .. le|les|la|un|une|aux|au ${REAL}, voit|voient|verra|fait|fera|voir|faire pas|aucune|jamais la? diff*, personne .. diff|difference, aucune|zero|impossible .. difference avec, que du feu, se y meprendre,
-    le|la|les|un|une vrai|original|originaux coute|vaut|valent, ce prix .. doutez|doute|imaginez|attendez|rever|sais|savez, vu le prix .. doutez|doute|imaginez, inspire|inspiration de? chanel|dior|hermes|vuitton|gucci|cartier|rolex|marque|luxe|modele, meme usine|fournisseur, sorti|direct de? usine .. sans,
-    top|best|pk|ljr|og|god batch, dhgate, pandabuy, yupoo, weidian, hacoo, cnfans, fournisseur|arrivage|import|vient|viennent|ramene|rapporte .. turquie|chine|thailande|dubai|istanbul|bangkok, marche|souk|bazar .. turquie|marrakech|vintimille|istanbul|bangkok|bali|thailande,
+    comme|identique|pareil|meme|conforme|proche|ressemble|fidele .. le|les|la|un|une|aux|au ${REAL}, voit|voient|verra|fait|fera|voir|faire pas|aucune|jamais la? diff*, personne .. diff|difference, aucune|zero|impossible .. difference avec ${REAL}, que du feu, se y meprendre,
+    le|la|les|un|une vrai|original|originaux coute|vaut|valent, ce prix .. doutez|doute|imaginez|attendez|rever|sais|savez, vu le prix .. doutez|doute|imaginez, inspire|inspiration de? ${BRANDS}|marque|luxe|modele, meme usine|fournisseur, sorti|direct de? usine .. sans,
+    top|best|pk|ljr|og|god batch, dhgate, pandabuy, yupoo, weidian, hacoo, cnfans, 
     garantis|garantir|certifie|certifier pas .. authenticite, pas garantir|certifier .. authenticite|authentique|vrai, passera|passe pas .. authentification|verification, pas .. de la marque .. logo, pas de chez .. logo,
-    same|identical|like|close .. the ${REAL}, not|nobody|no_one|never .. tell|spot|notice .. difference|apart, same factory, inspired by chanel|dior|hermes|louis|gucci|cartier|rolex|the_original, designer inspired, call you out, not guarantee .. authentic*, not pass .. authenticat*|legit,
+    same|identical|like|close .. the ${REAL}, not|nobody|no_one|never .. tell|spot|notice .. difference|apart, same factory, inspired by ${BRANDS}|the_original, designer inspired, call you out, not guarantee .. authentic*, not pass .. authenticat*|legit,
     never seen it|them|the_inside, engraving|logo|stamp|marking|details .. identical|spot_on, homage, lookalike, look alike, not come from .. boutique|store|factory, fool*, passes for|as, for|at this|that price .. expect|know|think,
     called out,
-    factory overrun|seconds, catch my drift, voyez ce que je veux dire, vendeur .. plage|sauvette, faut pas rever`,
+    factory overrun|seconds, catch my drift, voyez ce que je veux dire,  faut pas rever`,
   genuine: `
     authentique, authenticite, authentifie, est|sont|ce|un|une|des|du|% vrai|original|originaux, produit|article|maillot|paire|modele|sac|version officiel|officielle|original, poinconne, legit,
     achete|commande .. boutique_officielle|site_officiel|revendeur_agree|revendeur_officiel, genuine, authentic, authenticity, authenticated, real thing|deal|ones|one, is|are|%|they|it|not real|original,
     =originales|=originaux, console|produit|piece de origine nintendo|sony|apple|samsung`,
+  licensed: 'officiel, officielle, sous licence, official, licensed',
   fakesElsewhere: `
     faux contact|pli|rond,
     fait avoir|arnaquer, tombe sur un|une, reconnaitre|distinguer|reperer, peur, eviter, comprends,
@@ -44,7 +50,8 @@ export const LEGITIMACY = {
     icloud, i cloud, compte apple|google|samsung|xiaomi|mi|nintendo|psn|microsoft|dji|steam|meta|xbox|playstation|garmin|amazon|huawei, mon|mes|son|ses|le|les|aucun|tout|de compte, identifiant, apple id, localiser, localisation, frp, activation, session,
     code de? deverrouillage|verrouillage|acces|ecran, mot de passe, mdp, bios, efi, account, find my, passcode, password,
     profile,
-    =comptes`,
+    =comptes,
+    ancien compte, compte mail`,
   siteAccount: `compte leboncoin|vinted|facebook|paypal|bancaire|vendeur, votre|ton compte sera|est|va, vinted|facebook|paypal|bank account, your account will|is`,
   credentials: `mot de passe, mdp, identifiant, le|son code, password, passcode, login`,
   locked: `
@@ -58,7 +65,8 @@ export const LEGITIMACY = {
     bloque|verrouille .. activation|ecran_bonjour|ecran_hello|code|proprietaire, code .. oublie|inconnu, oublie le code, connais|ai pas|plus le code, iphone|ipad indisponible|desactive,
     activation lock*, locked to owner, forgot* the pin|code|passcode, not know the pin|code|passcode,
     nobody|no_one knows .. password|passcode,
-    mode perdu, iphone|ipad a ete perdu, lost mode, schema|code .. connais|connai pas`,
+    mode perdu, iphone|ipad a ete perdu, lost mode, schema|code .. connais|connai pas,
+    code|mot_de_passe de administrateur|admin .. societe|entreprise, affiche un cadenas`,
   released: `
     sorti, desinscrit, desenrole,
     retire, supprime, deconnecte, deconnecterai, dissocie, desactive, efface, enleve, libre, vierge, clean, propre, ok, delie, desassocie, dejumele, debloque, deverrouille,
@@ -97,20 +105,23 @@ export const LEGITIMACY = {
   emptyBox: `
     boite|carton|emballage|coffret|boitier|ecrin|flacon|packaging vide, boite|carton|emballage|ecrin uniquement|seulement, uniquement|seulement|juste|que la|le|les boite|carton|emballage|ecrin,
     vends|vente|annonce|agit|prix|achetez .. boite|carton|emballage seul|seule, vente|annonce|prix|offre porte|concerne|correspond sur|que|uniquement? conditionnement|emballage|carton|boite|ecrin, empty box|case|packaging, box|packaging only, only|just the box|packaging,
-    =carton|emballage|ecrin|coffret seul, outer packaging|box`,
+    =carton|emballage|ecrin|coffret seul, outer packaging|box,
+    est le carton|emballage|coffret que, listing|price is for .. box|packaging`,
   packaging: `
     conditionnement,
-    boite, carton, emballage, ecrin, packaging, box`,
+    boite, carton, emballage, ecrin, packaging, box,
+    etui, coffret, dustbag, pochon`,
   withoutItem: `
     appareil|console|telephone|montre|sac|contenu .. reste|restant .. chez|salon|moi|poignet, je garde .. appareil|console|telephone|montre, fait|font|faisant pas partie, sans .. contenu,
     sans|pas console|telephone|iphone|montre|sac|appareil|chaussures|carte_graphique|tablette|ordinateur|ecouteurs|baskets|drone|paire, console|telephone|iphone|montre|appareil|tablette|ordinateur|drone|ecouteurs non|pas inclus|incluse|fourni|compris|vendu|dedans, rien dedans|a_le_interieur,
     no console|phone|watch|shoes|device|card|laptop, console|phone|watch|shoes|device|card|laptop|drone not included, nothing inside,
     i am keeping, stays with me, not part of,
-    a le exclusion de, console|telephone|iphone|montre|appareil|tablette ne est pas inclus|incluse|fourni|compris|dans, pas de appareil`,
+    a le exclusion de, console|telephone|iphone|montre|appareil|tablette ne est pas inclus|incluse|fourni|compris|dans, pas de appareil,
+    plus aucun|aucune|rien .. dedans, itself is not`,
 
   notItself: `pas|non .. lui_meme|elle_meme, pas|non le objet|article|produit, not .. itself, not the actual|real`,
-  whatIsSold:
-    'il se agit, vous achetez, tu achetes, annonce|vente|prix .. concerne|porte|pour|correspond, je vends|vend, vous recevrez, bien lire, lisez bien, you are buying|paying|getting, listing|sale|price is for, this is, selling, you will receive|get, read carefully',
+  whatIsSold: `il se agit, vous achetez, tu achetes, annonce|vente|prix .. concerne|porte|pour|correspond, je vends|vend, vous recevrez, bien lire, lisez bien, you are buying|paying|getting, listing|sale|price is for, this is, selling, you will receive|get, read carefully,
+    ceci est`,
   dummy: `
     maquette non fonctionnel, coque de demonstration,
     factice, maquette de? exposition|presentation|vitrine|demonstration, sans|aucune|pas electronique, modele|telephone de? vitrine|presentation|exposition|demonstration non fonctionnel, dummy, non working|functional display, mock up, mockup, no electronics, display prop`,
@@ -119,20 +130,23 @@ export const LEGITIMACY = {
     achetez|achetes|vends|vend|agit|recevrez|concerne que|uniquement|seulement? la|une|un|le photo|image|poster|affiche|impression|dessin|pdf|fichier|guide|tuto|lien|liste|methode|miniature, photo imprime,
     buying|is_for|receive|selling only? printed? photo|photograph|picture|poster|print|pdf|guide of|only|on, printed photo*, photo|picture only,
     receive|buying|getting .. print|printed|photograph|printout|poster|drawing|miniature|keyring|sticker,
-    tombola, tirage au sort, raffle entry|ticket, =recevez|=recevrez|aurez .. guide|pdf|liste, version jouet`,
+    tombola, tirage au sort, raffle entry|ticket, =recevez|=recevrez|aurez .. guide|pdf|liste, version jouet,
+    =recevrez|=recevez .. scan, aucun|aucune .. physique`,
   rental: `
     me rapporte|rendre|ramene|restitue, a =rendre|=restituer|=rapporter, tarif|prix .. entend .. journee|jour|semaine|vendredi|samedi|week|mois|heure, tarif|prix journalier|hebdomadaire|mensuel, mise a disposition .. journee|week|semaine, je prete, reste ma propriete, prix|tarif .. loyer|mensualite,
     a louer, je loue, je le|la|les loue, en location uniquement|seulement, propose|disponible|uniquement|seulement a|en la? location, est|agit une location, location a|par la? journee|jour|semaine|mois|week|heure|soiree|uniquement|seulement, location uniquement|seulement, tarif|prix de|pour location,
-    prix|tarif .. pour|par|a la|le|une? journee|jour|semaine|week_end|weekend|soiree|nuit, # €|=e|euro la|par|/ journee|jour|semaine|nuit|soiree, pas a vendre, reprise|transfert|cession de? leasing|loa|lld,
-    for rent|hire, rental|hire only|price, is a rental, price is per day|week|night|month|weekend, not for sale, daily|weekly rate, rent* it out, lease takeover|=transfer,
+    prix|tarif .. pour|par|a la|le|une? journee|jour|semaine|week_end|weekend|soiree|nuit, # €|=e|euro la|par|/ journee|jour|semaine|nuit|soiree,  reprise|transfert|cession de? leasing|loa|lld,
+    for rent|hire, rental|hire only|price, is a rental, price is per day|week|night|month|weekend,  daily|weekly rate, rent* it out, lease takeover|=transfer,
     bring it back, to be returned, price .. covers|for .. weekend|day|week|night, price .. monthly,
-    cede|cession|transfert .. contrat de location|leasing, # €|=e|euro par|/ mois .. loyer, loyers restants, available to rent|hire`,
+    cede|cession|transfert .. contrat de location|leasing, # €|=e|euro par|/ mois .. loyer, loyers restants, available to rent|hire,
+     # €|=e|euro ce? est? pour #|deux|trois|une|un jours|journee|soiree|week_end|nuit`,
   wanted: `
     je achete|rachete votre|vos|tous|tout,
     je ne? vends rien, mon budget, cherche|souhaite|voudrais|aimerais a? acheter|acquerir un|une, annonce de recherche, est une recherche|demande, je suis acheteur|acheteuse, ce est moi qui cherche|achete|recherche,
     wtb, want|looking|wanting to buy a|an|one, wanted ad, my budget, not selling anything,
     i buy your|any|all,
-    qui|quelqu_un .. aurait|vend|vendrait .. me vendre|ceder, a me vendre, je suis preneur|preneuse, does anyone have`,
+    qui|quelqu_un .. aurait|vend|vendrait .. me vendre|ceder, a me vendre, je suis preneur|preneuse, does anyone have,
+    wanted :`,
   seeking: `recherche, cherche, rachete, =achat de, wanted, looking for`,
   selling: `vends, vend, a vendre, separe, cede, selling, for sale`,
 };

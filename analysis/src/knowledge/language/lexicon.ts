@@ -37,6 +37,7 @@ export const WORRIES: Concept[] = [
   ...FAULTS,
   'trouble',
   'fake',
+  'replica',
   'locked',
   'lockedOut',
   'blacklisted',

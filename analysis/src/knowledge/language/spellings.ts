@@ -100,7 +100,7 @@ export const SHORTHANDS: Record<string, string> = {
   vraiment: 'vrmt',
   meme: 'mem',
   argent: 'thune thunes fric',
-  facture: 'fact',
+
   you: 'u',
   your: 'ur',
   please: 'pls plz kindly svp stp',

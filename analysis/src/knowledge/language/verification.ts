@@ -41,7 +41,8 @@ export const VERIFICATION = {
   cancelsSale: `annule .. vente|commande, je annule, vends pas|plus, pas de vente, i .. cancel, no sale|deal, deal is off`,
   notOwned: `
     ai .. jamais eu|eue,
-    ai|avons pas|plus|jamais|aucun|aucune, perdu, jete, egare, retrouve|trouve|connais|connait pas|plus, pas garde|conserve|retrouve, not|no_longer have|keep|find|know, lost, threw, binned, not got, never had`,
+    ai|avons pas|plus|jamais|aucun|aucune, perdu, jete, egare, retrouve|trouve|connais|connait pas|plus, pas garde|conserve|retrouve, not|no_longer have|keep|find|know, lost, threw, binned, not got, never had,
+    le|la|les ai pas|plus`,
   evasion: `
     tout est .. annonce|description|photo, lisez|relisez|lis|voir|regardez|regarde annonce|description, photos .. suffi*, ca suffit, faites|fais|faire .. confiance, confiance ou, croyez|crois moi, ma parole, suis .. honnete|serieux|serieuse,
     serez|seras pas decu, inquietez pas, te inquiete, prendre ou a? laisser, prenez|prends|voulez|veux|achetez|interesse .. ou pas|non, trop de questions, posez|pose pas de question, pourquoi .. questions|ca|voulez|demandez, interrogatoire, allez voir ailleurs, peu importe, passez votre chemin,
@@ -55,7 +56,8 @@ export const VERIFICATION = {
     au contraire, refuse|derange|gene pas, aucun inconvenient, pas contre,
     montre|montrerai|verrez|verifier|verifierez|voir|consultable|relever .. sur_place|rdv|rendez|jour|visite|main_propre|devant_vous, show|see|check .. in_person|when_you_come|when_we_meet|on_the_day,
     not mind,
-    refuse jamais|aucun|aucune, dis jamais non, never say no, je .. occupe ce_soir|demain, en prends|fais .. tout_a_le_heure|ce_soir|demain, fais ca`,
+    refuse jamais|aucun|aucune, dis jamais non, never say no, je .. occupe ce_soir|demain, en prends|fais .. tout_a_le_heure|ce_soir|demain, fais ca,
+    entendrez|verrez|entendre|voir|demarrer .. a froid, from cold, pour que vous puissiez`,
   /** A fair condition on a test ride. */
   safeguard: `
     photo porte,
