@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { strFromU8, unzipSync } from 'fflate';
 import sharp from 'sharp';
 import { once } from '../support/buyer.ts';
@@ -33,6 +34,19 @@ describe('an upload', () => {
   ])('is refused with %s and leaves no file', async (code, bytes) => {
     await expect(buyer.upload(await bytes())).rejects.toMatchObject({ code });
     expect((await keysIn(server.backend.gateways.media)).join()).not.toContain(buyer.account.id);
+  });
+
+  it('is not cut to fit when its sender pauses exactly at the limit', async () => {
+    async function* form() {
+      yield Buffer.from('--b\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\n');
+      yield Buffer.concat([await qrImage('facture')], 10 * 1024 * 1024);
+      await sleep(500);
+      yield Buffer.from('surplus\r\n--b--');
+    }
+    const headers = { authorization: `Bearer ${buyer.token}`, 'content-type': 'multipart/form-data; boundary=b' };
+    const answer = await fetch(`${server.url}/api/images`, { method: 'POST', headers, body: form(), duplex: 'half' });
+
+    expect(await answer.json()).toMatchObject({ code: 'image_too_large' });
   });
 
   it.each([
