@@ -1,3 +1,4 @@
+import { REPORT_LABELS } from '@analyser/contract/rules/reportLabels';
 import type { TopicState, Verdict } from '@analyser/contract/schemas/enums';
 import type { Finding } from '@analyser/contract/schemas/finding';
 import type { Change, PriceAdvice, ReportContent } from '@analyser/contract/schemas/report';
@@ -10,31 +11,24 @@ import type { Voice } from './voice.ts';
 type Content = Omit<ReportContent, 'changes'>;
 type Draft = Omit<Change, 'text'> & Bilingual;
 
-/** Best first. */
-const VERDICTS: Record<Verdict, Bilingual> = {
-  buy: { fr: 'Acheter', en: 'Buy' },
-  negotiate: { fr: 'Négocier', en: 'Negotiate' },
-  check_first: { fr: "Vérifier d'abord", en: 'Check first' },
-  pass: { fr: 'Passer', en: 'Pass' },
-};
-
 const TOPIC_MOVES: [TopicState, Change['direction'], Bilingual][] = [
   ['shown', 'better', { fr: 'Une image montre maintenant', en: 'An image now shows' }],
   ['claimed', 'better', { fr: 'Le vendeur a répondu sur', en: 'The seller has answered on' }],
   ['denied', 'worse', { fr: 'La réponse est défavorable sur', en: 'The answer is unfavourable on' }],
 ];
 
-function verdictChange(before: Verdict, after: Verdict): Draft[] {
+function verdictChange(before: Verdict, after: Verdict, { locale }: Voice): Draft[] {
   if (before === after) return [];
-  const order = Object.keys(VERDICTS);
-  const [from, to] = [VERDICTS[before], VERDICTS[after]];
+  const { verdicts } = REPORT_LABELS[locale];
+  const order = Object.keys(verdicts);
+  const [from, to] = [verdicts[before], verdicts[after]];
   const direction = order.indexOf(after) < order.indexOf(before) ? 'better' : 'worse';
   return [
     {
       kind: 'verdict',
       direction,
-      fr: `Le verdict passe de « ${from.fr} » à « ${to.fr} ».`,
-      en: `The verdict goes from "${from.en}" to "${to.en}".`,
+      fr: `Le verdict passe de « ${from} » à « ${to} ».`,
+      en: `The verdict goes from "${from}" to "${to}".`,
     },
   ];
 }
@@ -113,7 +107,7 @@ function priceChanges(before: PriceAdvice, after: PriceAdvice, voice: Voice): Dr
 /** The verdict's move, then its causes, then the figures. */
 export function changesSince(before: Content, after: Content, signals: Signal[], voice: Voice): Change[] {
   const drafts = [
-    ...verdictChange(before.verdict, after.verdict),
+    ...verdictChange(before.verdict, after.verdict, voice),
     ...methodChange(before, after),
     ...riskChanges(before, after, signals),
     ...topicChanges(before, after, voice),

@@ -22,7 +22,10 @@ const OFFER_GROUNDS: Record<Offer['ground'], Bilingual> = {
     fr: 'Cette offre tient compte du coût de réparation cité par le vendeur.',
     en: 'This offer allows for the repair cost that the seller gave.',
   },
-  defect: { fr: 'Le défaut signalé justifie cette remise.', en: 'The reported defect justifies this discount.' },
+  defect: {
+    fr: 'Cette offre tient compte de la fourchette et du défaut signalé.',
+    en: 'This offer allows for the range and the reported defect.',
+  },
   budget: {
     fr: 'Cette offre tient dans votre budget et reste crédible face à la fourchette.',
     en: 'This offer fits your budget and stays credible against the range.',

@@ -20,7 +20,7 @@ function named(signal: Signal, voice: Voice): string {
   return voice.say(quotable ? { fr: `${name.fr} (« ${signal.quote} »)`, en: `${name.en} ("${signal.quote}")` } : name);
 }
 
-function signalReason({ kind, signal }: Extract<Reason, { signal: Signal }>, voice: Voice): Bilingual {
+function signalReason({ askedCents, estimate }: Situation, { kind, signal }: Extract<Reason, { signal: Signal }>, voice: Voice): Bilingual {
   const what = named(signal, voice);
   if (kind === 'deal_breaker')
     return { fr: `Un point suffit à écarter cette annonce : ${what}.`, en: `One thing is enough to rule this ad out: ${what}.` };
@@ -28,6 +28,11 @@ function signalReason({ kind, signal }: Extract<Reason, { signal: Signal }>, voi
     return {
       fr: `Un point doit être éclairci avant d'aller plus loin : ${what}.`,
       en: `One thing needs clearing up before you go further: ${what}.`,
+    };
+  if (kind === 'defect' && estimate && (askedCents ?? 0) > estimate.highCents)
+    return {
+      fr: `Vous avez deux arguments : un prix au-dessus du marché et ${what}.`,
+      en: `You have two arguments: a price above the market and ${what}.`,
     };
   if (kind === 'defect')
     return { fr: `Vous avez de quoi faire baisser le prix : ${what}.`, en: `You have grounds for a lower price: ${what}.` };
@@ -79,7 +84,7 @@ function priceReason(situation: Situation, voice: Voice): Bilingual {
 }
 
 function reasonSentence(situation: Situation, reason: Reason, voice: Voice): Bilingual {
-  if ('signal' in reason) return signalReason(reason, voice);
+  if ('signal' in reason) return signalReason(situation, reason, voice);
   if (reason.kind === 'weak_point') return reason.point.text;
   if (reason.kind === 'scam_signs') {
     const signs = voice.list(reason.signals.slice(0, NAMES_AT_MOST).map(signal => adviceFor(signal).name));

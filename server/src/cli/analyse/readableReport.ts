@@ -1,14 +1,12 @@
 import type { Analysis } from '@analyser/analysis/types/analysis';
 import { formatCents } from '@analyser/contract/rules/money';
+import { REPORT_LABELS } from '@analyser/contract/rules/reportLabels';
 import { checklistGroupSchema, type Locale } from '@analyser/contract/schemas/enums';
 import { findingSchema, type Citation, type Finding } from '@analyser/contract/schemas/finding';
 import type { ReportContent } from '@analyser/contract/schemas/report';
 
 const ENGLISH = {
-  buy: 'Buy',
-  negotiate: 'Negotiate',
-  check_first: 'Check first',
-  pass: 'Pass',
+  ...REPORT_LABELS.en,
   price: 'Price',
   asked: 'Asked:',
   range: 'Estimated:',
@@ -17,13 +15,6 @@ const ENGLISH = {
   high: 'high confidence',
   medium: 'medium confidence',
   low: 'low confidence',
-  strengths: 'Strengths',
-  pointsToCheck: 'Points to check',
-  risks: 'Risks',
-  unconfirmedFindings: 'Unconfirmed information',
-  ask_seller: 'Ask seller',
-  before_paying: 'Before paying',
-  unconfirmed: 'Still unconfirmed',
   message: 'Message to the seller',
   ad: 'ad',
   note: 'your note',
@@ -36,10 +27,7 @@ const ENGLISH = {
 const LABELS: Record<Locale, typeof ENGLISH> = {
   en: ENGLISH,
   fr: {
-    buy: 'Acheter',
-    negotiate: 'Négocier',
-    check_first: "Vérifier d'abord",
-    pass: 'Passer',
+    ...REPORT_LABELS.fr,
     price: 'Prix',
     asked: 'Demandé :',
     range: 'Estimé :',
@@ -48,13 +36,6 @@ const LABELS: Record<Locale, typeof ENGLISH> = {
     high: 'fiabilité élevée',
     medium: 'fiabilité moyenne',
     low: 'fiabilité faible',
-    strengths: 'Points forts',
-    pointsToCheck: 'Points à vérifier',
-    risks: 'Risques',
-    unconfirmedFindings: 'Informations non confirmées',
-    ask_seller: 'À demander au vendeur',
-    before_paying: 'Avant de payer',
-    unconfirmed: 'Reste à confirmer',
     message: 'Message au vendeur',
     ad: 'annonce',
     note: 'votre note',
@@ -91,17 +72,17 @@ function priceLines({ price, locale }: ReportContent): (string | null)[] {
 export function readableReport(title: string | null, { content, checklist }: Analysis): string {
   const labels = LABELS[content.locale];
   const blocks: [heading: string, lines: (string | null)[]][] = [
-    [labels[content.verdict].toUpperCase(), [content.summary]],
+    [labels.verdicts[content.verdict].toUpperCase(), [content.summary]],
     [labels.price, priceLines(content)],
   ];
   for (const section of findingSchema.shape.section.options) {
     const lines = content.findings
       .filter(finding => finding.section === section)
       .map(finding => `- ${findingLines(finding, content.locale).join('\n    ')}`);
-    blocks.push([labels[section === 'unconfirmed' ? 'unconfirmedFindings' : section], lines]);
+    blocks.push([labels.sections[section], lines]);
   }
   for (const group of checklistGroupSchema.options) {
-    blocks.push([labels[group], checklist.filter(line => line.group === group).map(line => `[ ] ${line.text}`)]);
+    blocks.push([labels.groups[group], checklist.filter(line => line.group === group).map(line => `[ ] ${line.text}`)]);
   }
   blocks.push([labels.message, content.sellerMessage?.split('\n') ?? []]);
 

@@ -1,3 +1,4 @@
+import { REPORT_LABELS } from '@analyser/contract/rules/reportLabels';
 import type { Locale } from '@analyser/contract/schemas/enums';
 
 const en = {
@@ -20,9 +21,7 @@ const en = {
   removed: 'removed',
   image: 'Image added by the buyer',
   methods: { pickup: 'pickup', delivery: 'delivery' },
-  verdicts: { buy: 'Buy', negotiate: 'Negotiate', check_first: 'Check first', pass: 'Pass' },
-  sections: { strengths: 'Strengths', pointsToCheck: 'Points to check', risks: 'Risks', unconfirmed: 'Unconfirmed information' },
-  groups: { ask_seller: 'Ask seller', before_paying: 'Before paying', unconfirmed: 'Still unconfirmed' },
+  ...REPORT_LABELS.en,
   disclaimer:
     'These reports are a decision aid only. They do not guarantee authenticity, the seller’s identity, the absence of fraud or the outcome of a deal. Verify important facts before paying. Dates are those on which the buyer saved each item.',
 };
@@ -49,9 +48,7 @@ const fr: ExportWording = {
   removed: 'supprimé',
   image: 'Image ajoutée par l’acheteur',
   methods: { pickup: 'remise en main propre', delivery: 'livraison' },
-  verdicts: { buy: 'Acheter', negotiate: 'Négocier', check_first: 'Vérifier d’abord', pass: 'Passer' },
-  sections: { strengths: 'Points forts', pointsToCheck: 'Points à vérifier', risks: 'Risques', unconfirmed: 'Informations non confirmées' },
-  groups: { ask_seller: 'À demander au vendeur', before_paying: 'Avant de payer', unconfirmed: 'Encore à confirmer' },
+  ...REPORT_LABELS.fr,
   disclaimer:
     'Ces rapports sont une simple aide à la décision. Ils ne garantissent ni l’authenticité, ni l’identité du vendeur, ni l’absence de fraude, ni l’issue d’un achat. Vérifiez les points importants avant de payer. Les dates sont celles de l’enregistrement par l’acheteur.',
 };
