@@ -2,6 +2,33 @@ import { randomBytes, randomInt, randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { createHttpApi } from '@analyser/contract/client/httpApi';
 import { isRunning } from '@analyser/contract/rules/reportStates';
+import type { Account, SignInProof } from '@analyser/contract/schemas/account';
+import type { AdDetail } from '@analyser/contract/schemas/ad';
+import type { Api, ApiInput, ApiOutput } from '@analyser/contract/schemas/api';
+import type { Locale } from '@analyser/contract/schemas/enums';
+
+type AdFields = Partial<ApiInput<'createAd'>>;
+
+/** A signed-in user, with shortcuts for the steps that most tests and benchmarks start from. */
+export interface Buyer {
+  api: Api;
+  token: string;
+  account: Account;
+  deviceKey: string;
+  submit(fields?: AdFields): Promise<string>;
+  settled(adId: string): Promise<AdDetail>;
+  analyse(fields?: AdFields): Promise<AdDetail>;
+  reassess(adId: string): Promise<AdDetail>;
+  buyThirtyCredits(): Promise<ApiOutput<'createPurchase'>>;
+  upload(bytes: Buffer): Promise<ApiOutput<'uploadImage'>>;
+  ledgerReasons(): Promise<string[]>;
+}
+
+interface Identity {
+  deviceKey?: string;
+  proof?: SignInProof;
+  locale?: Locale;
+}
 
 export const PHONE_AD = 'iPhone 13 128 Go\n320 €\nTrès bon état, batterie 89 %, vendu avec sa boîte et sa facture.';
 
@@ -9,10 +36,10 @@ export const newLink = () => `https://www.leboncoin.fr/ad/telephones_objets_conn
 
 export const once = () => ({ idempotencyKey: randomUUID() });
 
-export const connect = (baseUrl, token) => createHttpApi({ baseUrl, getToken: () => token, fetch });
+export const connect = (baseUrl: string, token: string | null) => createHttpApi({ baseUrl, getToken: () => token, fetch });
 
 /** The first truthy result of `check`. */
-export async function eventually(check, patienceMs = 60_000) {
+export async function eventually<Result>(check: () => Result | false | Promise<Result | false>, patienceMs = 60_000) {
   for (const deadline = Date.now() + patienceMs; Date.now() < deadline; await sleep(25)) {
     const result = await check();
     if (result) return result;
@@ -21,7 +48,7 @@ export async function eventually(check, patienceMs = 60_000) {
 }
 
 /** What each call ended with: 'ok' or its error code. */
-export const outcomesOf = calls =>
+export const outcomesOf = (calls: Promise<unknown>[]) =>
   Promise.all(
     calls.map(call =>
       call.then(
@@ -31,20 +58,19 @@ export const outcomesOf = calls =>
     )
   );
 
-/** A signed-in user, with shortcuts for the steps that most tests start from. */
 export async function signIn(
-  baseUrl,
-  { deviceKey = randomBytes(32).toString('hex'), proof = { method: 'device_key', deviceKey }, locale = 'en' } = {}
-) {
+  baseUrl: string,
+  { deviceKey = randomBytes(32).toString('hex'), proof = { method: 'device_key', deviceKey }, locale = 'en' }: Identity = {}
+): Promise<Buyer> {
   const { token, account } = await connect(baseUrl, null).signIn({ proof, locale });
   const api = connect(baseUrl, token);
 
-  const settled = adId =>
+  const settled = (adId: string) =>
     eventually(async () => {
       const { detail } = await api.getAd({ adId });
       return !isRunning(detail.ad.latestStatus) && detail;
     });
-  const submit = async (fields = {}) =>
+  const submit = async (fields: AdFields = {}) =>
     (await api.createAd({ ...once(), url: newLink(), buyingMethod: 'pickup', content: { pastedText: PHONE_AD }, ...fields })).detail.ad.id;
 
   return {

@@ -26,7 +26,7 @@ async function embeddedTemplate() {
   return template;
 }
 
-async function newPostgresDatabase(clusterUrl) {
+async function newPostgresDatabase(clusterUrl: string) {
   const name = `test_${randomUUID().replaceAll('-', '')}`;
   const client = new pg.Client(clusterUrl);
   await client.connect();

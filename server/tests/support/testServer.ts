@@ -1,4 +1,5 @@
 import { sql } from 'drizzle-orm';
+import { prepareWebApp } from '../../src/cli/serve/prepareWebApp.ts';
 import { createLogger } from '../../src/logger.ts';
 import { listen } from '../../src/main.ts';
 import { wire } from '../../src/wiring.ts';
@@ -16,7 +17,7 @@ export async function startServer(env = {}, { storage = undefined, clockAheadMs 
     { ...(storage ?? ownStorage).env, ...env },
     { clock: () => new Date(Date.now() + clockAheadMs), logger: createLogger('info', { write: line => logs.push(line) }) }
   );
-  const running = await listen(backend, null);
+  const running = await listen(backend, await prepareWebApp(backend.config));
   const url = `http://localhost:${running.port}`;
   return {
     url,
