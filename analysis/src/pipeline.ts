@@ -15,6 +15,8 @@ import { decide } from './verdict/decide.ts';
 import { rangeObstacle } from './verdict/rangeRules.ts';
 import { writeReport, writeTrapWarnings } from './wording/writeReport.ts';
 
+const TRAP_CONTEXT_ENTRIES = 5;
+
 /** Some keyboards and PDFs spell "é" as two code points; the stages expect one. */
 const composed = (text: string | null): string | null => text?.normalize() ?? null;
 
@@ -53,10 +55,18 @@ export function analyse(input: AnalysisInput): Analysis {
   };
 }
 
-/** The payment traps in one seller entry, read in the light of the ad and of the entries before it. */
+/** The payment traps in one seller entry, read in the light of the ad and of the few entries before it. */
 export function trapWarnings(input: AnalysisInput, entryId: string): Finding[] {
-  const signals = study(input).evidence.signals.filter(({ source }) => source.kind === 'entry' && source.entryId === entryId);
-  return writeTrapWarnings(signals, input.locale);
+  const position = input.entries.findIndex(({ id }) => id === entryId);
+  // Older entries are emptied rather than dropped, which keeps the numbering.
+  const entries = input.entries
+    .slice(0, position + 1)
+    .map((entry, index) => (position - index > TRAP_CONTEXT_ENTRIES ? { ...entry, text: null, images: [] } : entry));
+  const { signals } = study({ ...input, entries }).evidence;
+  return writeTrapWarnings(
+    signals.filter(({ source }) => source.kind === 'entry' && source.entryId === entryId),
+    input.locale
+  );
 }
 
 export const categorise = (ad: AdFields): Category => identify(composedAd(ad), null).category;

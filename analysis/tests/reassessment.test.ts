@@ -70,3 +70,9 @@ it('warns of the payment traps of one entry only', () => {
   expect(trapWarnings(input, 'entry-1').map(finding => finding.code)).toContain('external_link');
   expect(trapWarnings(input, 'entry-2')).toEqual([]);
 });
+
+it('names the right entry when it warns at the end of a long conversation', () => {
+  const replies = [...Array.from({ length: 11 }, (_, day) => `Je suis disponible le ${day + 1} mars.`), PAYMENT_CODE];
+  const [warning] = trapWarnings(inputFor({ ...PHONE, price: 250, replies }), 'entry-12');
+  expect(warning.citations[0].source).toMatchObject({ entryId: 'entry-12', number: 12 });
+});
