@@ -118,6 +118,11 @@ describe('ad screenshots', () => {
     });
   });
 
+  it('ignores an amount in the photo', () => {
+    const shot = image('4e', '', 'Table en chêne', '180 €');
+    expect(readSupplied({ pastedText: null, screenshots: [shot] }).askedPriceCents).toBe(18000);
+  });
+
   it('lets pasted text win', () => {
     expect(readSupplied({ pastedText: 'Table de ferme 150 €', screenshots: [top] })).toMatchObject({
       title: 'Table de ferme',

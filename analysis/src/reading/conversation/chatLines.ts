@@ -10,6 +10,8 @@ const RETOLD_QUESTION = /^(?:j'ai demande|je lui (?:ai )?demande|i asked)\b/;
 const NEXT_SPEAKER =
   /(?<=\s)(?<!\b(?:pour|chez|a|de|avec|du|au|le|la|\w{2,9}ez|for|to|the|text|call|pay|e?mail) )(?:moi|lui|elle|vendeur|vendeuse|acheteur|me|him|her|seller|buyer|(?:il|elle) (?:m')?a (?:repondu|dit)|s?he (?:said|replied)) ?:/g;
 const MAIL_ATTRIBUTION = /^(?:le|on) .{0,40}\d{4}.{0,120} (?:a ecrit|wrote) ?:$/;
+const MAIL_SENDER = /^(?:de|from) ?: [^@]{1,100}@/;
+const MAIL_ROUTING = /^(?:de|from|envoye|sent|date|a|to|cc) ?: /;
 const RECALL_HEADING = /^(?:original message|message d'origine) ?:$/;
 const EDITED_MARK = /\u200E?<(?:Ce message a été modifié|This message was edited)\.?>$/;
 
@@ -22,6 +24,12 @@ function isWritten({ key }: Line, index: number, lines: Line[]): boolean {
   const above = lines[index - 1]?.key ?? '';
   if (RECALL_HEADING.test(key) || RECALL_HEADING.test(above) || isDayMark(key, `${lines[index - 2]?.key} ${above}`)) return false;
   return !isChatFurniture(key) && !isChatFurniture(key.slice(leadingStamp(key).length));
+}
+
+/** The subject stays, since the sender wrote it. */
+function withoutMailHeader(lines: Line[]): Line[] {
+  const body = MAIL_SENDER.test(lines[0]?.key ?? '') ? lines.findIndex(({ key }) => !MAIL_ROUTING.test(key)) : 0;
+  return lines.slice(Math.max(body, 0));
 }
 
 /** A buyer who types a chat from memory may put it all on one line. */
@@ -62,7 +70,7 @@ function withGuessedSpeakers(lines: ChatLine[]): ChatLine[] {
 /** The lines of a pasted chat that either party wrote, each with what may be its speaker's label. */
 export function chatLines(source: string, known: Cast): ChatLine[] {
   const lines: ChatLine[] = [];
-  for (const whole of splitLines(source).filter(isWritten)) {
+  for (const whole of withoutMailHeader(splitLines(source)).filter(isWritten)) {
     const line = partOf(whole, 0, EDITED_MARK.exec(whole.text)?.index);
     const label = known.has(line.key) ? { name: line.key, role: null, stamped: false, said: '' } : readLabel(line.text);
     const above = lines.at(-1)?.label;

@@ -7,7 +7,7 @@ const MONTH = /(?:jan|fe[vb]|mar|a[vp]r|ma[iy]|jui|ju[nl]|aou|aug|sep|oct|nov|de
 const DATE = String.raw`\d{1,4}[/.-]\d{1,2}(?:[/.-]\d{2,4})?|(?:\d{1,2} ${MONTH}|${MONTH} \d{1,2})(?:,? \d{4})?`;
 const DAY = `(?:le )?(?:aujourd'hui|hier|today|yesterday|(?:(?:${WEEKDAY}),? )?(?:${DATE})|${WEEKDAY})`;
 
-const stampWith = (time: string): string => String.raw`(?:${DAY},? (?:a |at |- )?)?${time}(?: ?[ap]\.?m\.?)?(?:, (?:${DATE}))?`;
+const stampWith = (time: string): string => String.raw`(?:${DAY},?\s{1,3}(?:a |at |- )?)?${time}(?: ?[ap]\.?m\.?)?(?:, (?:${DATE}))?`;
 
 /** The source of a pattern for a time stamp beside a name, in folded text. */
 export const STAMP = stampWith(String.raw`\d{1,2}[:h]\d{2}(?::\d{2})?`);
@@ -38,11 +38,12 @@ const APP_WORDING = wholly(
   /(?:derniere (?:activite|connexion)|vue? la derniere fois|last seen|en ligne il y a|active (?:now|\d+ ?\w+ ago)).{0,30}/,
   /(?:vu par|seen by) .{1,40} \d\d?:\d\d(?: ?[ap]m)?/,
   /.{1,40} (?:a (?:reduit|modifie) le prix a|(?:reduced|changed) the price to) .{1,120}|(?:vous pouvez desormais vous evaluer|you can now rate each).{0,20}/,
-  /faire une offre|make an offer|acheter|buy now|marketplace|messenger|whatsapp/
+  /```\w*|faire une offre|make an offer|acheter|buy now|marketplace|messenger|whatsapp/
 );
 
 const ATTACHMENT_MARK = wholly(
   /<?(?:medias? omis|(?:media|image|video|audio|sticker) omitted|(?:image|video) (?:absente|omise))>?|<(?:piece jointe|attached) ?:.*>/,
+  /\S{1,60} \((?:fichier joint|file attached)\)/,
   /appel (?:vocal|video)(?: manque)?|(?:missed )?(?:voice|video) call/,
   /ce message a ete supprime\.?|vous avez supprime ce message\.?|this message was deleted\.?|you deleted this message\.?/
 );

@@ -82,6 +82,9 @@ function findArticle(text: string): string | null {
 
 const findPricedArticle = (text: string): string | null => (text.search(AMOUNT) > 0 ? findArticle(text) : null);
 
+/** As on a box: "iPhone 13, Midnight, 128GB". */
+const findBoxedModel = (text: string): string | null => (/^\p{L}[^,]{2,40}, /u.test(text) && findStorage(text) ? text : null);
+
 const findYear = (text: string): number | null => Number(findDate(text)?.slice(0, 4)) || null;
 
 /** The point of a half size is often too small to be read. */
@@ -100,7 +103,9 @@ const readProduct = firstOf(
   labelled(/nom du (?:modele|produit)|(?:model|product) name/, findArticle),
   labelled(/^(?:designation|description|articles?|produits?|libelle|items?)\b(?: ?:|.*)/, findArticle),
   anywhere(findPricedArticle),
+  labelled(/\b(?:designation|description|libelle)\b.*/, findArticle),
   readNameAbovePrice,
+  anywhere(findBoxedModel),
   labelled(/^modele?\b(?! n)/, findArticle)
 );
 

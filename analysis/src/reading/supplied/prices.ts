@@ -41,9 +41,9 @@ const MENTION = new RegExp(`${MARK_AFTER}|${MARK_BEFORE}`, 'g');
 const NUMBER_OF_THE_ITEM =
   /\b(?:iphone|ipad|pixel|galaxy|note|playstation|ps|switch|series?|watch|jordan|max|air|pro|mini|hero|quest|taille|pointure|size|lot de) \d{1,2} (?=\d{3}(?![\d ]\d))/g;
 
-/** Nor does it where the thousands would be absurd: "Galaxy S23 256 550 €", "TV LG 55 300 €". */
+/** Nor does it where the thousands would be absurd: "Galaxy S23 256 550 €", "TV LG 55 300 €". A Ford Galaxy is a car. */
 const SIZE_OF_THE_ITEM =
-  /(?<=[a-z]\d{0,2} )(?<!\b(?:prix|price|a|de|pour|for|vendue?|asking) )\d{3} (?=\d{3} ?(?:€|e))|^(?:(?!ford)\S{1,12} ){0,2}(?:tv|tele|televis\w+|ecran|macbook|imac|iphone|ipad|galaxy|velo|vtt|jantes?|nike|adidas)\b[^€]{0,30}? \d{2} (?=\d{3} ?(?:€|e))/g;
+  /(?<=[a-z]\d{0,2} )(?<!\b(?:prix|price|a|de|pour|for|vendue?|asking) )\d{3} (?=\d{3} ?(?:€|e))|^(?:(?!ford)\S{1,12} ){0,2}(?:tv|tele|televis\w+|ecran|macbook|imac|iphone|ipad|galaxy|velo|vtt|jantes?|nike|adidas|watch|sac|baskets|chaussures|bottes|robe|veste|manteau|jean)\b[^€]{0,30}? \d{2} (?=\d{3} ?(?:€|e))/g;
 
 const partNumbers = (key: string, pattern: RegExp): string => key.replace(pattern, words => `${words.trimEnd()};`);
 

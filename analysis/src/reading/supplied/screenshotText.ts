@@ -30,7 +30,11 @@ function tidyPrice(line: ImageLine): ImageLine {
 
 const tallest = (lines: ImageLine[]): ImageLine | undefined => lines.toSorted((a, b) => b.height - a.height)[0];
 
-const priceOf = (lines: ImageLine[]): ImageLine | undefined => tallest(lines.filter(line => role(line) === 'price'));
+/** "4e" may be a misread "4 €" or a shape in the photo, so any other price comes first. */
+function priceOf(lines: ImageLine[]): ImageLine | undefined {
+  const prices = lines.filter(line => role(line) === 'price');
+  return tallest(prices.filter(({ text }) => !/\de$/.test(text))) ?? tallest(prices);
+}
 
 /** Each label with its value: beside it or, in a grid, under it. */
 function pairLabels(lines: ImageLine[]): Map<ImageLine, ImageLine> {
@@ -122,5 +126,8 @@ export function screenshotText(images: ImageText[]): { text: string; title: stri
   const ordered = screens.toSorted((a, b) => holdsPrice(b) - holdsPrice(a));
   const blocks = ordered.flatMap((lines, index) => blocksOf(afterOverlap(lines, ordered.slice(0, index).flat())));
   const title = titleBlock(blocks);
-  return { text: blocks.map(textOf).join('\n'), title: title && textOf(title) };
+  // An amount higher up than the title is part of the photo.
+  const titleAt = title ? blocks.indexOf(title) : 0;
+  const shown = blocks.filter(([line], index) => index >= titleAt || line === mainPrice || role(line) !== 'price');
+  return { text: shown.map(textOf).join('\n'), title: title && textOf(title) };
 }

@@ -1,4 +1,5 @@
 import sharp from 'sharp';
+import { eraseLongStrokes } from './eraseLongStrokes.ts';
 import { enlarge, fromPixels, greyPixels, type Size } from './pixels.ts';
 import { textureMask } from './textureMask.ts';
 
@@ -25,9 +26,9 @@ function localRange(pixels: Buffer, { width }: Size): Buffer[] {
 /**
  * Dark text on white, at the given size, whatever the colours were. Tesseract sets one threshold for the whole image, and would lose
  * coloured bubbles and shadowed paper. Ink is how far a pixel lies outside the range of the backgrounds around it, so that the edge
- * between two backgrounds leaves no mark. Ink up to `faintest` is left out.
+ * between two backgrounds leaves no mark.
  */
-export async function inkOf(jpeg: Buffer, size: Size, faintest = 0): Promise<Buffer> {
+export async function inkOf(jpeg: Buffer, size: Size, { lettersOnly = false } = {}): Promise<Buffer> {
   const shrink = (side: number): number => Math.max(Math.round(side / BACKGROUND_SHRINK), BACKGROUND_WINDOW);
   const small = { width: shrink(size.width), height: shrink(size.height) };
 
@@ -46,9 +47,7 @@ export async function inkOf(jpeg: Buffer, size: Size, faintest = 0): Promise<Buf
     { input: grey, raw, blend: 'difference' },
     { input: await textureMask(grey, size), raw, blend: 'multiply' },
   ]);
-  return fromPixels(await ink.extractChannel(0).raw().toBuffer(), size)
-    .linear(-CONTRAST, 255 + CONTRAST * faintest)
-    .toColourspace('b-w')
-    .png({ compressionLevel: 1 })
-    .toBuffer();
+  const pixels = await ink.extractChannel(0).raw().toBuffer();
+  if (lettersOnly) eraseLongStrokes(pixels, size);
+  return fromPixels(pixels, size).linear(-CONTRAST, 255).toColourspace('b-w').png({ compressionLevel: 1 }).toBuffer();
 }

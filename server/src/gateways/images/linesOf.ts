@@ -1,6 +1,7 @@
 import type { ImageLine } from '@analyser/analysis/types/image';
 import type { Line, Page, Word } from 'tesseract.js';
 
+const PLAUSIBLE = 40;
 const CONFIDENT = 70;
 const CERTAIN = 85;
 /** In line heights. A wider gap parts two columns, or a label from its value. */
@@ -22,10 +23,15 @@ function splitAtColumns({ words, rowAttributes }: Line): Word[][] {
 }
 
 /** No dictionary holds a link, a serial number or a price, so Tesseract doubts them even when it reads them right. */
-const UNSPELLABLE = /^https?:|^www\.|^(?=.*\d{4})[A-Z\d]{10,20}$|^\d+[.,]\d\d$|^\d[\d.,]*€$/;
+const UNSPELLABLE = /https?:|www\.|\b(?=\w*\d{4})[A-Z\d]{10,20}\b|^\d+[.,]\d\d$|^\d[\d ,.]*(?:€|e$)|^[€£]\d/;
 
-const isLegible = ({ text, confidence }: Word): boolean =>
-  UNSPELLABLE.test(text) || (confidence >= CONFIDENT && /\p{L}{2}|[\dSML€]/u.test(text));
+const spell = (words: Word[]): string => words.map(({ text }) => text).join(' ');
+
+/** Noise hardly ever spells a whole word, so one needs less confidence than a few signs do. */
+const isSure = ({ text, confidence }: Word): boolean =>
+  /\p{Ll}{4}/u.test(text) ? confidence >= PLAUSIBLE : confidence >= CONFIDENT && /\p{L}{2}|[\dSML]/u.test(text);
+
+const isLegible = (words: Word[]): boolean => words.some(isSure) || UNSPELLABLE.test(spell(words));
 
 /** In sans-serif type, "I", "l" and "|" are one stroke. */
 const mendStrokes = (text: string): string =>
@@ -41,7 +47,7 @@ function toImageLine(words: Word[], height: number, scale: number): ImageLine {
   const right = Math.max(...words.map(({ bbox }) => bbox.x1));
   const middle = words.reduce((sum, { bbox }) => sum + (bbox.y0 + bbox.y1) / 2, 0) / words.length;
   const unscaled = (pixels: number): number => Math.round(pixels / scale);
-  const text = mendStrokes(words.map(word => word.text).join(' '));
+  const text = mendStrokes(spell(words));
   return { text, left: unscaled(left), top: unscaled(middle - height / 2), width: unscaled(right - left), height: unscaled(height) };
 }
 
@@ -56,7 +62,7 @@ export function linesOf(page: Page, scale: number): ImageLine[] {
   if (!lines.some(provesText)) return [];
   return lines.flatMap(line =>
     splitAtColumns(line)
-      .filter(words => words.some(isLegible))
+      .filter(isLegible)
       .map(words => toImageLine(words, line.rowAttributes.rowHeight, scale))
   );
 }

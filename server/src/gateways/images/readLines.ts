@@ -8,11 +8,9 @@ import type { OcrThreads } from './OcrThreads.ts';
 type PageText = Omit<ImageText, 'codes'>;
 
 /** Under this width of a character, as in a desktop screenshot, words are lost unless the image is enlarged. */
-const SMALL_PRINT_PX = 7.5;
+const SMALL_PRINT_PX = 9;
 const SMALLEST_SIDE_PX = 16;
 const FEW_LINES = 3;
-/** Wood grain or stripes around a paper hide its lines from Tesseract, but are fainter than print. */
-const PATTERN_INK = 70;
 /** Automatic page layout drops a lone value, such as a price at the end of its row. */
 const { SPARSE_TEXT, AUTO } = Tesseract.PSM;
 
@@ -23,17 +21,18 @@ const characterWidth = (lines: ImageLine[]): number => lines.reduce((sum, { widt
 async function readUpright(ocr: OcrThreads, jpeg: Buffer): Promise<PageText> {
   const { width, height } = await sharp(jpeg).metadata();
   let lines: ImageLine[] = [];
-  const attempt = async (scale: number, faintest = 0): Promise<void> => {
-    const ink = await inkOf(jpeg, { width: Math.ceil(width * scale), height: Math.ceil(height * scale) }, faintest);
+  const attempt = async (scale: number, options?: { lettersOnly: boolean }): Promise<void> => {
+    const ink = await inkOf(jpeg, { width: Math.ceil(width * scale), height: Math.ceil(height * scale) }, options);
     const found = linesOf(await ocr.recognise(ink, SPARSE_TEXT), scale);
     if (countCharacters(found) > countCharacters(lines)) lines = found;
   };
 
   await attempt(1);
-  if (lines.length <= FEW_LINES) await attempt(1, PATTERN_INK);
+  // A pattern around a paper hides its lines from Tesseract.
+  if (lines.length <= FEW_LINES) await attempt(1, { lettersOnly: true });
+  if (lines.length && characterWidth(lines) < SMALL_PRINT_PX) await attempt(2);
   // A close-up of a dial or a tag has a few large words.
-  if (lines.length <= FEW_LINES) await attempt(0.5);
-  else if (characterWidth(lines) < SMALL_PRINT_PX) await attempt(2);
+  else if (lines.length <= FEW_LINES) await attempt(0.5, { lettersOnly: true });
   return { width, height, lines };
 }
 
