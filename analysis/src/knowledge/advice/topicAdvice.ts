@@ -75,7 +75,7 @@ export const TOPIC_ADVICE: Record<Topic, TopicAdvice> = {
     },
   },
   account_unlocked: {
-    name: { fr: "l'absence de verrouillage", en: 'the absence of a lock' },
+    name: { fr: "le déverrouillage de l'appareil", en: "the device's lock status" },
     asset: { fr: 'un appareil sans verrouillage', en: 'an unlocked device' },
     unknown: {
       fr: "Rien ne dit que l'appareil est libre de tout compte ou blocage.",
@@ -165,7 +165,7 @@ export const TOPIC_ADVICE: Record<Topic, TopicAdvice> = {
     },
   },
   accident_free: {
-    name: { fr: "l'absence d'accident", en: 'the accident history' },
+    name: { fr: "l'historique des accidents", en: 'the accident history' },
     asset: { fr: 'un passé sans accident', en: 'an accident-free history' },
     unknown: { fr: "Rien n'est dit d'un éventuel accident ou choc.", en: 'Nothing is said about any accident or impact.' },
     claimed: { fr: "L'absence d'accident repose sur la parole du vendeur.", en: "That it has had no accident rests on the seller's word." },
