@@ -75,6 +75,14 @@ describe('the price of goods', () => {
     expect(middle(dearer)).toBeGreaterThan(middle(cheaper));
   });
 
+  it('does not take a defect off twice when the grade already says it', () => {
+    const cost = grade => {
+      const price = signals => middle('Lave-linge Miele', { evidence: { condition: { grade }, signals } });
+      return 1 - price([{ code: 'defect', variant: 'minor' }]) / price([]);
+    };
+    expect(cost('fair')).toBeLessThan(cost('very_good') / 2);
+  });
+
   it('widens from model to brand to kind', () => {
     const estimates = ['Aspirateur Dyson V11', 'Aspirateur Dyson', 'Aspirateur'].map(title => estimate(title));
     const widths = estimates.map(({ lowCents, highCents }) => highCents / lowCents);

@@ -25,7 +25,7 @@ const SPREAD_FOR_MEDIUM_CONFIDENCE = 0.56;
 const FLOOR_IN_SPREADS = 2.7;
 const HIGHEST_FLOOR_SHARE = 0.48;
 /** The estimate from which a floor is safe: even a dear brand has its cheap line, and a bare kind is never sure enough. */
-const FLOOR_FROM_EUROS = { model: 110, line: 250, parts: 250, brand: 400, kind: Infinity };
+const FLOOR_FROM_EUROS = { model: 110, line: 250, parts: 250, brand: 350, kind: Infinity };
 
 /** Sellers of something dear look up its price, so they agree more. Wear never changes the group, or it could lift the top of a range. */
 export function spreadGroup(goods: Goods): string {

@@ -5,7 +5,7 @@ import type { Goods } from '../../types/goods.ts';
 import type { FactName } from '../../types/passage.ts';
 import { ageFactor, agesFromRelease, dateFactor, statedAge, yearOf } from './age.ts';
 import { bundleFactor, cataloguePrice } from './cataloguePrice.ts';
-import { batteryFactor, conditionFactor, defectFactor } from './wear.ts';
+import { batteryFactor, conditionFactor, defectFactor, overlapFactor } from './wear.ts';
 
 /** The catalogue's opinion, before calibration. */
 interface Valuation {
@@ -58,10 +58,12 @@ export function valueGoods(input: PricingInput, goods: Goods): Valuation {
   const ageYears = statedAge(input);
   const batteryPercent = latestNumber(input, 'battery_percent');
   const statedNewPrice = model ? undefined : latestNumber(input, 'new_price_cents');
-  const freshness = dateFactor(goods, asOf) * ageFactor(goods, ageYears) * conditionFactor(goods, evidence) * batteryFactor(batteryPercent);
+  const condition = conditionFactor(goods, evidence);
+  const freshness = dateFactor(goods, asOf) * ageFactor(goods, ageYears) * condition * batteryFactor(batteryPercent);
   const defects = defectFactor(evidence);
+  const state = Math.min(freshness * overlapFactor(condition, defects), headroom(goods)) * defects;
   return {
-    euros: price * Math.min(freshness, headroom(goods)) * defects * bundleFactor(goods, price) * statedPriceFactor(statedNewPrice, price),
+    euros: price * state * bundleFactor(goods, price) * statedPriceFactor(statedNewPrice, price),
     basis: {
       level: LEVELS[precisionOf(goods)],
       referenceDate: REFERENCE_DATE,

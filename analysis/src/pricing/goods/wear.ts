@@ -16,6 +16,7 @@ const CONDITION_FACTORS: Record<Condition, number> = {
 };
 const DEAD_FACTOR = 0.38;
 const DEFECT_FACTORS: Record<string, number> = { cosmetic: 0.93, minor: 0.86, major: 0.65, dead: DEAD_FACTOR };
+const SHARED_WEAR = 0.8;
 
 const USUAL_BATTERY_PERCENT = 90;
 const LOSS_PER_BATTERY_POINT = 0.005;
@@ -29,6 +30,11 @@ export function conditionFactor({ kind, model }: Goods, { condition }: Evidence)
 export function defectFactor({ signals, condition }: Evidence): number {
   const factors = signals.filter(({ code }) => code === 'defect').map(({ variant }) => DEFECT_FACTORS[variant] ?? 1);
   return Math.min(condition?.grade === 'for_parts' ? DEAD_FACTOR : 1, ...factors);
+}
+
+/** A poor grade mostly restates the defect that explains it, so the lesser of the two counts for little. */
+export function overlapFactor(condition: number, defects: number): number {
+  return Math.max(Math.min(1, condition), defects) ** -SHARED_WEAR;
 }
 
 export function batteryFactor(percent: number | undefined): number {

@@ -92,7 +92,7 @@ tapis de course, tapis de marche | treadmill, walking pad, running machine | cin
 vélo d'appartement, vélo {spinning/de biking/appart} | exercise bike, spin bike, {stationary/spinning/indoor} bike | bicicleta estatica | 70
 vélo elliptique, elliptique | cross trainer, elliptical | | 105
 rameur | rowing machine, rower | | 110
-banc de musculation, banc muscu, {appareil/station} [de] musculation | weight bench, home gym | | 80
+banc de musculation, banc muscu, {appareil/station} [de] musculation, banc de muscu | weight bench, home gym | | 80
 home trainer | turbo trainer, {bike/smart} trainer | | 130
 rack à squat, {cage/rack} [à/de] {squat/musculation}, smith machine, presse à cuisses | squat rack, power rack | | 230
 plateforme vibrante, stepper | vibration plate | | 50

@@ -266,6 +266,9 @@ Series 9 [Pro] | 2021 | 349 | 135
 # Singer | sewing-machine
 Heavy Duty | 2015 | 299 | 155
 
+# Brother | sewing-machine
+~*Innov-is | 2018 | 499 | 270
+
 # L'Oréal | hair-straightener | famous faked
 SteamPod [3] | 2019 | 249 | 100
 SteamPod 4 | 2022 | 329 | 160

@@ -339,6 +339,7 @@ Småstad, stuva | 2015 | 499 | 190
 # IKEA | standing-desk | famous
 Trotten, skarsta | 2018 | 249 | 125
 Idåsen | 2018 | 599 | 290
+Bekant + {assis-debout/sit stand} | 2014 | 599 | 220
 
 # IKEA | storage-unit | famous
 Råskog | 2012 | 45 | 22

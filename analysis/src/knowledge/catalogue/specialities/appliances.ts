@@ -23,6 +23,7 @@ Novy | 330
 Leisure Cookmaster | 550
 Smeg | 850
 Stoves Richmond | 1000
+Rangemaster | 1100
 ~Godin | 1300
 ~Falcon | 1700
 Lacanche | 2700

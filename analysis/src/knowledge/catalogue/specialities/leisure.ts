@@ -88,7 +88,7 @@ iKamper | 2500
 
 # roof-box
 Norauto | 130
-Thule | 320
+Thule | 270
 
 # table-tennis-table
 Pongori | 150
