@@ -23,6 +23,6 @@ export function Badge({ label, tone }: BadgeProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  badge: { flexShrink: 1, gap: 6, paddingHorizontal: 10, paddingVertical: 3, borderRadius: radius.pill },
+  badge: { flexShrink: 1, columnGap: 6, paddingHorizontal: 10, paddingVertical: 3, borderRadius: radius.pill },
   dot: { width: 6, height: 6, borderRadius: radius.pill },
 });

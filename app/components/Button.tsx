@@ -38,7 +38,12 @@ export function Button({
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={() => onPress()}
-      style={[styles.button, styles[variant], { borderColor: ink }, variant === 'filled' && { backgroundColor: ink }]}
+      style={[
+        styles.button,
+        styles[variant],
+        { borderColor: ink },
+        variant !== 'plain' && { backgroundColor: variant === 'filled' ? ink : theme.surface },
+      ]}
     >
       {busy ? <ActivityIndicator aria-hidden color={color} /> : icon && <Icon name={icon} size={20} color={color} />}
       <Text variant="strong" centered style={{ color }}>

@@ -11,7 +11,7 @@ export function Disclosure({ label, children }: PropsWithChildren<{ label: strin
   return (
     <Stack>
       <Touchable aria-expanded={isOpen} onPress={() => setOpen(!isOpen)}>
-        <Row spread>
+        <Row spread style={styles.label}>
           <Text variant="label" tone="info">
             {label}
           </Text>
@@ -28,5 +28,6 @@ export function Disclosure({ label, children }: PropsWithChildren<{ label: strin
 }
 
 const styles = StyleSheet.create({
+  label: { paddingVertical: spacing.sm },
   content: { paddingBottom: spacing.gutter },
 });

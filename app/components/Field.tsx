@@ -10,6 +10,7 @@ import { Text } from './Text';
 interface FieldProps extends TextInputProps {
   label: string;
   value: string;
+  hint?: string;
   error?: string | null;
   /** Shows a counter. Longer text is flagged and never cut. */
   limit?: number;
@@ -18,7 +19,7 @@ interface FieldProps extends TextInputProps {
   Input?: ComponentType<TextInputProps>;
 }
 
-export function Field({ label, error, limit, lines = 1, accessory, Input = TextInput, ...input }: FieldProps): ReactNode {
+export function Field({ label, hint, error, limit, lines = 1, accessory, Input = TextInput, ...input }: FieldProps): ReactNode {
   const { t } = useTranslation();
   const theme = useTheme();
   const [isFocused, setFocused] = useState(false);
@@ -38,6 +39,11 @@ export function Field({ label, error, limit, lines = 1, accessory, Input = TextI
           </Text>
         )}
       </Row>
+      {hint && (
+        <Text variant="detail" tone="neutral">
+          {hint}
+        </Text>
+      )}
       <Row style={[styles.box, { borderColor, backgroundColor: theme.surface }, isFocused && { boxShadow: `0 0 0 1px ${borderColor}` }]}>
         <Input
           aria-label={label}

@@ -9,16 +9,23 @@ interface StackProps extends ViewProps {
 
 interface RowProps extends StackProps {
   top?: boolean;
-  wrap?: boolean;
+  /** `tight` leaves no gap between the lines. */
+  wrap?: boolean | 'tight';
   spread?: boolean;
 }
 
 export function Stack({ gap, fill, style, ...rest }: StackProps): ReactNode {
-  return <View style={[gap && { gap: spacing[gap] }, fill && styles.fill, style]} {...rest} />;
+  return <View style={[gap && { rowGap: spacing[gap], columnGap: spacing[gap] }, fill && styles.fill, style]} {...rest} />;
 }
 
 export function Row({ gap = 'sm', top, wrap, spread, style, ...rest }: RowProps): ReactNode {
-  return <Stack gap={gap} style={[styles.row, top && styles.top, wrap && styles.wrap, spread && styles.spread, style]} {...rest} />;
+  return (
+    <Stack
+      gap={gap}
+      style={[styles.row, top && styles.top, wrap && styles.wrap, wrap === 'tight' && styles.tight, spread && styles.spread, style]}
+      {...rest}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
@@ -26,5 +33,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   top: { alignItems: 'flex-start' },
   wrap: { flexWrap: 'wrap' },
+  tight: { rowGap: 0 },
   spread: { justifyContent: 'space-between' },
 });

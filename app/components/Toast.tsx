@@ -22,7 +22,7 @@ export function Toast({ tone, text }: ToastProps): ReactNode {
       <Animated.View
         role="alert"
         entering={FadeInUp}
-        style={[styles.toast, { backgroundColor: theme.surface, borderColor: theme.tones[tone].ink }]}
+        style={[styles.toast, theme.isDark && styles.outlined, { backgroundColor: theme.surface, borderColor: theme.tones[tone].ink }]}
       >
         <Icon name={ICONS[tone]} tone={tone} />
         <Text variant="label">{text}</Text>
@@ -33,6 +33,8 @@ export function Toast({ tone, text }: ToastProps): ReactNode {
 
 const styles = StyleSheet.create({
   anchor: { position: 'absolute', left: spacing.sm, right: spacing.sm, pointerEvents: 'none' },
+  // A shadow does not show on a dark ground.
+  outlined: { borderTopWidth: 1, borderRightWidth: 1, borderBottomWidth: 1 },
   toast: {
     ...column,
     flexDirection: 'row',

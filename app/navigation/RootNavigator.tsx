@@ -1,4 +1,4 @@
-import { DefaultTheme, NavigationContainer, useNavigationContainerRef, type Theme as NavigationTheme } from '@react-navigation/native';
+import { NavigationContainer, useNavigationContainerRef, type Theme as NavigationTheme } from '@react-navigation/native';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dialog } from '../components/Dialog';
@@ -13,9 +13,14 @@ import { linking } from './linking';
 import { StackNavigator } from './StackNavigator';
 import type { RootParams } from './types';
 
+type Font = NavigationTheme['fonts']['regular'];
+
+/** In a browser, the library's own font list is not the one that `Text` uses. */
+const font = (fontWeight: Font['fontWeight']): Font => ({ fontFamily: 'System', fontWeight });
+
 const toNavigationTheme = ({ isDark, primary, background, surface, text, divider, tones }: Theme): NavigationTheme => ({
   dark: isDark,
-  fonts: DefaultTheme.fonts,
+  fonts: { regular: font('400'), medium: font('600'), bold: font('600'), heavy: font('700') },
   colors: { primary, background, text, card: surface, border: divider, notification: tones.danger.ink },
 });
 

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/Icon';
 import { useTheme } from '../contexts/ThemeProvider';
@@ -31,6 +32,9 @@ export function TabNavigator(): ReactNode {
       backBehavior="history"
       screenOptions={{
         headerTitleAlign: 'left',
+        headerTitleAllowFontScaling: false,
+        tabBarAllowFontScaling: false,
+        tabBarHideOnKeyboard: Platform.OS === 'android',
         headerTitleStyle: typography.title,
         headerRightContainerStyle: { paddingRight: spacing.md },
         tabBarInactiveTintColor: theme.textSecondary,

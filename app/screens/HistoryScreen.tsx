@@ -63,6 +63,6 @@ export function HistoryScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  notice: { paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
+  notice: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
   list: { paddingBottom: spacing.md },
 });

@@ -9,7 +9,6 @@ import { Dialog } from '../components/Dialog';
 import { Field } from '../components/Field';
 import { Notice } from '../components/Notice';
 import { Screen, type Scroller } from '../components/Screen';
-import { Text } from '../components/Text';
 import { useNewAnalysis } from '../hooks/useNewAnalysis';
 import { ClearButton } from './new-analysis/ClearButton';
 import { LinkField } from './new-analysis/LinkField';
@@ -49,12 +48,7 @@ export function NewAnalysisScreen(): ReactNode {
       </Card>
       <View ref={content} collapsable={false}>
         <Card>
-          {!form.hasContent && (
-            <Text variant="detail" tone="neutral">
-              {t('newAnalysis.contentHint')}
-            </Text>
-          )}
-          <AdContentFields form={form} />
+          <AdContentFields form={form} lines={3} hint={form.hasContent ? undefined : t('newAnalysis.contentHint')} />
         </Card>
       </View>
       <Card>

@@ -37,9 +37,7 @@ export function SignInScreen(): ReactNode {
       ) : (
         <Button label={t('signIn.action')} busy={signIn.isBusy} onPress={() => signIn.run('automatic')} />
       )}
-      <Text variant="detail" tone="neutral" centered>
-        {t('signIn.offer', { credits: SIGNUP_CREDITS })}
-      </Text>
+      <Disclaimer />
     </>
   );
 
@@ -70,7 +68,9 @@ export function SignInScreen(): ReactNode {
           ))}
         </Stack>
       </Stack>
-      <Disclaimer />
+      <Text variant="label" centered>
+        {t('signIn.offer', { credits: SIGNUP_CREDITS })}
+      </Text>
     </Screen>
   );
 }

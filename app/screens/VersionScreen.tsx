@@ -1,7 +1,7 @@
 import { isRunning } from '@analyser/contract/rules/reportStates';
 import { useLayoutEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Disclaimer, PinnedDisclaimer } from '../components/Disclaimer';
+import { Disclaimer } from '../components/Disclaimer';
 import { LoadingState } from '../components/EmptyState';
 import { Notice } from '../components/Notice';
 import { Screen } from '../components/Screen';
@@ -23,7 +23,7 @@ export function VersionScreen({ route, navigation }: ScreenProps<'Version'>): Re
 
   if (!report) return <LoadingState error={error} onRetry={reload} />;
   return (
-    <Screen header={<VersionHeader report={report} />} footer={<PinnedDisclaimer />}>
+    <Screen header={<VersionHeader report={report} />} footer={<Disclaimer short />}>
       {report.status === 'failed' && <FailureNotice version={report} />}
       {isRunning(report.status) && <Notice tone="info" icon="spinner" title={t('status.analyzing')} />}
       {report.content && (

@@ -11,10 +11,13 @@ export interface Theme {
   /** On any tone's `ink` used as a fill. */
   textOnFill: string;
   primary: string;
+  /** Under the checkbox's tick, which is always white. */
+  tickFill: string;
   divider: string;
   outline: string;
   scrim: string;
-  tones: Record<Tone, { ink: string; tint: string }>;
+  /** `band` is for an ink that turns muddy as a large fill. */
+  tones: Record<Tone, { ink: string; tint: string; band?: { fill: string; text: string } }>;
 }
 
 export const lightTheme: Theme = {
@@ -25,13 +28,14 @@ export const lightTheme: Theme = {
   textSecondary: '#616161',
   textOnFill: '#FFFFFF',
   primary: '#1565C0',
+  tickFill: '#1565C0',
   divider: '#E6E6E6',
   outline: '#8A8A8A',
   scrim: '#00000080',
   tones: {
     info: { ink: '#1565C0', tint: '#E3F2FD' },
     success: { ink: '#2E7D32', tint: '#E8F5E9' },
-    warning: { ink: '#856404', tint: '#FFF8E1' },
+    warning: { ink: '#856404', tint: '#FFF8E1', band: { fill: '#FFC107', text: '#212121' } },
     danger: { ink: '#C62828', tint: '#FFEBEE' },
     accent: { ink: '#BF360C', tint: '#FFF3E0' },
     neutral: { ink: '#616161', tint: '#EEEEEE' },
@@ -46,6 +50,7 @@ export const darkTheme: Theme = {
   textSecondary: '#B0B0B0',
   textOnFill: '#121212',
   primary: '#90CAF9',
+  tickFill: '#1976D2',
   divider: '#333333',
   outline: '#808080',
   scrim: '#000000B3',

@@ -2,7 +2,6 @@ import type { Ad } from '@analyser/contract/schemas/ad';
 import { buyingMethodSchema, categorySchema } from '@analyser/contract/schemas/enums';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { ChoiceDialog, type Choice } from '../../components/ChoiceDialog';
 import { Row } from '../../components/Stack';
@@ -31,7 +30,7 @@ export function AdChoices({ ad }: { ad: Ad }): ReactNode {
   const { t } = useTranslation();
   const edit = useAdEdit(ad.id, { toastError: true });
   return (
-    <Row wrap style={styles.choices}>
+    <Row wrap="tight">
       <ChoiceChip
         title={t('adDetail.category')}
         options={categorySchema.options.map(value => ({ value, label: t(`category.${value}`), icon: CATEGORY_ICONS[value] }))}
@@ -47,7 +46,3 @@ export function AdChoices({ ad }: { ad: Ad }): ReactNode {
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  choices: { rowGap: 0 },
-});

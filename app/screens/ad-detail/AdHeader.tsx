@@ -12,19 +12,22 @@ import { AdChoices } from './AdChoices';
 import { AdShortcuts } from './AdShortcuts';
 import { EditAdDialog } from './EditAdDialog';
 
+const LONG_TITLE_CHARS = 50;
+
 export function AdHeader({ ad }: { ad: Ad }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const [isEditing, setEditing] = useState(false);
+  const title = format.adTitle(ad);
 
   return (
     <Stack gap="xs" style={styles.header}>
       <Row top style={styles.naming}>
         <Stack fill>
-          <Text variant="title" role="heading" numberOfLines={3}>
-            {format.adTitle(ad)}
+          <Text variant={title.length > LONG_TITLE_CHARS ? 'heading' : 'title'} role="heading" numberOfLines={3}>
+            {title}
           </Text>
-          <Row wrap style={styles.facts}>
+          <Row wrap="tight">
             {ad.askedPriceCents !== null && <Text variant="heading">{format.money(ad.askedPriceCents, ad.currency)}</Text>}
             <Text variant="detail" tone="neutral">
               {t('adDetail.onSite', { site: t(`marketplace.${ad.marketplace}`) })}
@@ -44,5 +47,4 @@ export function AdHeader({ ad }: { ad: Ad }): ReactNode {
 const styles = StyleSheet.create({
   header: { paddingTop: spacing.gutter },
   naming: { marginRight: -spacing.gutter },
-  facts: { rowGap: 0 },
 });

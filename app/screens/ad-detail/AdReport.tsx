@@ -4,7 +4,7 @@ import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
-import { Disclaimer, PinnedDisclaimer } from '../../components/Disclaimer';
+import { Disclaimer } from '../../components/Disclaimer';
 import { Screen, type Scroller } from '../../components/Screen';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
@@ -20,14 +20,14 @@ import { RunStatus } from './RunStatus';
 export function AdReport({ detail }: { detail: AdDetail }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { ad, report, versions } = detail;
+  const { ad, report, versions, entries } = detail;
   const { items, toggle, unsavedCount, saveUnsaved } = useChecklist(ad.id, report?.checklist ?? []);
   const progress = { done: items.filter(item => item.checked).length, total: items.length };
   const scroller = useRef<Scroller>(null);
   const checklist = useRef<View>(null);
 
-  // A new version starts with its verdict, wherever the last one was left.
-  useEffect(() => scroller.current?.toTop(), [versions.length]);
+  // What a new version or entry changes is told at the top.
+  useEffect(() => scroller.current?.toTop(), [versions.length, entries.length]);
 
   const footer = (
     <>
@@ -60,7 +60,7 @@ export function AdReport({ detail }: { detail: AdDetail }): ReactNode {
           <Button label={t('sellerInfo.title')} onPress={() => navigation.navigate('SellerInfo', { adId: ad.id })} />
         </Stack>
       </Row>
-      <PinnedDisclaimer />
+      <Disclaimer short />
     </>
   );
 

@@ -2,7 +2,6 @@ import type { Ad } from '@analyser/contract/schemas/ad';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Divider } from '../../components/Divider';
 import { Icon } from '../../components/Icon';
 import { Row, Stack } from '../../components/Stack';
@@ -37,7 +36,7 @@ export function AdShortcuts({ ad }: { ad: Ad }): ReactNode {
   return (
     <Stack>
       <Divider />
-      <Row wrap spread style={styles.shortcuts}>
+      <Row wrap="tight" spread>
         <Shortcut
           icon="chat-bubble-outline"
           label={t('conversation.title')}
@@ -49,7 +48,3 @@ export function AdShortcuts({ ad }: { ad: Ad }): ReactNode {
     </Stack>
   );
 }
-
-const styles = StyleSheet.create({
-  shortcuts: { rowGap: 0 },
-});

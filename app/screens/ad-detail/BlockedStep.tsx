@@ -35,7 +35,7 @@ export function BlockedStep({ detail: { ad, versions } }: { detail: AdDetail }):
         <Button variant="outline" icon="open-in-new" label={t('adDetail.openAd')} onPress={() => openUrl(ad.url)} />
       </Notice>
       <Card>
-        <AdContentFields form={form} />
+        <AdContentFields form={form} lines={5} />
       </Card>
     </Screen>
   );

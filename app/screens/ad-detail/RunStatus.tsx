@@ -19,7 +19,7 @@ export function RunStatus({ detail: { ad, report, versions } }: { detail: AdDeta
     <>
       {hasFailed ? (
         <FailureNotice version={latest}>
-          <Button tone="danger" icon="refresh" label={t('common.retry')} busy={retry.isBusy} onPress={retry.run} />
+          <Button variant="outline" tone="danger" icon="refresh" label={t('common.retry')} busy={retry.isBusy} onPress={retry.run} />
         </FailureNotice>
       ) : (
         <Notice tone="info" icon="spinner" title={t('status.analyzing')} text={t('adDetail.analyzingText')} />

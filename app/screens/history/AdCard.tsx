@@ -17,7 +17,7 @@ export function AdCard({ ad }: { ad: Ad }): ReactNode {
       <Row top gap="gutter">
         <IconTile name={CATEGORY_ICONS[ad.category]} size={44} />
         <Stack fill>
-          <Row top wrap spread style={styles.heading}>
+          <Row top wrap="tight" spread>
             <Text variant="strong" numberOfLines={2} style={styles.title}>
               {format.adTitle(ad)}
             </Text>
@@ -41,6 +41,5 @@ export function AdCard({ ad }: { ad: Ad }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  heading: { rowGap: 0 },
   title: { flexGrow: 1, flexBasis: 120 },
 });

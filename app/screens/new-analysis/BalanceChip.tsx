@@ -7,5 +7,12 @@ import { useBalance } from '../../hooks/useAccount';
 export function BalanceChip(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  return <Chip icon="toll" label={t('credits.count', { count: useBalance() })} onPress={() => navigation.navigate('Credits')} />;
+  return (
+    <Chip
+      icon="toll"
+      maxTextScale={1.2}
+      label={t('credits.count', { count: useBalance() })}
+      onPress={() => navigation.navigate('Credits')}
+    />
+  );
 }

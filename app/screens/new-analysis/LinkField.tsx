@@ -32,11 +32,16 @@ export function LinkField({ analysis }: { analysis: NewAnalysis }): ReactNode {
           )
         }
       />
+      {linkError && (
+        <Text variant="detail" tone="neutral">
+          {t('newAnalysis.sites')}
+        </Text>
+      )}
       {marketplace && (
         <IconLine icon="check-circle" tone="success" text={t('newAnalysis.recognised', { site: t(`marketplace.${marketplace}`) })} />
       )}
       {isBlank && (
-        <Row wrap gap="xs" style={styles.example}>
+        <Row wrap="tight" gap="xs" style={styles.example}>
           <Text variant="detail" tone="neutral">
             {t('newAnalysis.noLink')}
           </Text>
@@ -53,5 +58,5 @@ export function LinkField({ analysis }: { analysis: NewAnalysis }): ReactNode {
 
 const styles = StyleSheet.create({
   // The thumb-sized target takes the room of one line, so that nothing moves when a link replaces it.
-  example: { marginTop: -spacing.sm, marginBottom: -spacing.gutter, rowGap: 0 },
+  example: { marginTop: -spacing.sm, marginBottom: -spacing.gutter },
 });

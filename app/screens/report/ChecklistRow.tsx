@@ -16,12 +16,12 @@ interface ChecklistRowProps {
 
 export function ChecklistRow({ item, onToggle }: ChecklistRowProps): ReactNode {
   const { t } = useTranslation();
-  const { primary, outline } = useTheme();
+  const { tickFill, outline } = useTheme();
   const { text, checked, conflict, reopened, isUnsaved } = item;
   const line = (
     <Row top gap="gutter" style={styles.line}>
-      <View aria-hidden pointerEvents="none">
-        <Checkbox value={checked} disabled={!onToggle} color={checked && onToggle ? primary : outline} style={styles.box} />
+      <View aria-hidden pointerEvents="none" style={[styles.frame, { borderColor: outline }]}>
+        <Checkbox value={checked} color={onToggle ? tickFill : outline} style={[styles.box, !checked && styles.unseen]} />
       </View>
       <Stack fill gap="xs">
         <Text tone={checked ? 'neutral' : undefined}>{text}</Text>
@@ -51,5 +51,8 @@ export function ChecklistRow({ item, onToggle }: ChecklistRowProps): ReactNode {
 
 const styles = StyleSheet.create({
   line: { paddingVertical: spacing.sm },
-  box: { width: 22, height: 22, borderRadius: radius.sm },
+  frame: { borderWidth: 2, borderRadius: radius.sm },
+  box: { width: 22, height: 22, margin: -2 },
+  // In a browser, an empty box is white even in dark mode. The frame stands in for it.
+  unseen: { opacity: 0 },
 });

@@ -18,18 +18,18 @@ interface VerdictSectionProps {
 export function VerdictSection({ version, content: { verdict, summary, buyingMethod } }: VerdictSectionProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const { tones, textOnFill: color } = useTheme();
-  const { ink, tint } = tones[VERDICT_TONES[verdict]];
+  const { tones, textOnFill } = useTheme();
+  const { ink, tint, band = { fill: ink, text: textOnFill } } = tones[VERDICT_TONES[verdict]];
   return (
     <Stack style={[styles.card, { backgroundColor: tint }]}>
-      <Row gap="gutter" style={[styles.band, { backgroundColor: ink }]}>
-        <Icon name={VERDICT_ICONS[verdict]} size={30} color={color} />
+      <Row gap="gutter" style={[styles.band, { backgroundColor: band.fill }]}>
+        <Icon name={VERDICT_ICONS[verdict]} size={30} color={band.text} />
         <Text
           variant="display"
           role="heading"
           aria-label={t('report.verdict', { verdict: t(`verdict.${verdict}`) })}
           aria-live="polite"
-          style={{ color }}
+          style={{ color: band.text }}
         >
           {t(`verdict.${verdict}`)}
         </Text>

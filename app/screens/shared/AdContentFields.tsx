@@ -13,6 +13,12 @@ import type { ContentForm } from '../../hooks/useDraft';
 import { PhotoPicker } from './PhotoPicker';
 import { TitleAndPriceFields } from './TitleAndPriceFields';
 
+interface AdContentFieldsProps {
+  form: ContentForm;
+  lines: number;
+  hint?: string;
+}
+
 function WhatWasRead({ form: { preview, draft, edit } }: { form: ContentForm }): ReactNode {
   const { t } = useTranslation();
   const { primary } = useTheme();
@@ -44,7 +50,7 @@ function WhatWasRead({ form: { preview, draft, edit } }: { form: ContentForm }):
 }
 
 /** An ad's pasted text and screenshots, then what was read from them. */
-export function AdContentFields({ form }: { form: ContentForm }): ReactNode {
+export function AdContentFields({ form, ...field }: AdContentFieldsProps): ReactNode {
   const { t } = useTranslation();
   const { text } = form.draft;
   return (
@@ -52,7 +58,7 @@ export function AdContentFields({ form }: { form: ContentForm }): ReactNode {
       <Field
         label={t('content.text')}
         placeholder={t('content.placeholder')}
-        lines={3}
+        {...field}
         // A limit this high is worth showing only to those who come near it.
         limit={text.length > LIMITS.pastedChars / 2 ? LIMITS.pastedChars : undefined}
         value={text}

@@ -36,6 +36,7 @@ function DraftPhoto({ photoId, number, onRemove }: DraftPhotoProps): ReactNode {
         source={useDraftPhotoUri(photoId)}
         accessibilityLabel={t('photos.photo', { number })}
         cachePolicy="none"
+        contentPosition="top"
         style={[thumbnail, { borderColor: divider }]}
       />
       <Touchable aria-label={t('photos.remove', { number })} onPress={onRemove} style={styles.remove}>
@@ -60,7 +61,7 @@ export function PhotoPicker({ form, libraryLabel, withCamera }: PhotoPickerProps
           ))}
         </Row>
       )}
-      <Row wrap style={styles.sources}>
+      <Row wrap="tight">
         <Chip icon="add-photo-alternate" label={libraryLabel} onPress={() => addPhotos.run('library')} />
         {withCamera && <Chip icon="photo-camera" label={t('photos.camera')} onPress={() => addPhotos.run('camera')} />}
         {addPhotos.isBusy && <ActivityIndicator aria-label={t('common.loading')} color={primary} />}
@@ -76,6 +77,5 @@ export function PhotoPicker({ form, libraryLabel, withCamera }: PhotoPickerProps
 }
 
 const styles = StyleSheet.create({
-  sources: { rowGap: 0 },
   remove: { position: 'absolute', top: 0, right: 0, alignItems: 'flex-end', justifyContent: 'flex-start', padding: spacing.xs },
 });

@@ -26,7 +26,7 @@ export function ReassessOffer({ detail: { ad, report, entries }, onStarted }: Re
       : { title: news, text: t('reassess.text') };
   return (
     <Notice tone="accent" icon="update" {...wording}>
-      <Button tone="accent" label={t('reassess.action')} busy={reassess.isBusy} onPress={reassess.run} />
+      <Button variant="outline" tone="accent" label={t('reassess.action')} busy={reassess.isBusy} onPress={reassess.run} />
     </Notice>
   );
 }

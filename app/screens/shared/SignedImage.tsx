@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSignedUri } from '../../hooks/usePhotoUri';
 
-interface SignedImageProps extends Pick<ImageProps, 'style' | 'contentFit'> {
+interface SignedImageProps extends Pick<ImageProps, 'style' | 'contentFit' | 'contentPosition'> {
   image: StoredImage;
   number: number;
 }

@@ -19,7 +19,12 @@ export function StoredPhotos({ images }: { images: StoredImage[] }): ReactNode {
       {images.map((image, index) => (
         <Row key={image.id} gap="gutter">
           <Touchable aria-label={t('photos.open', { number: index + 1 })} onPress={() => setOpenIndex(index)}>
-            <SignedImage image={image} number={index + 1} style={[thumbnail, { borderColor: divider, backgroundColor: background }]} />
+            <SignedImage
+              image={image}
+              contentPosition="top"
+              number={index + 1}
+              style={[thumbnail, { borderColor: divider, backgroundColor: background }]}
+            />
           </Touchable>
           <Stack fill>
             <Text variant="label">{t(`reading.${image.reading.kind}`)}</Text>

@@ -17,13 +17,16 @@ interface TitleAndPriceFieldsProps {
   onChange: (change: Partial<TypedCorrections>) => void;
 }
 
+/** What fits beside the price on a phone. */
+const SHORT_TITLE_CHARS = 22;
+
 export function TitleAndPriceFields({ known, typed, onChange }: TitleAndPriceFieldsProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const { isTitleValid, isPriceValid } = correctionsOf(typed);
   return (
     <Row top wrap gap="gutter">
-      <View style={styles.title}>
+      <View style={(known.title?.length ?? 0) > SHORT_TITLE_CHARS ? styles.longTitle : styles.title}>
         <Field
           label={t('content.title')}
           value={typed.title ?? known.title ?? ''}
@@ -51,6 +54,7 @@ export function TitleAndPriceFields({ known, typed, onChange }: TitleAndPriceFie
 }
 
 const styles = StyleSheet.create({
+  longTitle: { width: '100%' },
   title: { flexGrow: 100, flexBasis: 196 },
   price: { flexGrow: 1, flexBasis: 108 },
   currency: { flexShrink: 0, paddingRight: spacing.gutter },

@@ -20,6 +20,7 @@ export function guardApi(
     async input => {
       if (!stores.device.getState().isOnline) throw new ConnectionError();
       const { token } = stores.account.getState();
+      if (!token && !('open' in ENDPOINTS[name])) throw new ApiError('unauthorized');
       const isSameSignIn = (): boolean => stores.account.getState().token === token;
       const reply = await (api[name] as Call)(input).catch(async (error: unknown) => {
         const code = refusalOf(error);
