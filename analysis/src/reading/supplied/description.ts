@@ -4,7 +4,7 @@ import { type AdLine, isSitesAttribute, seek } from './adLines.ts';
 import { LISTING_DETAIL } from './attributes.ts';
 import { DELIVERY_HEADING, DELIVERY_TERMS, LISTED } from './siteWording.ts';
 
-const CUT_MARK = /(?:\.{3}|…)?\s?(?<!pour (?:en )?|to )(?:see (?:more|less)|voir (?:plus|moins))$/i;
+const CUT_MARK = /(?:\.{3}|…)?\s?(?<!pour (?:en )?|to )(?:see (?:more|less|translation)|voir (?:plus|moins|la traduction))$/i;
 
 function opensDelivery(lines: AdLine[], index: number): boolean {
   const below = lines[index + 1];
