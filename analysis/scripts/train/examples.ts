@@ -104,15 +104,12 @@ function parseConversation(line: string): Example {
   return { kind: 'conversation', line, clauses: clausesOf(deal), truth };
 }
 
-export function loadExamples(): Example[] {
-  return readdirSync(FOLDER)
-    .filter(name => /\.(?:tsv|jsonl)$/.test(name))
-    .toSorted()
-    .flatMap(name =>
-      readFileSync(new URL(name, FOLDER), 'utf8')
-        .normalize()
-        .split(/\r?\n/)
-        .filter(line => line && !line.startsWith('#'))
-        .flatMap(line => (name.endsWith('.tsv') ? wordingsOf(line).map(wording => parseSentence(line, wording)) : parseConversation(line)))
-    );
+export function loadExamples(files: string[] = readdirSync(FOLDER).sort()): Example[] {
+  return files.flatMap(name =>
+    readFileSync(new URL(name, FOLDER), 'utf8')
+      .normalize()
+      .split(/\r?\n/)
+      .filter(line => line && !line.startsWith('#'))
+      .flatMap(line => (name.endsWith('.tsv') ? wordingsOf(line).map(wording => parseSentence(line, wording)) : parseConversation(line)))
+  );
 }

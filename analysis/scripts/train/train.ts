@@ -1,6 +1,6 @@
 import { BIAS, voteFeature } from '../../src/evidence/classifier/features.ts';
 import { subjectOf } from '../../src/evidence/classifier/labels.ts';
-import { WEIGHT_SCALE } from '../../src/evidence/classifier/LinearModel.ts';
+import { WEIGHT_SCALE, type Weights } from '../../src/evidence/classifier/LinearModel.ts';
 import type { Example } from './examples.ts';
 import { fitWeights, PRIOR, type RegressionOptions, type Row, scoreClause } from './regression.ts';
 import { hashOf } from './wordings.ts';
@@ -104,14 +104,14 @@ export function chooseThresholds(label: string, trials: Trial[]): Thresholds {
 }
 
 /** A label's weights from all the examples, shifted so that both thresholds are at zero. */
-export function trainLabel(corpus: Corpus, label: string, { voted, unvoted }: Thresholds): Record<string, number> {
+export function trainLabel(corpus: Corpus, label: string, { voted, unvoted }: Thresholds): Weights[string] {
   const { rows, options } = problemOf(corpus, label);
   const weights = fitWeights(rows, options);
   const shifts: Record<string, number> = { [BIAS]: PRIOR - unvoted, [voteFeature(label)]: unvoted - voted };
-  return Object.fromEntries(
-    corpus.features.flatMap((feature, index) => {
-      const weight = Math.round(WEIGHT_SCALE * ((weights[index] ?? 0) + (shifts[feature] ?? 0)));
-      return weight ? [[feature, weight]] : [];
-    })
-  );
+  const byWeight: Weights[string] = {};
+  corpus.features.forEach((feature, index) => {
+    const weight = Math.round(WEIGHT_SCALE * ((weights[index] ?? 0) + (shifts[feature] ?? 0)));
+    if (weight) byWeight[weight] = byWeight[weight] ? `${byWeight[weight]}|${feature}` : feature;
+  });
+  return byWeight;
 }

@@ -15,7 +15,7 @@ const shown = (kind, facts = {}) => ({
 describe('firmness', () => {
   test.each([
     ['Virement uniquement, envoi dès réception', true],
-    ['ad: Envoi possible. Paiement sécurisé leboncoin ou virement', false],
+    ["Je préfère un virement avant l'envoi, sinon le paiement sécurisé leboncoin", false],
   ])('%s', (script, firm) => {
     expect(evidenceOf(script, { buyingMethod: 'delivery' }).signals).toMatchObject([
       { code: 'off_platform_payment', variant: 'transfer', firm },
@@ -158,6 +158,17 @@ describe('on any text', () => {
           expect(found.source.kind === 'ad' ? ad : reply).toContain(found.quote);
         }
         for (const { code, variant } of signals) expect(SIGNAL_VARIANTS[code]).toContain(variant);
+      }),
+      RUNS
+    );
+  });
+
+  test('any text at all is read without failing', () => {
+    const anyText = fc.string({ unit: 'binary', maxLength: 200, size: 'max' }).map(value => value.normalize('NFC'));
+    const category = fc.constantFrom('electronics', 'vehicles', 'fashion', 'appliances', 'other');
+    fc.assert(
+      fc.property(anyText, anyText, category, (title, reply, category) => {
+        for (const { quote } of evidenceOf(reply, { title, category }).signals) expect(`${title} ${reply}`).toContain(quote);
       }),
       RUNS
     );

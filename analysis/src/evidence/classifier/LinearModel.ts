@@ -1,5 +1,5 @@
-/** For each output, the weight of each feature, in tenths of a log-odds. */
-export type Weights = Record<string, Record<string, number>>;
+/** For each output, each weight in tenths of a log-odds, with the features that have it joined by "|". */
+export type Weights = Record<string, Record<string, string>>;
 
 /** The log-odds of an output. Above zero, the output holds. */
 export type Scores = (output: string) => number;
@@ -11,11 +11,12 @@ export class LinearModel {
   readonly #rows = new Map<string, { column: number; weight: number }[]>();
 
   constructor(weights: Weights) {
-    for (const [output, features] of Object.entries(weights)) {
+    for (const [output, byWeight] of Object.entries(weights)) {
       const column = this.#columns.size;
       this.#columns.set(output, column);
-      for (const [feature, weight] of Object.entries(features)) {
-        if (!this.#rows.get(feature)?.push({ column, weight })) this.#rows.set(feature, [{ column, weight }]);
+      for (const [weight, features] of Object.entries(byWeight)) {
+        const cell = { column, weight: Number(weight) };
+        for (const feature of features.split('|')) if (!this.#rows.get(feature)?.push(cell)) this.#rows.set(feature, [cell]);
       }
     }
   }

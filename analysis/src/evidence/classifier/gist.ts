@@ -17,6 +17,7 @@ const NEGATION_REACH = 3;
 
 const fillers = wordSet(FILLERS);
 const negativeWords = wordSet(NEGATIVE_WORDS);
+const secondPerson = wordSet('votre vos ton ta vous your you');
 const followsVerb = wordSet('pas plus jamais');
 
 const familiesByEntry = new Map<string, string[]>();
@@ -38,21 +39,25 @@ function familiesOf({ word, stem }: Token): string[] {
 const distinct = (names: string[]): string[] => [...new Set(names)];
 
 export function gistOf({ tokens, clause }: Statement): Gist {
-  const content = tokens.filter(({ word }) => !fillers.has(word) || ['votre', 'vos', 'ton', 'ta', 'your', 'vous', 'you'].includes(word));
+  const mentions = clause.mentions.filter(({ concept }) => concept !== 'transparent' && concept !== 'spokenVerb');
   const words: string[] = [];
   const families: string[] = [];
-  let deniedUntil = -1;
-  content.forEach((token, index) => {
+  let reach = 0;
+  tokens.forEach((token, at) => {
+    if (fillers.has(token.word) && !secondPerson.has(token.word)) return;
     const isNegative = negativeWords.has(token.word);
-    if (isNegative) deniedUntil = index + NEGATION_REACH;
-    const sign = !isNegative && (index <= deniedUntil || followsVerb.has(content[index + 1]?.word ?? '')) ? '!' : '';
+    // The parser knows what a negation denies only for the lexicon's words.
+    const isInScope = mentions.find(({ from }) => from === at)?.negated ?? reach > 0;
+    const sign = !isNegative && (isInScope || followsVerb.has(tokens[at + 1]?.word ?? '')) ? '!' : '';
+    reach = isNegative ? NEGATION_REACH : reach - 1;
     words.push(sign + token.stem);
     families.push(...familiesOf(token).map(family => sign + family));
   });
-  const concepts = clause.mentions
-    .filter(({ concept }) => concept !== 'transparent' && concept !== 'spokenVerb')
-    .map(({ concept, negated }) => (negated ? `!${concept}` : concept));
-  return { words, families: distinct(families), concepts: distinct(concepts) };
+  return {
+    words,
+    families: distinct(families),
+    concepts: distinct(mentions.map(({ concept, negated }) => (negated ? `!${concept}` : concept))),
+  };
 }
 
 export function mergeGists(gists: Gist[]): Gist {

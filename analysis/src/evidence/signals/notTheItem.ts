@@ -15,7 +15,7 @@ function opensAsWanted(statement: Statement, { ad }: Deal): boolean {
   if (passage.field === 'title') return seeking.from === 0 && !statement.before.mentions.length && (tokens[0]?.start ?? 0) < 4;
   const title = fold(ad.title ?? '').split(/\W+/);
   const namesItem = tokens.slice(seeking.to, seeking.to + 5).some(({ word }) => word.length > 3 && title.includes(word));
-  const isOwnSearch = seeking.from === 0 || ['je', 'i', 'nous', 'we'].includes(tokens[0]?.word ?? '');
+  const isOwnSearch = seeking.from === 0 || tokens.slice(0, seeking.from).some(({ word }) => ['je', 'i', 'nous', 'we'].includes(word));
   return namesItem && isOwnSearch && !statement.turn.says('selling');
 }
 

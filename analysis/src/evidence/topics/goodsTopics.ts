@@ -18,7 +18,7 @@ export function warrantyStance(statement: Statement, { asOf }: Deal): Stance {
   const { clause } = statement;
   if (!isAbout(statement, 'warranty') || clause.names('vouches')) return null;
   const end = clause.says('until') ? dateIn(statement, asOf) : undefined;
-  if (clause.says('expired') || (end && monthsBetween(end, asOf) > 1)) return 'denied';
+  if ((clause.says('expired') && !clause.says('remaining')) || (end && monthsBetween(end, asOf) > 1)) return 'denied';
   return end ? 'claimed' : clause.names('warranty') ? possession(statement, 'warranty') : null;
 }
 

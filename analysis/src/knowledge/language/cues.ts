@@ -17,7 +17,7 @@ export const UNCUED_IN_MESSAGES: SaidCode[] = [
 type Cue = Concept | Family;
 
 /**
- * What a clause, or the question that it answers, must mention before the classifier may raise a signal or a topic that no rule read.
+ * What a clause, or the question that it answers, must mention before the classifier may raise what no rule read.
  * A pair must be mentioned together. Without cues, "deux poches devant" would pass for a defect because pockets are so often torn.
  */
 export const CUES: Record<SaidCode | Topic, (Cue | [Cue, Cue])[]> = {
@@ -91,6 +91,7 @@ export const CUES: Record<SaidCode | Topic, (Cue | [Cue, Cue])[]> = {
     ['container', 'absence'],
     ['supplied', 'absence'],
     ['sale', 'absence'],
+    ['container', 'sale'],
   ],
   defect: [
     ...FAULTS,
@@ -118,6 +119,9 @@ export const CUES: Record<SaidCode | Topic, (Cue | [Cue, Cue])[]> = {
     'noDamage',
     ['battery', 'shortSpan'],
     'exception',
+    ['concession', 'component'],
+    ['concession', 'running'],
+    ['pending', 'component'],
   ],
   early_confirmation: ['confirmReceipt', ['clicking', 'receiving'], ['clicking', 'beforeArrival']],
   hidden_dealer: ['trade', 'trading'],

@@ -100,7 +100,8 @@ export const DEALINGS = {
     now, right|straight away, immediately, asap, at once, quick*, fast, today, tonight`,
   deadline: `
     ici .. minute|heure,
-    dans le heure, dans la minute|journee|demi_heure|soiree, dans|sous|avez|as|ici|laisse|donne|reste|que|valable les? #|dix|cinq|quinze|vingt|trente|deux|une min|minute|mn|h|heure, avant|ici|jusqu ce? soir|minuit|midi|demain, avant|jusqu # h|heure, quart de heure, within|next|have|in|got .. minutes|mins|hour, by|before|until midnight|noon|tonight|#`,
+    dans le heure, dans la minute|journee|demi_heure|soiree, dans|sous|avez|as|ici|laisse|donne|reste|que|valable les? #|dix|cinq|quinze|vingt|trente|deux|une min|minute|mn|h|heure, avant|ici|jusqu ce? soir|minuit|midi|demain, avant|jusqu # h|heure, quart de heure, within|next|have|in|got .. minutes|mins|hour, by|before|until midnight|noon|tonight|#,
+    you have # min`,
   decide: `decide, decision, reponse, repondez, dis|dites .. oui, confirme, valide, achetez, =achete le|la|maintenant|vite, =reservez, commandez, engage, prenez|prends le|la|ou, make up your mind, answer, confirm, commit, buy it|now, order, yes or no, oui ou non`,
   orderToPay: `=payez|=reglez|=versez|=decidez|=validez|=confirmez|=reservez, faut|devez|dois .. payer|regler|verser|decider|valider|virement|paiement, faites|fais|envoyez|effectuez .. virement|paiement|argent|acompte|wero, =paye|=paie maintenant|vite|tout_de_suite, pay|decide now|immediately|right|today, need|must|have_to .. pay|payment|money|decide, send .. money|payment|deposit`,
   ultimatum: `
@@ -125,7 +126,8 @@ export const DEALINGS = {
     autre|autres|#|plusieurs|deux|trois|quatre|cinq|dix|plein|beaucoup|dizaine acheteur|acquereur|interesse|demande, autre|autres|plusieurs personne, #|deux|trois|quatre personne .. interesse|attend*|derriere|dessus|coup|veulent,
     quelqu un .. interesse|attend|veut|propose|pret|vient, enormement de demande|message, du monde, sur le coup, liste de attente,
     other|another|#|several|two|three buyer|people|guy|person|offer, someone else, lots|loads|lot of interest|messages|people, people waiting,
-    gentleman|lady|chap|guy|buyer|someone .. waiting|wants|offering|ready|coming`,
+    gentleman|lady|chap|guy|buyer|someone .. waiting|wants|offering|ready|coming,
+    # others`,
   noRush:
     'prenez|prends .. temps, rien de? urgent|presse, pas presse|urgent, pas de urgence|pression, tranquillement, no rush|hurry|pressure, take your time',
   request: `
@@ -171,5 +173,6 @@ export const DEALINGS = {
     i will|can send|give|show you, my id|passport|licence, gate|door|pickup|collection|tracking|download code,
     i will|can add|upload|take|get|put|film,
     code de cession,
-    je les ajoute|rajoute|mets`,
+    je les ajoute|rajoute|mets,
+    i have just? added|uploaded|sent, je viens de .. ajouter|rajouter|envoyer, je ai ajoute|rajoute`,
 };

@@ -158,8 +158,10 @@ export const DEFECTS = {
     all|both .. =work, plays|reads|prints|heats|spins|charges|sounds .. perfectly|fine|great|well|flawlessly,
     gwo, fait bien du froid, fait son boulot|travail|job,
     fait bien le froid, boutons|touches|commandes repondent,
-    joue parfaitement|tres_bien|juste`,
+    joue parfaitement|tres_bien|juste,
+    fonctionnement irreprochable, fait parfaitement son travail|boulot, quart de tour, part|demarre du premier coup`,
   agreement: `ca marche pour, ok|oui|accord ca marche, ca roule, works for me, that works, am working, working away|abroad|offshore|on|from|in, un|du|au|le|bon marche, marche arriere|pied|avant,
-    marche en wifi, transfer|revolut|cash .. works`,
+    marche en wifi, transfer|revolut|cash .. works,
+    fait tourner`,
   untested: `pas|non|jamais pu? =teste|=testee|=testes|=verifie, pas pu|de_quoi|moyen_de .. tester|essayer, peux pas .. tester .. faute|car, fonctionnait, marchait, untested, not tested, not been able to test, worked when|last`,
 };

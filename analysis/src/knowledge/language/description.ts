@@ -34,7 +34,7 @@ export const DESCRIPTION = {
   deliveryOnly:
     '=envoi|livraison|expedition uniquement|seulement, uniquement|seulement par|en? =envoi|livraison, pas de remise? main propre, shipping|delivery|postage|post only, no collection|pickup|meetups',
   trade: `
-    je suis .. marchand|negociant|revendeur|garagiste|professionnel_de, achat /|et? revente, mon|notre parc|showroom|stock, autres vehicules|voitures .. disponible|stock|vente, je en vends .. par mois|semaine, frais de mise a la route, reprise possible, tva recuperable,
+    je suis .. marchand|negociant|revendeur|garagiste|professionnel_de, achat /|et? revente, mon|notre parc|showroom, autres vehicules|voitures .. disponible|stock|vente, je en vends .. par mois|semaine, frais de mise a la route, reprise possible, tva recuperable,
     toutes tailles disponible, plusieurs .. en stock, prix de gros, i am a dealer|trader|reseller, i buy and sell, i flip, part exchange welcome, more in stock, other cars available`,
   business: `siret, siren, professionnel, societe, notre garage|magasin|boutique|concession|entreprise, sarl, sas, horaires, ltd, our shop|store|dealership`,
   bought: `

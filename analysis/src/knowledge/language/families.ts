@@ -105,7 +105,7 @@ export const WORD_FAMILIES = {
   unwilling: `inutile flemme envie interet principe habitude prefere refus* question perdre confidentiel* prive suffi* assez contente* embet* amuse*
     bother* hassle pointless rather policy waste enough comfortable`,
   trusting:
-    'confiance parole honnete* mefian* parano* croire croyez crois dout* soupcon* vex* insult* flic trust* word believe paranoid suspicious doubt*',
+    'confiance parole honnete* mefian* parano* croire croyez crois dout* soupcon* vexe insult* flic trust* word believe paranoid suspicious doubt*',
   packed:
     'emball* scotch* filme empaquet* range stocke cave grenier demonte debranche packed wrapped boxed taped stored loft storage unplugged',
 
@@ -160,7 +160,7 @@ export const WORD_FAMILIES = {
     stain* hole* snag* burn* bleach* discolo* yellow* tarnish* mould* dent* ding* chip* rust* peel* flaking warp* stretch* shrunk fray* moth* ink smell* delaminat* lacer* halo stylo`,
   worn: `rayur* raye* griff* erafl* usur* use usee trace* marque* frott* patin* bouloch* pli plis delav* vecu usage
     scratch* scuff* wear worn mark* rub rubbed pill* bobbl* crease* creasing fade* fading`,
-  misbehaving: `panne* defect* defaill* dysfonction* defaut* erreur* bug* beug* deconn* capric* fantaisiste* instable plante plantage fige* freez* rame* coupure etein* arret* redemarr*
+  misbehaving: `panne* defect* defaill* dysfonction* defaut* erreur* bug bugue beug* deconn* capric* fantaisiste* instable plante plantage fige* freez* rame* coupure etein* arret* redemarr*
     fuit fui fuient fuite* suint* goutt* degonfl* patine broute* cale* calle* touss* fume fumee surchauff* disjonct* saut* coinc* gripp* accroch* frott* deraill* drift* deriv* clignot* scintill*
     moulin* crach* recrach* trembl* vibre vibration tangu* boug* muet* tiede flou* faibl* fatigu* voyant*
     fault* error* glitch* crash* cuts shuts restart* reboot* leak* drip* slipping stall* smok* overheat* trip* jump* skip* sticking sticky stuck jams jammed flicker* wobbl* shak* weak dies died dead struggl* ligne* trait`,

@@ -100,7 +100,8 @@ export const GRAMMAR = {
     prix|precio|prezzo|tres|motif|cadeau original, original price, cuir|laine|peau|fourrure veritable, imitacion cuero|piel,
     fake|faux|fausse back|front|side? pocket|poche|tiroir|tan|numero|adresse,
     pare brise haut|teinte|chauffant|reglable|fume|neuf, brise vue|soleil|vent,
-    manches|cote|dos fendu sur|de_aisance, manches =fendues, depechez|depeche vous|toi pas, vrai marbre|bois|or|diamant|cuir|fourrure|plante`,
+    manches|cote|dos fendu sur|de_aisance, manches =fendues, depechez|depeche vous|toi pas, vrai marbre|bois|or|diamant|cuir|fourrure|plante,
+    ecaille de tortue|poisson, brise bise|jet|beton|vitre, stained|blown glass, hole punch, gage de qualite, snap on, poche factice, carte sim prepaye, dummy proof, trou du milieu|memoire, prix a jour`,
   /** The seller warns against something, or turns it away. */
   warning: `
     reponds pas aux demandes|propositions|offres,
@@ -114,7 +115,8 @@ export const GRAMMAR = {
     never buy|send|pay|give|share .. anyone|stranger|that|who,
     pour votre|ta securite, conseil|rappel de securite, doit jamais .. demander|reclamer, fuyez, soi disant, pretendu, une escroquerie, faux profil|compte|vendeur|acheteur,
     toute proposition|demande de, quelqu_un|acheteur|dame|monsieur|personne me a propose, qui veulent|proposent .. envoyer|payer, anyone offering|asking, someone offered me, for your safety,
-    never share|give|send your`,
+    never share|give|send your,
+    connais le coup, me suis fait avoir|arnaquer avec|par, got burned|stung|scammed`,
   yes: `
     oui, si si, ok, bien sur, evidemment, tout a fait, absolument, exact, exactement, effectivement, en effet, affirmatif, carrement, volontiers,
     avec plaisir, de accord, ca marche, ce est? ca|fait|bon|possible|le_cas, je le|les ai, je vous|te le|la|les|ca envoie|donne|mets|fais|montre,
@@ -153,7 +155,8 @@ export const GRAMMAR = {
     etait, etaient, avait, avaient, a|ai eu, autrefois, auparavant, a le epoque, ancien|ancienne, le an|ete|hiver dernier, le annee derniere,
     was, were, had, used to, old, previously, last year`,
   firstPerson: `je, nous, vous, tu, i, we`,
-  person: `je ne, je suis, nous ne, on ne, mari, femme, epouse, fille, fils, enfant, bebe, mere, pere, sante, genou, i am|do|no|never, we do|are|no|never, husband, wife, daughter, my|our son, kids, knee, stomach, health`,
+  person: `je ne, je suis, nous ne, on ne, mari, femme, epouse, fille, fils, enfant, bebe, mere, pere, sante, genou, i am|do|no|never, we do|are|no|never, husband, wife, daughter, my|our son, kids, knee, stomach, health,
+    garage, vendeur, proprio, proprietaire, sav, personne ne`,
   unsure: `
     faut que je cherche|regarde|verifie|retrouve|voie, je vais chercher|regarder|verifier|voir, dois chercher|verifier|regarder|avoir, sais pas|plus, aucune idee, je ignore,
     pas sur|certain de|que, peut etre, je cherche|regarde, inconnu, a verifier, saurais pas,

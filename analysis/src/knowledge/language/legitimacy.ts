@@ -59,7 +59,8 @@ export const LEGITIMACY = {
     bloque, blocage, verrouille, verrouillage, verrou, simlock*, lie, associe, rattache, encore|toujours un compte, encore|toujours|reste connecte|dessus|actif|active|present|dedans, reste le|un|son, demande|reclame .. compte|identifiant|code|mot|mdp|icloud, oublie, ancien|ancienne|precedent ${OWNER},
     connais|souviens|rappelle pas|plus, impossible|arrive_pas|peux_pas|pas_pu|pas_reussi .. enlever|retirer|supprimer|deconnecter|desactiver|debloquer, a debloquer|deverrouiller, faire sauter|debloquer, contourn*, bypass*,
     lock, locked, linked, tied, still signed|logged|on, asks|asking|wants for, forgot*, previous|old|last ${OWNER}, not remember|remove, stuck on,
-    bound, registered|paired to .. else|previous|old, someone else`,
+    bound, registered|paired to .. else|previous|old, someone else,
+    compte .. dessus`,
   lockedOut: `
     personne .. connait|a|sait|souvient .. mot_de_passe|mdp|code, connait|connais|connaissons|retrouve pas|plus le? mot_de_passe|mdp,
     bloque|verrouille .. activation|ecran_bonjour|ecran_hello|code|proprietaire, code .. oublie|inconnu, oublie le code, connais|ai pas|plus le code, iphone|ipad indisponible|desactive,
@@ -72,7 +73,8 @@ export const LEGITIMACY = {
     retire, supprime, deconnecte, deconnecterai, dissocie, desactive, efface, enleve, libre, vierge, clean, propre, ok, delie, desassocie, dejumele, debloque, deverrouille,
     removed, remove, signed|logged|sign|log out, off, disabled, unlinked, unpaired, unbound, wiped, erased, cleared, free, unlocked,
     released, unenrolled,
-    coupe, detache, desenregistre, vire`,
+    coupe, detache, desenregistre, vire,
+    ferme`,
   cannotRelease: `
     injoignable,
     impossible|arrive_pas|peux_pas|peut_pas|pas_pu|pas_reussi|sais_pas .. enlever|retirer|supprimer|deconnecter|desactiver|debloquer|deverrouiller, a|faire|faut|faudra|se|pour debloquer|deverrouiller, oublie, not .. remove|unlock|remember, forgot*,
@@ -92,7 +94,8 @@ export const LEGITIMACY = {
     client|cliente|passager .. oublie|laisse, il|elle|telephone|iphone|ordi =est =vole|=volee, sais pas a qui,
     trouve|ramasse .. rue|tram|metro|bus|train|rer|parc|terre|soiree|plage|gare|taxi|bar|festival|banc|boite_de_nuit|parking|vestiaire|concert|uber, oublie|laisse par un|une client|cliente|passager|voyageur|inconnu,
     personne .. reclame, jamais reclame, objets trouves, tombe du camion, found .. street|bus|train|park|taxi|tube|metro|bar|gym|ground|club|festival|beach|uber, lost and found, lost property, nobody|never claimed, fell off .. truck|lorry,
-    it is stolen, not know whose`,
+    it is stolen, not know whose,
+    recupere|trouve|ramasse .. banquette|siege|trottoir|caddie|terrasse|boite_de_nuit`,
   unpaid: `
     mensualite|echeance|forfait|abonnement .. pas|non|plus honore|paye|regle,
     pas|plus|arrete|cesse .. paye|payer|rembourse|regle .. mensualite|echeance|forfait|abonnement|credit|operateur, paye|paie|rembourse|paierai plus|pas les|le|mon mensualite|echeance|forfait|abonnement|credit, pas fini de .. payer|rembourser, reste .. mensualite|echeance,
@@ -106,18 +109,21 @@ export const LEGITIMACY = {
     boite|carton|emballage|coffret|boitier|ecrin|flacon|packaging vide, boite|carton|emballage|ecrin uniquement|seulement, uniquement|seulement|juste|que la|le|les boite|carton|emballage|ecrin,
     vends|vente|annonce|agit|prix|achetez .. boite|carton|emballage seul|seule, vente|annonce|prix|offre porte|concerne|correspond sur|que|uniquement? conditionnement|emballage|carton|boite|ecrin, empty box|case|packaging, box|packaging only, only|just the box|packaging,
     =carton|emballage|ecrin|coffret seul, outer packaging|box,
-    est le carton|emballage|coffret que, listing|price is for .. box|packaging`,
+    est le carton|emballage|coffret que, listing|price is for .. box|packaging,
+    shoebox|box|boite .. only`,
   packaging: `
     conditionnement,
     boite, carton, emballage, ecrin, packaging, box,
-    etui, coffret, dustbag, pochon`,
+    etui, coffret, dustbag, pochon,
+    shoebox, dust bag`,
   withoutItem: `
     appareil|console|telephone|montre|sac|contenu .. reste|restant .. chez|salon|moi|poignet, je garde .. appareil|console|telephone|montre, fait|font|faisant pas partie, sans .. contenu,
     sans|pas console|telephone|iphone|montre|sac|appareil|chaussures|carte_graphique|tablette|ordinateur|ecouteurs|baskets|drone|paire, console|telephone|iphone|montre|appareil|tablette|ordinateur|drone|ecouteurs non|pas inclus|incluse|fourni|compris|vendu|dedans, rien dedans|a_le_interieur,
     no console|phone|watch|shoes|device|card|laptop, console|phone|watch|shoes|device|card|laptop|drone not included, nothing inside,
     i am keeping, stays with me, not part of,
     a le exclusion de, console|telephone|iphone|montre|appareil|tablette ne est pas inclus|incluse|fourni|compris|dans, pas de appareil,
-    plus aucun|aucune|rien .. dedans, itself is not`,
+    plus aucun|aucune|rien .. dedans, itself is not,
+    shoes|trainers|bag|handbag|item|camera|game not included`,
 
   notItself: `pas|non .. lui_meme|elle_meme, pas|non le objet|article|produit, not .. itself, not the actual|real`,
   whatIsSold: `il se agit, vous achetez, tu achetes, annonce|vente|prix .. concerne|porte|pour|correspond, je vends|vend, vous recevrez, bien lire, lisez bien, you are buying|paying|getting, listing|sale|price is for, this is, selling, you will receive|get, read carefully,
@@ -130,7 +136,7 @@ export const LEGITIMACY = {
     achetez|achetes|vends|vend|agit|recevrez|concerne que|uniquement|seulement? la|une|un|le photo|image|poster|affiche|impression|dessin|pdf|fichier|guide|tuto|lien|liste|methode|miniature, photo imprime,
     buying|is_for|receive|selling only? printed? photo|photograph|picture|poster|print|pdf|guide of|only|on, printed photo*, photo|picture only,
     receive|buying|getting .. print|printed|photograph|printout|poster|drawing|miniature|keyring|sticker,
-    tombola, tirage au sort, raffle entry|ticket, =recevez|=recevrez|aurez .. guide|pdf|liste, version jouet,
+    ticket|billet|case de? tombola, participation .. tirage|tombola, raffle entry|ticket, =recevez|=recevrez|aurez .. guide|pdf|liste, version jouet,
     =recevrez|=recevez .. scan, aucun|aucune .. physique`,
   rental: `
     me rapporte|rendre|ramene|restitue, a =rendre|=restituer|=rapporter, tarif|prix .. entend .. journee|jour|semaine|vendredi|samedi|week|mois|heure, tarif|prix journalier|hebdomadaire|mensuel, mise a disposition .. journee|week|semaine, je prete, reste ma propriete, prix|tarif .. loyer|mensualite,
@@ -139,7 +145,8 @@ export const LEGITIMACY = {
     for rent|hire, rental|hire only|price, is a rental, price is per day|week|night|month|weekend,  daily|weekly rate, rent* it out, lease takeover|=transfer,
     bring it back, to be returned, price .. covers|for .. weekend|day|week|night, price .. monthly,
     cede|cession|transfert .. contrat de location|leasing, # €|=e|euro par|/ mois .. loyer, loyers restants, available to rent|hire,
-     # €|=e|euro ce? est? pour #|deux|trois|une|un jours|journee|soiree|week_end|nuit`,
+     # €|=e|euro ce? est? pour #|deux|trois|une|un jours|journee|soiree|week_end|nuit,
+    propose .. a la location`,
   wanted: `
     je achete|rachete votre|vos|tous|tout,
     je ne? vends rien, mon budget, cherche|souhaite|voudrais|aimerais a? acheter|acquerir un|une, annonce de recherche, est une recherche|demande, je suis acheteur|acheteuse, ce est moi qui cherche|achete|recherche,

@@ -1,5 +1,3 @@
-import { NOT } from './grammar.ts';
-
 const SITE =
   'leboncoin|bon_coin|vinted|facebook|marketplace|messenger|site|appli|application|plateforme|platform|app|website|systeme|system';
 const CHECKOUT = `${SITE}|paiement_securise|transaction_securisee|porte_monnaie|bouton|checkout|wallet|buy_button|secure_payment`;

@@ -18,6 +18,7 @@ export const TOPIC_WORDS = {
   expired: `
     expire, perime, depasse, fini, termine, echu, hors garantie, plus de|sous? garanti, plus|pas valable|valide|bon|a_jour, pris fin, plus de # mois|an|ans, plus de six|un|deux mois|an|ans, trop vieux|ancien,
     expired, ran|run out, out of warranty|date, lapsed, ended, is over, overdue, no_longer|not valid`,
+  remaining: 'reste, encore, left, remaining',
   until: `jusqu, jusque, valable, valide, expire, fin, prochain, until, till, valid, expires`,
   accessory: `
     accessoire, chargeur, cable, cordon, alimentation, alim, adaptateur, boite, emballage|carton de origine, notice, manuel, mode de emploi, telecommande, manette, joy con, dock, station, socle, housse, etui, sacoche, coque, pochette, dustbag, dust bag, coffret, mallette, valise, sac de transport,
@@ -37,9 +38,11 @@ export const TOPIC_WORDS = {
     compris, comprise,
     je donne|laisse|mets|rajoute .. avec, offert|offerte avec,
     fourni, inclus, incluse, livre|vendu avec, included, comes with, supplied with, thrown in,
-    =incluses`,
+    =incluses,
+    throw in`,
   bare: `vendu|vendue|livre nu|seul|seule, console|telephone|appareil|machine|tablette seul|seule, console|phone|unit|tool|tablet only, bare unit|tool`,
-  battery: 'batterie, battery, =batteries, autonomie, accu, capacite max*, soh, bateria, batteria, akku, tient|tiennent|holds .. charge',
+  battery: `batterie, battery, =batteries, autonomie, accu, capacite max*, soh, bateria, batteria, akku, tient|tiennent|holds .. charge,
+    cycles de charge, cycle count, km avec une charge`,
   chargeLevel: `charge|recharge|eteint|coupe a #, charged to #`,
   healthy: `
     bon, bonne, neuf, neuve, excellent, parfait, parfaitement, impeccable, impec, nickel, top, super, ok, tient, tiennent, dure, change, remplace, recent, saine, # h|heure|km|jour|min|minute|cycle|semaine|hours|hrs|days|miles, journee,
@@ -54,7 +57,8 @@ export const TOPIC_WORDS = {
     only .. plugged in, seen better days,
     off|dies .. unplug*|pull,
     tient|dure #|dix|vingt|trente minutes max|maxi|a_peine|seulement,
-    lache|coupe|eteint|meurt .. au_bout|apres, faut la changer|remplacer`,
+    lache|coupe|eteint|meurt .. au_bout|apres, faut la changer|remplacer,
+    marque|indique|affiche|dit|says service`,
   serial:
     'imei, numero de? serie|chassis|cadre|identification|grave, vin, serial, se / ne, sn, date code, code date, bicycode, frame|chassis number',
   erased: `efface, illisible, gratte, arrache, lime, meule, decolle, scratched|rubbed|filed|worn off, unreadable, removed`,
@@ -89,7 +93,8 @@ export const TOPIC_WORDS = {
     son nom sur, barre de|en|depuis #,
     nom de|du .. ${OTHER_PERSON}, a son nom, deja barre, barre par, ${NOT} fait|faite|refait|change|mise|mis|mute|transferred, pas eu le temps, etranger|etrangere|belge|allemand|allemande|espagnole|italienne|anglaise|suisse|polonaise, a refaire, duplicata, enverrai|donnerai .. plus_tard|apres, suivra,
     previous|last|old|friend|brother|cousin|mate|uncle|ex|else|dad|father|late .. name, in his|her|their name,
-    est a lui|elle, signe|signerai a sa place, a garde, jamais envoye|donne|remis|file|recu`,
+    est a lui|elle, signe|signerai a sa place, a garde, jamais envoye|donne|remis|file|recu,
+    nom .. a qui je`,
   recovered: `ai recu|obtenu|refait|eu duplicata|nouvelle, le ai retrouve, got a duplicate|replacement, found it`,
   notMyName: `${NOT} encore? mis|mise|fait|faite|passe|registered|put? a|in mon|my|notre nom|name`,
   unregistered: `
