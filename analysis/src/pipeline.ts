@@ -40,7 +40,8 @@ function study(input: AnalysisInput): Situation {
   const estimate = obstacle
     ? null
     : withProposedRange(estimatePrice({ ad, marketplace, identity, evidence: found, asOf }), proposals, asOf);
-  const findings = { identity, evidence, estimate, noRangeReason: obstacle ?? 'unknown_product' };
+  const noRangeReason = obstacle ?? (identity.goods?.newerThanKnown ? 'newer_model' : 'unknown_product');
+  const findings = { identity, evidence, estimate, noRangeReason };
   return describeSituation({ ...input, ad, note: composed(input.note) }, dossier.passages, findings);
 }
 
@@ -49,7 +50,7 @@ export function analyse(input: AnalysisInput): Analysis {
   const decision = decide(situation);
   return {
     category: situation.identity.category,
-    wantsRange: situation.noRangeReason === 'unknown_product' && situation.estimate?.basis.level !== 'model',
+    wantsRange: !rangeObstacle(situation.ad, situation.evidence) && situation.estimate?.basis.level !== 'model',
     signals: situation.evidence.signals,
     ...writeReport(input, situation, decision, planChecklist(situation, decision)),
   };

@@ -15,7 +15,7 @@ export interface PricingInput {
 
 /** What an estimate used. A field is set only when it counted. */
 export interface EstimateBasis {
-  level: 'model' | 'brand' | 'kind' | 'language_model';
+  level: 'model' | 'brand' | 'kind' | 'successor' | 'language_model';
   /** Year and month of the reference prices, as `2027-01`. */
   referenceDate: string;
   newPriceCents?: number;

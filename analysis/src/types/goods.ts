@@ -86,6 +86,8 @@ export interface Goods {
   model: Model | null;
   /** The title names a generation newer than any in the catalogue. */
   newerThanKnown: boolean;
+  /** For such a model: the same version one generation earlier, where the catalogue has it. */
+  predecessor: Model | null;
   /** The title may be selling something that merely goes with the item. */
   doubtful: boolean;
   /** In the kind's unit. */

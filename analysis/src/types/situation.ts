@@ -29,7 +29,7 @@ export interface Product extends Omit<ProductType, 'keyFacts' | 'weakPoints' | '
   weakPoints: (WeakPoint & { answered: boolean })[];
 }
 
-export type NoRangeReason = 'too_little' | 'currency' | 'not_the_item' | 'unknown_product';
+export type NoRangeReason = 'too_little' | 'currency' | 'not_the_item' | 'newer_model' | 'unknown_product';
 
 /** How money and item change hands: what protects the buyer, and the steps that follow from it. */
 export interface Route {

@@ -17,6 +17,10 @@ const NO_RANGE: Record<NoRangeReason, Bilingual> = {
     fr: "L'annonce ne vend pas l'article lui-même : sa cote ne s'applique pas.",
     en: 'The ad does not sell the item itself, so its market price does not apply.',
   },
+  newer_model: {
+    fr: "Ce modèle est plus récent que nos références : vérifiez qu'il existe, et comparez avec son prix neuf.",
+    en: 'This model is newer than our references: check that it exists, and compare with its new price.',
+  },
   unknown_product: {
     fr: "Le produit n'a pas été reconnu : ajoutez au titre le type d'objet, la marque et le modèle.",
     en: 'The product was not recognised: add the kind of item, its brand and its model to the title.',
@@ -38,6 +42,11 @@ function recognised({ level }: EstimateBasis, label: Bilingual | null): Bilingua
     return {
       fr: 'Fourchette proposée par le modèle de langage, faute de référence pour ce modèle.',
       en: 'Range proposed by the language model, for want of a reference for this model.',
+    };
+  if (level === 'successor')
+    return {
+      fr: 'Ce modèle est plus récent que nos références : la fourchette part du prix neuf du précédent.',
+      en: "This model is newer than our references: the range starts from the previous one's new price.",
     };
   if (!label) return null;
   if (level === 'model') return { fr: `Modèle reconnu : ${label.fr}.`, en: `Model recognised: ${label.en}.` };

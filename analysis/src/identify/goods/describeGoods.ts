@@ -50,7 +50,7 @@ function readExtras({ end }: Item, { words }: Scan, brands: Brand[]): Goods['ext
 }
 
 /** Reads all that moves the recognised item's price. */
-export function describeGoods(item: Item, { title, brands, newerThanKnown }: Recognition, ad: AdWords): Goods {
+export function describeGoods(item: Item, { title, brands, newerThanKnown, predecessor }: Recognition, ad: AdWords): Goods {
   const { kind, model } = item;
   const headline = [...ad.title, ',', ...ad.specifications];
   const text = headline.join(' ');
@@ -61,6 +61,7 @@ export function describeGoods(item: Item, { title, brands, newerThanKnown }: Rec
     brand,
     model,
     newerThanKnown,
+    predecessor,
     doubtful: isDoubtful(item, title),
     size: readSize(kind, text) ?? readSize(kind, ad.opening.join(' '), 'with unit'),
     quantity: readQuantity(item, ad.title),

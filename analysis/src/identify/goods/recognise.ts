@@ -1,4 +1,4 @@
-import type { Brand, Kind, Model } from '../../types/goods.ts';
+import type { Brand, Goods, Kind, Model } from '../../types/goods.ts';
 import type { AdWords } from './adWords.ts';
 import type { Mention } from './AliasIndex.ts';
 import { findItem, isAccessory, type Item } from './findItem.ts';
@@ -6,16 +6,18 @@ import { guessKind } from './guessKind.ts';
 import { mendTypos } from './mendTypos.ts';
 import { scan, type Scan } from './scan.ts';
 import { isAside, offerLength } from './splitTitle.ts';
+import { isNumber } from './words.ts';
 
-export interface Recognition {
+interface TitleReading {
   title: Scan;
   item: Item | null;
   /** Most trusted first. */
   brands: Brand[];
   /** The first of them whose name is not also an ordinary word. */
   clearBrand: Brand | undefined;
-  newerThanKnown: boolean;
 }
+
+export type Recognition = TitleReading & Pick<Goods, 'newerThanKnown' | 'predecessor'>;
 
 /** Outside fashion, only these sectors have a size such as "M". */
 const FITTED_SECTOR_IDS = ['cycle', 'sport', 'motor', 'baby', 'wearable', 'music', 'tv', 'furniture'];
@@ -56,7 +58,7 @@ function complete(titled: Item | null, guessed: Kind | undefined, ad: AdWords, b
   return model ? { ...named, kind: model.kind, model } : named;
 }
 
-function readTitle(words: string[], ad: AdWords): Omit<Recognition, 'newerThanKnown'> {
+function readTitle(words: string[], ad: AdWords): TitleReading {
   const stated = scan(ad.brand).brands.map(({ entry }) => entry);
   const title = scan(words, stated);
   const brands = [...stated, ...brandsIn(title).map(({ entry }) => entry)];
@@ -73,7 +75,7 @@ function withoutImitated(words: string[]): string[] {
 }
 
 /** Typos are mended only where that finds something new, since a rare word can look like a slip. */
-function readTitleLeniently(ad: AdWords): Omit<Recognition, 'newerThanKnown'> {
+function readTitleLeniently(ad: AdWords): TitleReading {
   const typed = readTitle(withoutImitated(ad.title), ad);
   const words = mendTypos(typed.title.words);
   if (words.every((word, at) => word === typed.title.words[at])) return typed;
@@ -82,17 +84,23 @@ function readTitleLeniently(ad: AdWords): Omit<Recognition, 'newerThanKnown'> {
   return !typed.item || opensTitle || mended.item?.kind.sector === typed.item.kind.sector ? mended : typed;
 }
 
+/** The model that the title would name with one of its numbers a step lower. */
+function predecessorIn(words: string[], ad: AdWords): Model | null {
+  const readings = words.flatMap((word, at) => (isNumber(word) ? readTitle(words.with(at, String(Number(word) - 1)), ad) : []));
+  return readings.find(({ title, item }) => !title.outdated && item?.model?.broad === false)?.item?.model ?? null;
+}
+
 /** Finds the item and its brand, trusting the title first. */
 export function recognise(ad: AdWords): Recognition {
   const { title, brands, clearBrand, item: titled } = readTitleLeniently(ad);
   const { outdated } = title;
   if (outdated && (!titled || (titled.kind.sector === outdated.kind.sector && !isAccessory(titled.kind)))) {
     const item = { kind: outdated.kind, model: null, ...NOT_IN_TITLE };
-    return { title, item, brands: [outdated.brand], clearBrand, newerThanKnown: true };
+    return { title, item, brands: [outdated.brand], clearBrand, newerThanKnown: true, predecessor: predecessorIn(title.words, ad) };
   }
   const subjectBrand = brands.find(brand => brand === clearBrand);
   const item = complete(titled, guessKind(ad, subjectBrand), ad, brands);
   const isUnbranded = brands.length === 0 && ad.brand.length === 0;
   const described = isUnbranded ? scan(ad.opening).brands.filter(({ ambiguous, start }) => !ambiguous && !isAside(ad.opening, start)) : [];
-  return { title, item, brands: [...brands, ...described.map(({ entry }) => entry)], clearBrand, newerThanKnown: false };
+  return { title, item, brands: [...brands, ...described.map(({ entry }) => entry)], clearBrand, newerThanKnown: false, predecessor: null };
 }

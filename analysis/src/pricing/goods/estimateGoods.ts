@@ -1,11 +1,14 @@
 import { toCents } from '@analyser/contract/rules/money';
 import type { Confidence } from '@analyser/contract/schemas/enums';
 import fitted from '../../knowledge/catalogue/calibration.json' with { type: 'json' };
+import { REFERENCE_DATE } from '../../knowledge/catalogue/sectors.ts';
 import type { Estimate, EstimateBasis, PricingInput } from '../../types/estimate.ts';
 import type { Goods } from '../../types/goods.ts';
+import { yearOf } from './age.ts';
 import { cataloguePrice } from './cataloguePrice.ts';
 import { itemTerms, marketTerms, type Terms } from './terms.ts';
 import { precisionOf, valueGoods } from './valueGoods.ts';
+import { defectFactor } from './wear.ts';
 
 export interface Calibration {
   coefficients: Terms;
@@ -26,6 +29,9 @@ const FLOOR_IN_SPREADS = 2.7;
 const HIGHEST_FLOOR_SHARE = 0.48;
 /** The estimate from which a floor is safe: even a dear brand has its cheap line, and a bare kind is never sure enough. */
 const FLOOR_FROM_EUROS = { model: 110, line: 250, parts: 250, brand: 350, kind: Infinity };
+
+/** Model-labelled shares of the predecessor's new price. */
+const SUCCESSOR = { withinYears: 2.5, floor: 0.4, low: 0.68, high: 1.05 };
 
 /** Sellers of something dear look up its price, so they agree more. Wear never changes the group, or it could lift the top of a range. */
 export function spreadGroup(goods: Goods): string {
@@ -53,9 +59,23 @@ function quotedCents(euros: number): number {
   return toCents(Math.max(1, Math.round(euros / step) * step));
 }
 
+/** A model that has just replaced a recent one sells near what that one cost new, and not at its used price. */
+function estimateSuccessor({ evidence, asOf }: PricingInput, { predecessor }: Goods): Estimate | null {
+  if (!predecessor || yearOf(asOf) - predecessor.released > SUCCESSOR.withinYears) return null;
+  const euros = predecessor.newPrice * defectFactor(evidence);
+  return {
+    lowCents: quotedCents(euros * SUCCESSOR.low),
+    highCents: quotedCents(euros * SUCCESSOR.high),
+    confidence: 'low',
+    floorCents: euros < FLOOR_FROM_EUROS.brand ? null : quotedCents(euros * SUCCESSOR.floor),
+    basis: { level: 'successor', referenceDate: REFERENCE_DATE, defects: euros < predecessor.newPrice || undefined },
+  };
+}
+
 export function estimateGoods(input: PricingInput, { coefficients, spreads }: Calibration = fitted): Estimate | null {
   const { goods } = input.identity;
-  if (!goods || goods.newerThanKnown) return null;
+  if (!goods) return null;
+  if (goods.newerThanKnown) return estimateSuccessor(input, goods);
   const { euros, basis } = valueGoods(input, goods);
   const terms = Object.entries({ ...marketTerms(input, goods, euros), ...itemTerms(input, goods, euros) });
   const middle = euros * Math.exp(terms.reduce((sum, [term, value]) => sum + value * (coefficients[term] ?? 0), 0));
