@@ -8,6 +8,7 @@ import { topicsOf } from '../topics/stanceRules.ts';
 import { featuresOf } from './features.ts';
 import { type Gist, gistOf, mergeGists } from './gist.ts';
 import { type Subject, subjectOf } from './labels.ts';
+import { ruledOutBy } from './ruledOut.ts';
 import { castVotes, type Votes } from './votes.ts';
 
 /** A statement that may carry a signal or settle a topic. */
@@ -55,8 +56,7 @@ export function findCandidates(deal: Deal): Candidate[] {
           ? [...cuedBy(own, possible), ...(isAnswering ? raised : []), ...(isMessage(statement) ? UNCUED_IN_MESSAGES : [])]
           : []
       );
-      // A written address is judged by its host, which only the rule knows.
-      if (statement.turn.names('webAddress')) subjects.delete('external_link');
+      for (const code of ruledOutBy(statement.turn, answer)) subjects.delete(code);
       const votes = votesOn(statement);
       for (const label of votes.keys()) subjects.add(subjectOf(label));
       if (!subjects.size) return [];

@@ -36,23 +36,29 @@ function readingOf(code: SaidCode, { votes }: Candidate, scoreOf: Scores): Score
   return { topic: TOPIC_DENIED_BY[`${code}/${reading.variant}`], ...reading, score };
 }
 
+function stanceOf(topic: Topic, { statement, votes }: Candidate, signals: Judgement['signals'], scoreOf: Scores): ScoredStance {
+  const ruleDenies = votes.has(`${topic}=denied`);
+  // The classifier cannot read dates, so it may drop a rule's denial and never turn it into a claim.
+  const claimed = ruleDenies ? -Infinity : scoreOf(`${topic}=claimed`);
+  let denied = scoreOf(`${topic}=denied`);
+  // "Ni CT ni carte grise" is one signal and two denials.
+  if (ruleDenies && signals.has('missing_papers')) denied = scoreOf('missing_papers');
+  if (topic === 'working_order') {
+    const isLateAdmission = ruleDenies && isMessage(statement) && signals.get('defect')?.variant !== 'minor';
+    denied = !signals.has('defect') ? -Infinity : isLateAdmission ? scoreOf('defect') : denied;
+  }
+  const state = claimed > denied ? 'claimed' : 'denied';
+  return { state, score: Math.max(claimed, denied), isBacked: votes.has(`${topic}=${state}`) };
+}
+
 function judgeCandidate(candidate: Candidate): Judgement {
-  const { statement, subjects, votes, features } = candidate;
+  const { statement, subjects, features } = candidate;
   const scoreOf = model.score(features);
   const codes = SAID_CODES.filter(code => subjects.has(code) && scoreOf(code) > 0);
   const signals = new Map(codes.map(code => [code, readingOf(code, candidate, scoreOf)]));
 
-  const topics = new Map<Topic, ScoredStance>();
-  for (const topic of TOPICS.filter(topic => subjects.has(topic))) {
-    // The classifier cannot read dates, so it may drop a rule's denial and never turn it into a claim.
-    const claimed = votes.has(`${topic}=denied`) ? -Infinity : scoreOf(`${topic}=claimed`);
-    // "Ni CT ni carte grise" is one signal and two denials.
-    const lacksPaper = votes.has(`${topic}=denied`) && signals.has('missing_papers');
-    const denied = scoreOf(lacksPaper ? 'missing_papers' : `${topic}=denied`);
-    const state = claimed > denied ? 'claimed' : 'denied';
-    const score = Math.max(claimed, denied);
-    if (score > 0) topics.set(topic, { state, score, isBacked: votes.has(`${topic}=${state}`) });
-  }
+  const stances = TOPICS.filter(topic => subjects.has(topic)).map(topic => [topic, stanceOf(topic, candidate, signals, scoreOf)] as const);
+  const topics = new Map(stances.filter(([, { score }]) => score > 0));
   for (const [code, { variant, score }] of signals) {
     const topic = TOPIC_DENIED_BY[`${code}/${variant}`];
     if (topic) topics.set(topic, { state: 'denied', score, isBacked: true });

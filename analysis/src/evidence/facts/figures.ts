@@ -1,3 +1,4 @@
+import type { AdFields } from '../../types/ad.ts';
 import { type Statement, wordingOf } from '../parsing/statement.ts';
 
 const EUROS = /(\d[\d.]*) (?:€|e|eur|euros?|balles)(?: |$)|€ (\d[\d.]*)/;
@@ -9,6 +10,11 @@ const LOWEST_HEALTH_PERCENT = 40;
 export function amountIn(statement: Statement): number | undefined {
   const [, before, after] = EUROS.exec(wordingOf(statement)) ?? [];
   return Math.round(Number(before ?? after) * 100) || undefined;
+}
+
+/** A sum far below the asked price, which a seller who names a way to send it wants in advance. */
+export function isPartOfPrice(statement: Statement, { askedPriceCents }: AdFields): boolean {
+  return (amountIn(statement) ?? Infinity) <= (askedPriceCents ?? 0) / 2;
 }
 
 export function batteryPercentIn(statement: Statement): number | undefined {

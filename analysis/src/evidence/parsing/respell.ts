@@ -6,6 +6,8 @@ const ENGLISH_ENDINGS: Record<string, string> = { t: 'not', m: 'am', ll: 'will',
 const ENGLISH_STUMPS: Record<string, string> = { ca: 'can', wo: 'will', ai: 'is' };
 /** "lecran", "dorigine", "jvais", "menvoyer". Short remainders would split real words. */
 const LOST_APOSTROPHE = /^(?:([ld]|qu)([aeiouh].{3,})|(j)(.{4,})|([smnt])([aeiou].{5,}))$/;
+const MASKS: Record<string, string> = { 0: 'o', 1: 'i', 3: 'e', 4: 'a', '@': 'a' };
+const MASKED_WORD = /\b(?=[a-z]{1,12}[0134@][a-z])[a-z0134@]{3,15}[a-z]\b/g;
 const SHORTEST_BY_EAR = 5;
 const TYPO_LENGTHS = { min: 6, max: 16 };
 
@@ -59,4 +61,12 @@ export function respell(word: string): string[] {
   const standard = standardWords.get(word);
   if (standard) return standard;
   return realWords.has(stemOf(word)) ? [word] : (restoreApostrophe(word) ?? [correctSlip(word)]);
+}
+
+/** "C0ntrefaç0n" and "p@ypal" are spelt to get past the sites' filters. The text keeps its length. */
+export function unmask(folded: string): string {
+  return folded.replace(MASKED_WORD, typed => {
+    const word = typed.replace(/[\d@]/g, sign => MASKS[sign] ?? sign);
+    return realWords.has(stemOf(word)) ? word : typed;
+  });
 }

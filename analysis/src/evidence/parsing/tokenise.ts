@@ -1,5 +1,5 @@
 import { fold } from '../../text/fold.ts';
-import { respell } from './respell.ts';
+import { respell, unmask } from './respell.ts';
 import type { Token } from './tokens.ts';
 import { stemOf } from './words.ts';
 
@@ -41,7 +41,7 @@ function readShape(shape: Shape, typed: string): { word: string; stem: string }[
 /** Brackets, dashes, hashes and emoji all get the stem of a comma. */
 export function tokenise(text: string): Token[] {
   const tokens: Token[] = [];
-  for (const match of fold(text).matchAll(ANY_SHAPE)) {
+  for (const match of unmask(fold(text)).matchAll(ANY_SHAPE)) {
     const [typed] = match;
     const shape = SHAPE_NAMES[match.indexOf(typed, 1) - 1] ?? 'mark';
     for (const { word, stem } of readShape(shape, typed)) {

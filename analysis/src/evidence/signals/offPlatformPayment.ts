@@ -1,5 +1,6 @@
 import { UNPROTECTED_MEANS } from '../../knowledge/language/lexicon.ts';
 import type { Deal } from '../deal.ts';
+import { isPartOfPrice } from '../facts/figures.ts';
 import { isMessage, type Statement } from '../parsing/statement.ts';
 import { demandRule, type Reading } from './rule.ts';
 
@@ -27,7 +28,7 @@ function isFaceToFace({ clause, sentence, turn, isEcho }: Statement): boolean {
   return (isEcho ? turn : sentence).says('inPerson') && !sentence.says('deposit', 'beforeSeeing', 'toReserve', 'shipping', 'balance');
 }
 
-function isRemote(statement: Statement, { buyingMethod, seller }: Deal): boolean {
+function isRemote(statement: Statement, { buyingMethod, seller, ad }: Deal): boolean {
   const { clause, sentence, turn } = statement;
   if (clause.says('friendsAndFamily', 'prepaid', 'crypto', 'moneyOrder')) return true;
   if (sentence.says('deposit', 'fee', 'beforeSeeing', 'beforehand', 'toReserve', 'shipping', 'bypass', 'payAgain')) return true;
@@ -36,7 +37,10 @@ function isRemote(statement: Statement, { buyingMethod, seller }: Deal): boolean
   if (buyingMethod === 'delivery') return true;
   return (
     isMessage(statement) &&
-    (seller.says('deposit', 'cannotMeet', 'intermediary') || turn.says('shipping', 'beforeSeeing') || clause.says('atOnce'))
+    (seller.says('deposit', 'cannotMeet', 'intermediary') ||
+      turn.says('shipping', 'beforeSeeing') ||
+      clause.says('atOnce') ||
+      isPartOfPrice(statement, ad))
   );
 }
 

@@ -97,7 +97,8 @@ export const DEALINGS = {
     jusqu a|au|en #|lundi|mardi|mercredi|jeudi|vendredi|samedi|dimanche|demain, until|till monday|tuesday|wednesday|thursday|friday|saturday|sunday|tomorrow`,
   atOnce: `
     tout de suite, de suite, immediat*, maintenant, sur le champ, sans tarder|attendre|delai, au plus vite, vite, rapidement, urgemment, de urgence, ce soir, aujourd,
-    now, right|straight away, immediately, asap, at once, quick*, fast, today, tonight`,
+    now, right|straight away, immediately, asap, at once, quick*, fast, today, tonight,
+    des a present, a le instant`,
   deadline: `
     ici .. minute|heure,
     dans le heure, dans la minute|journee|demi_heure|soiree, dans|sous|avez|as|ici|laisse|donne|reste|que|valable les? #|dix|cinq|quinze|vingt|trente|deux|une min|minute|mn|h|heure, avant|ici|jusqu ce? soir|minuit|midi|demain, avant|jusqu # h|heure, quart de heure, within|next|have|in|got .. minutes|mins|hour, by|before|until midnight|noon|tonight|#,
@@ -120,7 +121,8 @@ export const DEALINGS = {
     pas le temps de attendre|reflechir|hesiter, je attends .. paiement|virement|argent .. la|maintenant, vous attendez quoi, premier|=1_er qui paye|paie|vire|verse|envoie|regle|fait, premier a payer|verser|regler|envoyer,
     hurry, act fast|now|quickly, now or never, last chance, be quick, clock is ticking, time is running, first to pay|send, first one|person to|who pay*|send*, whoever pays|sends,
     i will not wait,
-    tout de suite ou jamais, oui ou .. non .. tout_de_suite|maintenant, payez|paye|prends|achete oui ou non, stop stalling, this instant`,
+    tout de suite ou jamais, oui ou .. non .. tout_de_suite|maintenant, payez|paye|prends|achete oui ou non, stop stalling, this instant,
+    est tout de suite ou`,
   rivals: `
     monsieur|dame|couple|client|acheteur|personne|gars|mec|jeune .. attend|insiste|relance|patiente|veut|propose|pret,
     autre|autres|#|plusieurs|deux|trois|quatre|cinq|dix|plein|beaucoup|dizaine acheteur|acquereur|interesse|demande, autre|autres|plusieurs personne, #|deux|trois|quatre personne .. interesse|attend*|derriere|dessus|coup|veulent,
@@ -161,8 +163,8 @@ export const DEALINGS = {
     recevoir|recevrez|recu|recevras|recois|recevez|envoye|sms .. un|le code, chiffres .. recu|recevoir|sms|recevez|recevrez,
     verification|confirmation|security|sms|digit|time|google_voice|authentication code, otp, =2 fa, code .. sent|receive*|get|got|texted|phone|bank, get|receive|sent|texted .. a code, your pin,
     digits|numbers .. phone|arriv*|text*|sent|pop*, get|receive|text .. digits|numbers`,
-  password:
-    'votre|ton|vos|tes mot_de_passe|mdp|identifiant|code_de_acces|codes_de_connexion|acces, votre|ton .. et mot_de_passe|mdp, your .. password|login|credentials',
+  password: `votre|ton|vos|tes mot_de_passe|mdp|identifiant|code_de_acces|codes_de_connexion|acces, votre|ton .. et mot_de_passe|mdp, your .. password|login|credentials,
+    mot_de_passe|mdp|identifiant de votre|ton compte|banque|messagerie, password for|to your`,
   identityPaper: `
     piece|carte|papier|justificatif|document de? identite, cni, passeport, titre de sejour, votre|ton|du permis, carte vitale, bulletin|fiche de salaire|paie|paye, avis de impo*, justificatif de domicile,
     numero de secu*, releve de compte|bancaire, selfie, your|photo id, id card, passport, driving|driver licence|license, payslip, pay slip, proof of address|identity, bank statement, utility bill`,
@@ -174,5 +176,6 @@ export const DEALINGS = {
     i will|can add|upload|take|get|put|film,
     code de cession,
     je les ajoute|rajoute|mets,
-    i have just? added|uploaded|sent, je viens de .. ajouter|rajouter|envoyer, je ai ajoute|rajoute`,
+    i have just? added|uploaded|sent, je viens de .. ajouter|rajouter|envoyer, je ai ajoute|rajoute,
+    ajoute a le annonce`,
 };

@@ -31,7 +31,8 @@ export const DEFECTS = {
     no_longer|stopped heat*, mind of its own, gone quiet|silent|dark, puddle, only .. plugged in, few tries|goes|attempts, hit and|or miss, kaput,
     out of order|action, trips .. fuse|breaker|electric*, not =lock,
     grincement|sifflement|cliquetis a|au|dans|en, remets|remettre|rajoute|rajouter|complete .. huile|refroidissement .. tous|chaque|souvent|regulierement, keeps rebooting, loses power, aiguille|temperature .. dans le rouge,
-    joint culasse, probleme|souci moteur|boite|embrayage|turbo|injecteur|electrique|electronique|demarrage|mecanique, not get below|cold|hot|warm`,
+    joint culasse, probleme|souci moteur|boite|embrayage|turbo|injecteur|electrique|electronique|demarrage|mecanique, not get below|cold|hot|warm,
+    avance|avancent plus`,
   /** A behaviour that is a fault when it comes and goes, or has to be lived with. */
   symptom: `
     clignote, =saute|=sautent, accroche,
@@ -159,7 +160,8 @@ export const DEFECTS = {
     gwo, fait bien du froid, fait son boulot|travail|job,
     fait bien le froid, boutons|touches|commandes repondent,
     joue parfaitement|tres_bien|juste,
-    fonctionnement irreprochable, fait parfaitement son travail|boulot, quart de tour, part|demarre du premier coup`,
+    fonctionnement irreprochable, fait parfaitement son travail|boulot, quart de tour, part|demarre du premier coup,
+    prints .. without any? trouble|problem|issue`,
   agreement: `ca marche pour, ok|oui|accord ca marche, ca roule, works for me, that works, am working, working away|abroad|offshore|on|from|in, un|du|au|le|bon marche, marche arriere|pied|avant,
     marche en wifi, transfer|revolut|cash .. works,
     fait tourner`,

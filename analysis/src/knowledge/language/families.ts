@@ -37,7 +37,7 @@ export const WORD_FAMILIES = {
 
   // Time
   soon: `maintenant immediat* vite rapide* urgen* aussitot illico direct tarder depech* grouill* magne presse soir minuit midi aujourd
-    now immediately quick* fast asap hurry tonight today midnight noon instantly instant foncez tergivers* hesit*`,
+    now immediately quick* fast asap hurry tonight today midnight noon instantly foncez tergivers* hesit*`,
   shortSpan: 'minute min mn heure h seconde quart demi delai chrono minutes mins hour seconds deadline timer countdown',
   longSpan: 'semaine mois an ans annee hiver saison longtemps week month year ages',
   later: `demain lundi mardi mercredi jeudi vendredi samedi dimanche weekend tard prochain* tranquill* reflech*
@@ -51,7 +51,7 @@ export const WORD_FAMILIES = {
   otherwise: 'sinon faute autrement defaut otherwise or else unless',
 
   // Money and its routes
-  paying: `paye paie paiement payiez paierez regl* vers verse versement virez vire virer avance acquitt* deposer credit* debit* rembours* financ*
+  paying: `paye paie paiement payiez paierez regl* verse versement virez vire virer avance acquitt* deposer credit* debit* rembours* financ*
     pay pays paid paying payment settle* wire refund* cover`,
   money:
     '€ eur euro balles £ $ argent somme montant fonds sous billet* prix moitie tiers % totalite money amount sum funds quid half price total',

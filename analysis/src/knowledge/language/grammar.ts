@@ -36,7 +36,7 @@ export const GRAMMAR = {
     ai|a|avons|est|sont|suis plus, plus sous|aucun|aucune, perdu|egare|jete|paume le|la|les|ma|mon|mes|sa|son,
     refuse tout|le|la|les|de, impossible de, inutile de, evite le|la|les,
     no, not, never, without, nothing, none, neither, nor, free of|from, unable to, refuse to, lost|misplaced|binned the|my,
-    plus de|aucun|aucune ct|controle|fuite|tache|odeur|moisissure|bruit|vibration|rouille|drift|voyant|panne|souci|probleme|carte_grise|facture, rien a voir, peur de, craignais, risque*, eviter,
+    plus de|aucun|aucune ct|controle|fuite|tache|odeur|moisissure|bruit|vibration|rouille|drift|voyant|panne|souci|probleme|carte_grise|facture|ticket|chargeur|boite, rien a voir, peur de, craignais, risque*, eviter,
     sin, ningun, ninguna, senza, nessun, nessuna, ohne, kein, keine`,
   /** Negates what stands before it. */
   lateNegator: `
@@ -47,7 +47,8 @@ export const GRAMMAR = {
     : non|aucun|aucune|no|none, ce est non, hors de question, pas question,
     lost, =missing, long gone, is|are gone, not included|supplied|available|accepted|possible|needed|required|allowed|necessary,
     not an option, out of the question, do not have it|one|them,
-    non desole|par_contre`,
+    non desole|par_contre,
+    sans succes`,
   /** Verbs that speech negates with "pas" alone. */
   spokenVerb: `
     marche, fonctionne, roule, demarre, tourne, fuit, manque, drift, refuse, bloque, rouille, patine, fume, gresille, bug, rame,
@@ -101,7 +102,8 @@ export const GRAMMAR = {
     fake|faux|fausse back|front|side? pocket|poche|tiroir|tan|numero|adresse,
     pare brise haut|teinte|chauffant|reglable|fume|neuf, brise vue|soleil|vent,
     manches|cote|dos fendu sur|de_aisance, manches =fendues, depechez|depeche vous|toi pas, vrai marbre|bois|or|diamant|cuir|fourrure|plante,
-    ecaille de tortue|poisson, brise bise|jet|beton|vitre, stained|blown glass, hole punch, gage de qualite, snap on, poche factice, carte sim prepaye, dummy proof, trou du milieu|memoire, prix a jour`,
+    ecaille de tortue|poisson, brise bise|jet|beton|vitre, stained|blown glass, hole punch, gage de qualite, snap on, poche factice, carte sim prepaye, dummy proof, trou du milieu|memoire, prix a jour,
+    =controle parental|qualite|vocal|tactile|de_securite|de_traction|de_pression|de_stabilite|de_vitesse|du_volume|a_distance, je|on|voyant|panneau de? =controle`,
   /** The seller warns against something, or turns it away. */
   warning: `
     reponds pas aux demandes|propositions|offres,

@@ -14,7 +14,8 @@ export const LEGITIMACY = {
     un|une|des|du|est|sont faux|fausse, copie aaa|conforme|parfaite|chinoise|haut|de_qualite|identique|exacte, est|sont|belle|bonne|excellente|super|ce|simple copie, =1 : =1, qualite|grade|quality|copy aaa, qualite|quality miroir|mirror|master,
     mirror|master quality|copy, is|are|good|great|quality|perfect|exact copy|copies|clone|rep, un|une clone|repro|reproduction|rep, cartouche repro, unauthori* authentic, ${NOT} officiel|officielle|official|licensed, unofficial,
     tier|grade|quality|good|is|are =rep,
-    pas =le|=la|=les|=de vrai|original|originaux|authentique, est une inspiration, un|une proxy, contref, pas celui|celle|ceux de la maison|marque`,
+    pas =le|=la|=les|=de vrai|original|originaux|authentique, est une inspiration, un|une proxy, contref, pas celui|celle|ceux de la maison|marque,
+    pas ${BRANDS}|sony|apple|nintendo officiel|officielle|original`,
   /** These point to a fake only when the item is of a kind that is faked. */
   replica: 'replique, replica, repliqua, replik',
   fromFakesMarket: `fournisseur|arrivage|import|vient|viennent|ramene|rapporte .. turquie|chine|thailande|dubai|istanbul|bangkok, marche|souk|bazar .. turquie|marrakech|vintimille|istanbul|bangkok|bali|thailande, vendeur .. plage|sauvette`,
@@ -60,14 +61,16 @@ export const LEGITIMACY = {
     connais|souviens|rappelle pas|plus, impossible|arrive_pas|peux_pas|pas_pu|pas_reussi .. enlever|retirer|supprimer|deconnecter|desactiver|debloquer, a debloquer|deverrouiller, faire sauter|debloquer, contourn*, bypass*,
     lock, locked, linked, tied, still signed|logged|on, asks|asking|wants for, forgot*, previous|old|last ${OWNER}, not remember|remove, stuck on,
     bound, registered|paired to .. else|previous|old, someone else,
-    compte .. dessus`,
+    compte .. dessus,
+    their passcode|apple_id|account`,
   lockedOut: `
     personne .. connait|a|sait|souvient .. mot_de_passe|mdp|code, connait|connais|connaissons|retrouve pas|plus le? mot_de_passe|mdp,
     bloque|verrouille .. activation|ecran_bonjour|ecran_hello|code|proprietaire, code .. oublie|inconnu, oublie le code, connais|ai pas|plus le code, iphone|ipad indisponible|desactive,
     activation lock*, locked to owner, forgot* the pin|code|passcode, not know the pin|code|passcode,
     nobody|no_one knows .. password|passcode,
     mode perdu, iphone|ipad a ete perdu, lost mode, schema|code .. connais|connai pas,
-    code|mot_de_passe de administrateur|admin .. societe|entreprise, affiche un cadenas`,
+    code|mot_de_passe de administrateur|admin .. societe|entreprise, affiche un cadenas,
+    mac|telephone a ete perdu, un cadenas .. message|code|compte`,
   released: `
     sorti, desinscrit, desenrole,
     retire, supprime, deconnecte, deconnecterai, dissocie, desactive, efface, enleve, libre, vierge, clean, propre, ok, delie, desassocie, dejumele, debloque, deverrouille,

@@ -93,7 +93,8 @@ export const PAYMENT = {
     customs|insurance|release|handling|admin|transport|=courier|clearance|refundable|moving|storage fee|charge|cost, cover|pay .. fuel|petrol|movers|transport|=courier,
     redelivery|extra|small fee|charge, surcharge,
     ouverture du? dossier, cotisation, assurance de # €,
-    participe|participation .. diesel|gasoil|gazole|essence|carburant|peage|trajet`,
+    participe|participation .. diesel|gasoil|gazole|essence|carburant|peage|trajet,
+    frais de rendez|rdv|visite`,
   beforeSeeing: `
     avant .. ${SEEING}, avant que .. ${SEEING}, sans le|la? avoir vu, puis|ensuite|apres|et .. donne|envoie|communique .. adresse, adresse .. apres|reception|une_fois,
     before .. view*|come|coming|visit*|see|seeing|meet*|collect*|pickup|pick|drive|address, sight unseen, then .. the address, address .. once|after,
@@ -118,7 +119,8 @@ export const PAYMENT = {
     quand|lorsque .. venez|viendrez|viens|passez|passes|serez|voit|verra|recuperez|aurez_vu|aurez_teste, en venant, chez moi, a la maison, a votre|ton arrivee, contre remise, a la banque, au guichet,
     in person, face to face, on|at|upon collection|pickup|pick_up|handover|the_day|the_spot|arrival|the_door|viewing, when you|we .. come|collect|pick|meet|here|arrive|see|seen|happy,
     after|once .. seen|tried|tested|test|checked|happy|inspected, in front of, together, at my place|house|flat|home, in hand, when i hand,
-    dans mon|notre salon|cuisine|garage, cote a cote, en face de, le|la|les as|avez|auras|aurez .. en|dans main, au moment ou, quand|lorsque .. essaye|teste|vu|verifie|recupere, after|once .. look|tried, =here once|when`,
+    dans mon|notre salon|cuisine|garage, cote a cote, en face de, le|la|les as|avez|auras|aurez .. en|dans main, au moment ou, quand|lorsque .. essaye|teste|vu|verifie|recupere, after|once .. look|tried, =here once|when,
+    while you are here`,
   confirmReceipt: `
     valide|confirme|accuse .. reception|livraison, clique|appuie|appuyez|mets|mettez|mettre|valide|faire|faites|coche .. tout_est_ok|tout_est_bon|colis_recu|article_recu|bien_recu,
     liberer|debloquer fonds|argent|paiement, confirm .. receipt|delivery|received, mark .. received|delivered, press|click|tap|hit .. everything_is_ok, release funds|money|payment,

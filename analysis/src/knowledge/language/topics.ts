@@ -12,7 +12,8 @@ export const TOPIC_WORDS = {
   purchaseInvoice: `facture de? achat, purchase invoice|receipt,
     celle de achat`,
   invoices: `=factures|=facture|=invoices|=receipts|=bills`,
-  warranty: `=garantie|=garanties, =garanti|=garantis, couvert jusqu|par_le_fabricant|par_le_constructeur, the guarantee, sous garanti, apple care, applecare, warranty, under|year|month|manufacturer guarantee, guaranteed until|for, garantia, garanzia`,
+  warranty: `=garantie|=garanties, =garanti|=garantis, couvert jusqu|par_le_fabricant|par_le_constructeur, the guarantee, sous garanti, apple care, applecare, warranty, under|year|month|manufacturer guarantee, guaranteed until|for, garantia, garanzia,
+    covered until`,
   /** "Garanti" as a promise, with no warranty behind it. */
   vouches: `garanti .. authentique|origine|original|sans|authenticite, effet|succes|confort|qualite garanti`,
   expired: `
@@ -47,7 +48,8 @@ export const TOPIC_WORDS = {
   healthy: `
     bon, bonne, neuf, neuve, excellent, parfait, parfaitement, impeccable, impec, nickel, top, super, ok, tient, tiennent, dure, change, remplace, recent, saine, # h|heure|km|jour|min|minute|cycle|semaine|hours|hrs|days|miles, journee,
     good, great, new, fine, healthy, strong, holds, lasts, runs, replaced, perfect, all day, nueva, nuova,
-    pleine forme, passed, bonne sante`,
+    pleine forme, passed, bonne sante,
+    still does`,
   weak: `
     a baisse|diminue|chute,
     eteint|coupe .. debranche, faut .. laisser branche,
@@ -70,7 +72,7 @@ export const TOPIC_WORDS = {
     suivi complet|limpide|regulier, pas|sans|aucun|full suivi, classeur de entretien|factures, garage bills|invoices, service paperwork,
     suivi .. a jour, suivi audi|bmw|mercedes|peugeot|renault|citroen|toyota|volkswagen|vw|ford|honda|yamaha`,
   inspection: `ct, controle technique|tech, dernier|le|au controle, contre visite, mot until|till|expired|ran|passed|failed|valid|due, no|new|the|fresh|long|valid|an|months|and|its|full|last|clean =mot, technical inspection, roadworth*, itv,
-    sans|pas controle`,
+    =controle`,
   failed: `
     refuse, recale, defavorable, rate, pas passe|fait|bon|ok|refait, passe|passera|ferai|fais|refais|repasse|repasserai|passerai|referai pas, a faire|refaire|passer|repasser|prevoir, a votre|ta charge, charge de le? acheteur, a vos|tes frais, vous le? ferez|passerez, a vous de, avec|en|sous|une contre visite, defaillance majeure|critique,
     failed, fail, not pass|done, is due, needs .. doing|new|one|retest, up to you, buyer to|will, you will need|have,
@@ -118,7 +120,7 @@ export const TOPIC_WORDS = {
   timingBelt: 'distribution, courroie, cambelt, cam|timing|wet belt|chain, the belt, moteur a chaine',
   timingChain: `moteur|distribution a|par chaine, est une chaine, chaine de distribution, timing chain, chain driven`,
   done: 'fait, refait, change, remplace, neuf, neuve, ok, recent, effectue, a jour, chaine, a|en #, done, changed, replaced, new, chain, at|in #',
-  due: `a faire|refaire|=changer|prevoir|=remplacer, prevoir, de origine, faudra, pas|non|jamais .. fait|change|remplace|touche, depasse, due, overdue, original, needs, not|never .. done|changed|replaced`,
+  due: `a faire|refaire|=changer|prevoir|=remplacer, prevoir, de origine, faudra, pas|non|jamais .. fait|refait|change|remplace|touche, depasse, due, overdue, original, needs, not|never .. done|changed|replaced`,
   dimension: `
     # me|metre de? long|large|haut,
     # cm|mm|centimetre|inches, # x|×|* #, # me # x|de|sur, dimension|mesure|mensuration|longueur|largeur|hauteur|profondeur|diametre|epaule|aisselle|entrejambe|semelle_interieure|tour_de|a_plat .. #,

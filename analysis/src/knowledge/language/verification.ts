@@ -10,7 +10,8 @@ export const VERIFICATION = {
     look it over, look under,
     film, open the box,
     demarrerez, essaierez, testerez, verifierez, unpack*, inspecting, on a ramp`,
-  visit: `=visite|=visites|=visiter, venir|passer .. voir, le|la|les voir avant, viewing, come and|to? see|look|view, see it first|before|in_person`,
+  visit: `=visite|=visites|=visiter, venir|passer .. voir, le|la|les voir avant, viewing, come and|to? see|look|view, see it first|before|in_person,
+    =visits`,
   picture: `photo, video, visio, facetime, capture, cliche, gros plan, picture, pic, pics, screenshot, close up,
     photographier`,
   inThePicture: `sur la|les|votre|vos|une #? e|eme? photo|video, photo #, derniere|premiere|deuxieme|troisieme photo, in|on the|your? photo|picture|pic`,
@@ -37,7 +38,8 @@ export const VERIFICATION = {
     why do you need|want, what for`,
   /** Refuses a check with no need of a question before it. */
   flatRefusal: `en fais|ferai|envoie|enverrai|prends|prendrai pas de? autre|plus|davantage, le|la|les allume|allumerai|branche|brancherai|rebranche|demarre|demarrerai|ouvre|ouvrirai|deballe|deballerai|teste|essaie|sors pas, personne .. essaie|teste|conduit|touche, payez|paye|payer .. avant .. tester|essayer|ouvrir|verifier|allumer, sans ouvrir|regarder, nobody|no_one .. tests|drives|rides|opens, box stays closed|sealed,
-    testerez|essaierez|verifierez|demarrerez|ouvrirez|testeras .. chez_vous|chez_toi|apres_avoir_paye|une_fois_achete|apres_paiement, le|la|les allumera|branchera|demarrera|ouvrira|testera pas, fais entrer personne`,
+    testerez|essaierez|verifierez|demarrerez|ouvrirez|testeras .. chez_vous|chez_toi|apres_avoir_paye|une_fois_achete|apres_paiement, le|la|les allumera|branchera|demarrera|ouvrira|testera pas, fais entrer personne,
+    =ouvrez chez vous`,
   cancelsSale: `annule .. vente|commande, je annule, vends pas|plus, pas de vente, i .. cancel, no sale|deal, deal is off`,
   notOwned: `
     ai .. jamais eu|eue,
