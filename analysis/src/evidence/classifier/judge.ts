@@ -1,7 +1,7 @@
 import weights from '../../knowledge/language/weights.json' with { type: 'json' };
 import { type SaidCode, SIGNAL_VARIANTS, type SignalCode, type SignalVariant, type Topic, TOPICS } from '../../types/evidence.ts';
 import type { Deal } from '../deal.ts';
-import type { Statement } from '../parsing/statement.ts';
+import { isMessage, type Statement } from '../parsing/statement.ts';
 import type { Reading } from '../signals/rule.ts';
 import { type Candidate, findCandidates } from './candidates.ts';
 import { SAID_CODES, TOPIC_DENIED_BY } from './labels.ts';
