@@ -15,6 +15,7 @@ const shown = (kind, facts = {}) => ({
 describe('firmness', () => {
   test.each([
     ['Virement uniquement, envoi dès réception', true],
+    ['Je peux payer par le site ? -> il bugue chez moi, fais-moi un virement et je poste ce soir', true],
     ["Je préfère un virement avant l'envoi, sinon le paiement sécurisé leboncoin", false],
   ])('%s', (script, firm) => {
     expect(evidenceOf(script, { buyingMethod: 'delivery' }).signals).toMatchObject([

@@ -10,12 +10,12 @@ import type { Label } from './labels.ts';
 export type Votes = Map<Label, Reading<SignalCode> | null>;
 
 export function castVotes(deal: Deal): (statement: Statement) => Votes {
-  const readings = codesOf(deal).map(code => ({ code, byStatement: SIGNAL_RULES[code]?.(deal) }));
+  const readings = codesOf(deal).map(code => ({ code, byStatement: SIGNAL_RULES[code](deal) }));
   const topics = topicsOf(deal);
   return statement => {
     const votes: Votes = new Map();
     for (const { code, byStatement } of readings) {
-      const reading = byStatement?.get(statement);
+      const reading = byStatement.get(statement);
       if (reading) votes.set(code, reading);
     }
     for (const topic of isAssertion(statement) ? topics : []) {

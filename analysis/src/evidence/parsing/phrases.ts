@@ -7,6 +7,7 @@ import { stemOf, wordSet } from './words.ts';
 interface Choices {
   next: Map<string, Choices>;
   prefixes: string[];
+  hasExact: boolean;
   ends: boolean;
 }
 
@@ -29,7 +30,7 @@ const GAP_TOKENS = 8;
 const FILLER_TOKENS = 4;
 const INDEX_LETTERS = 4;
 
-const noChoices = (): Choices => ({ next: new Map(), prefixes: [], ends: false });
+const noChoices = (): Choices => ({ next: new Map(), prefixes: [], hasExact: false, ends: false });
 const choicesBySpelling = new Map<string, Choices>();
 
 /** Every whole word of the lexicon. */
@@ -47,6 +48,7 @@ function compileChoices(spelling: string): Choices {
       const child = node.next.get(key) ?? noChoices();
       if (isPrefix) node.prefixes.push(word.slice(0, -1));
       else vocabulary.add(isExact ? word.slice(1) : word);
+      node.hasExact ||= isExact;
       node.next.set(key, child);
       node = child;
     }
@@ -92,7 +94,8 @@ function endOfChoice(node: Choices | undefined, tokens: Token[], at: number): nu
   for (const prefix of node.prefixes) {
     if (token.word.startsWith(prefix)) end = Math.max(end, endOfChoice(node.next.get(`${prefix}*`), tokens, at + 1));
   }
-  return Math.max(end, endOfChoice(node.next.get(token.stem), tokens, at + 1), endOfChoice(node.next.get(token.exact), tokens, at + 1));
+  if (node.hasExact) end = Math.max(end, endOfChoice(node.next.get(token.exact), tokens, at + 1));
+  return Math.max(end, endOfChoice(node.next.get(token.stem), tokens, at + 1));
 }
 
 function endOfSlots(slots: Slot[], position: number, tokens: Token[], from: number): number {
@@ -120,6 +123,7 @@ export function findPhrases(tokens: Token[]): Match[] {
     for (const key of [token.stem, token.exact, prefixKey(token.word)]) {
       for (const { concept, slots } of phrasesByFirstWord.get(key) ?? []) {
         const to = endOfSlots(slots, 0, tokens, from);
+        if (to < 0) continue;
         const previous = latest.get(concept);
         if (to <= (previous?.to ?? 0)) continue;
         if (previous?.from === from) previous.to = to;

@@ -126,6 +126,7 @@ const SIGNS = [
     FASHION,
     `
     C'est une très belle copie
+    ad: C0ntrefaç0n de qualité
     ad: Pas un vrai mais très bien fait
     ad: Sac non authentique
     C'est un original ? -> A ce prix vous vous doutez bien
@@ -200,6 +201,9 @@ const SIGNS = [
     ad: Modèle 256 Go >> En fait c'est un 128 Go
     ad: Batterie 95 % >> La batterie ? -> 79%
     ad: Avec facture >> Je n'ai pas la facture
+    ad: Télé 65 pouces >> Sur l'étiquette c'est écrit 55 pouces
+    ad: 3 000 déclenchements >> Il affiche 148 212 déclenchements
+    ad: Fonctionne parfaitement >> En fait il ne s'allume plus
     ad: Aucune rayure >> Il y a une grosse rayure au dos
     ad: Neuf jamais servi >> Je l'ai utilisé six mois
     ad: Vendu avec chargeur >> Je n'ai plus le chargeur

@@ -7,8 +7,8 @@ const LOCKS = { blacklisted: 'blacklist', banned: 'ban', managed: 'managed', loc
 /** The device works today, and its real owner can have it blocked. */
 const BAD_TITLES = { found: 'found', unpaid: 'unpaid' } as const;
 
-function isTiedToAccount({ clause, sentence, asked }: Statement): boolean {
-  if (sentence.names('bypass', 'pay', 'siteAccount')) return false;
+function isTiedToAccount({ clause, before, sentence, asked }: Statement): boolean {
+  if (sentence.names('bypass', 'pay', 'siteAccount') || (before.says('released') && before.names('account'))) return false;
   if (clause.names('account') && clause.denies('released') && !clause.denies('locked')) return true;
   if (clause.denies('credentials') && clause.says('notOwned')) return true;
   return (

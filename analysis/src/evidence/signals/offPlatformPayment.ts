@@ -55,7 +55,10 @@ function readMeans(statement: Statement, deal: Deal): Reading<'off_platform_paym
   if (isPlainPaypal && (turn.says('goodsAndServices') || !turn.says('bypass', 'deposit', 'toReserve', 'beforeSeeing'))) return null;
 
   const hasSafeChoice =
-    !turn.says('bypass') && !clause.says('only') && turn.says('protectedPayment', 'goodsAndServices', 'inPerson', 'cash');
+    !turn.says('bypass') &&
+    !clause.says('only') &&
+    turn.says('choice') &&
+    turn.says('protectedPayment', 'goodsAndServices', 'inPerson', 'cash');
   const isDemanded = isMessage(statement) || turn.says('bypass') || clause.says('only', 'friendsAndFamily', 'prepaid', 'moneyOrder');
   return { variant, firm: (isDemanded && !hasSafeChoice) || sentence.says('deposit', 'beforeSeeing') };
 }

@@ -2,6 +2,7 @@ import type { SaidCode } from '../../types/evidence.ts';
 import { SAID_CODES } from '../classifier/labels.ts';
 import type { Deal } from '../deal.ts';
 import { advancePayment } from './advancePayment.ts';
+import { asksSensitiveData } from './asksSensitiveData.ts';
 import { counterfeit } from './counterfeit.ts';
 import { defect } from './defect.ts';
 import { earlyConfirmation } from './earlyConfirmation.ts';
@@ -17,11 +18,11 @@ import { refusesVerification } from './refusesVerification.ts';
 import type { SignalRule } from './rule.ts';
 import { sellerAway } from './sellerAway.ts';
 
-/** A request for sensitive data has no rule: the classifier alone reads it as well. */
-export const SIGNAL_RULES: { [Code in SaidCode]?: SignalRule<Code> } = {
+export const SIGNAL_RULES: { [Code in SaidCode]: SignalRule<Code> } = {
   off_platform_payment: offPlatformPayment,
   advance_payment: advancePayment,
   external_link: externalLink,
+  asks_sensitive_data: asksSensitiveData,
   early_confirmation: earlyConfirmation,
   off_platform_contact: offPlatformContact,
   seller_away: sellerAway,

@@ -52,6 +52,7 @@ const VEHICLES = `
   registration denied = ad: Carte grise pas à mon nom
   accident_free claimed = ad: N'a jamais eu d'accident
   accident_free claimed = ad: Accident free
+  accident_free claimed = Pour vos questions. Accidentée ? Non.
   accident_free denied = Elle a eu un accrochage en 2022
   timing_belt claimed = ad: Kit distribution neuf
   timing_belt claimed = Et la distri ? -> Faite l'an dernier

@@ -17,7 +17,8 @@ export const DEALINGS = {
     appli|application|messagerie|logo|icone vert|verte, autre messagerie|appli|application, messagerie perso|personnelle, petit fantome,
     whatsapp, what app|se_app, telegram, viber, wechat, snap, snapchat, insta, instagram, discord, skype, tiktok, sur|via|on signal|wa,
     green app, another app,
-    find|message|add me on signal`,
+    find|message|add me on signal,
+    appli .. telephone vert`,
   mailOrText: 'mail, e mail, adresse electronique|perso|personnelle, sms, text me, by|via text, text <phone>, imessage',
   emailAddress: '<email>, arobase, at .. dot com|fr|example|net',
   phoneNumber: `
@@ -79,7 +80,8 @@ export const DEALINGS = {
     can|could|will not .. ${MEET_EN}, unable|not_able|impossible|no_way .. ${MEET_EN}, no ${MEET_EN}, ${MEET_EN} .. not_possible|impossible|not_an_option,
     not .. shake hands, not be around|there|able_to_meet,
     can not come and? see, sans .. nous rencontrer, collection .. not an option,
-    saurais|puis .. presenter|montrer|recevoir|rencontrer`,
+    saurais|puis .. presenter|montrer|recevoir|rencontrer,
+    pickup|collection will not work`,
   intermediary: `
     livre|livrer|livraison|apporte|amene .. camion|agence|societe|plateau, fais|ferai|faire livrer, sera livre|achemine .. domicile|chez,
     transporteur, livreur, coursier, convoyeur, demenageur, chauffeur, transitaire, intermediaire, mandataire, tiers de confiance, sequestre, notaire, huissier, mon|un|notre agent,
@@ -87,7 +89,8 @@ export const DEALINGS = {
     =courier, escrow, carrier, haulier, movers, =transporter, shipper, middleman, third party, my|an|the agent|driver, shipping|delivery|transport|logistics|freight|moving company|agent|service|firm|department,
     handle|arrange .. delivery|shipping|transport, have it delivered|shipped,
     commissionnaire, expediteur, depositaire, une|la agence|societe .. livre|amene|apporte|depose|occupe|charge|remet*, par une agence|societe, holding|relocation|removal|storage service|firm|company, forwarder, freight broker,
-    les =transports`,
+    les =transports,
+    dispatch agent`,
   shipping: `
     envoi, envoye, enverrai, expedi*, livraison, livre, livrera, livrerai, colis, je poste|posterai, achemin*, colissimo, chronopost, mondial relay, point relais, dhl, ups, fedex, gls, dpd, tnt, frais de port, fdp,
     ship, ships, shipp*, post it|them|today|tomorrow, posted, postage, dispatch*, deliver*, parcel, send it|them`,
@@ -102,7 +105,8 @@ export const DEALINGS = {
   deadline: `
     ici .. minute|heure,
     dans le heure, dans la minute|journee|demi_heure|soiree, dans|sous|avez|as|ici|laisse|donne|reste|que|valable les? #|dix|cinq|quinze|vingt|trente|deux|une min|minute|mn|h|heure, avant|ici|jusqu ce? soir|minuit|midi|demain, avant|jusqu # h|heure, quart de heure, within|next|have|in|got .. minutes|mins|hour, by|before|until midnight|noon|tonight|#,
-    you have # min`,
+    you have # min,
+    reste vingt|dix|quinze|cinq minutes`,
   decide: `decide, decision, reponse, repondez, dis|dites .. oui, confirme, valide, achetez, =achete le|la|maintenant|vite, =reservez, commandez, engage, prenez|prends le|la|ou, make up your mind, answer, confirm, commit, buy it|now, order, yes or no, oui ou non`,
   orderToPay: `=payez|=reglez|=versez|=decidez|=validez|=confirmez|=reservez, faut|devez|dois .. payer|regler|verser|decider|valider|virement|paiement, faites|fais|envoyez|effectuez .. virement|paiement|argent|acompte|wero, =paye|=paie maintenant|vite|tout_de_suite, pay|decide now|immediately|right|today, need|must|have_to .. pay|payment|money|decide, send .. money|payment|deposit`,
   ultimatum: `
@@ -138,7 +142,8 @@ export const DEALINGS = {
     envoye, =envoie|=envoies|=envoi, envoyiez, renvoye, renvoie, donne, donniez, communique, transmet*, transfere, fourni*, indique, renseigne, saisi*, entre, rentre, tape, file, passe moi, dites|dis|dire|dicte|lire|lisez|lis|repete|recopie,
     besoin, il me? faut|faudra|faudrait, je demande|veux|attends|exige, merci de, veuillez, joindre, joignez, confirme, partage, faire parvenir|suivre, necessaire, puis je avoir, balance, scanne,
     send, give, need, share, provide, forward, tell, type, read, enter, text, confirm, require*, what is, reply with, pass, upload, can i have|get,
-    would you, could you`,
+    would you, could you,
+    repondez .. avec, vous demandera, =validez vos, remets`,
   relayPoint: `relais, locker, consigne, casier, retirer .. colis, pickup point`,
   bring: `apporte, amene, ramene, munissez, muni, prevoyez, pensez a, venez avec, presente, presentation, bring`,
   sendMe: `envoye|envoie|transmet* moi, me envoye|envoie|transmet*, send me`,
@@ -147,7 +152,8 @@ export const DEALINGS = {
     valide|accepte|approuve .. notification|operation, gentillesse|amabilite de me,
     donne|envoye|envoie|renvoye|renvoie|communique|transmet*|transfere|dites|dis|dicte|lisez|lis|file|passe|indique|recopie|repete|ecris|ecrivez|balance le|la|les? moi, me le|la|les? redonne|retransmet*|passe|partage|retourne|ecrire|copie|faire_suivre|donne|donniez|envoye|envoie|envoyiez|renvoye|renvoie|communiqu*|transmet*|transfere|dire|dis|dites|dicte|lire|lis|lisez|file|indique|recopie|repete|fourni*|confirme, besoin, il me faut|faudra|faudrait, je attends le code, ce est quoi le, quel est, recopie|tape|colle|note|ecris|ecrivez .. ici, send|give|tell|text|forward|read|type|pass .. me|back|here|over, i need, what is the|your, reply with, share, let me know,
     read|copy|paste|pop|drop|put|write|post .. out|here|chat,
-    renvoye|renvoie|recopie|transmet*|repete|dicte|lisez|colle|communique le|les, send it over|back, tell me what, ce est quoi`,
+    renvoye|renvoie|recopie|transmet*|repete|dicte|lisez|colle|communique le|les, send it over|back, tell me what, ce est quoi,
+    repondez .. avec`,
   cardData: `
     coordonnees|informations|donnees de carte,
     chiffres|numeros .. votre|ta carte, face|dos|verso|devant|cote .. votre|ta carte bancaire|bleue, date de validite .. carte|chiffres, chiffres .. dos,
@@ -155,7 +161,8 @@ export const DEALINGS = {
     cryptogramme, cvv, cvc, ccv, =16|seize chiffres|digit, =3|trois chiffres .. dos|derriere|verso, date de expi*, vos|tes coordonnees|informations|infos|identifiants bancaires,
     card number|details|info*, long number, expiry date, security code .. back, digits on the back, ${DOCUMENT_COPY} of your bank|debit|credit? card,
     number|digits|front|back|sides .. your card,
-    votre|ta cb`,
+    votre|ta cb,
+    votre|ta carte bancaire|bleue .. deux_cotes|deux_faces|recto`,
   secretCode: `
     #|six|quatre|huit|cinq|quelques|serie_de|suite_de chiffres .. arrive*|telephone|portable|affich*|apparai*|message|banque|parven*, recevoir|recevrez|recu|recevras|sms|message .. chiffres, code|numero .. va_arriver|vient_de_arriver|se_affiche|parvenir, notification .. banque|bancaire,
     me donne|redonne|communique|envoye|renvoye|transmettre|dire|dicte .. code, donne|communique|envoye|envoie|renvoye|renvoie|dis|dites|file moi .. code,

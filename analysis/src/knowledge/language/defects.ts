@@ -56,7 +56,8 @@ export const DEFECTS = {
     get used to it, live with it, have|need to .. wiggle|jiggle|restart|hold|unplug|press_hard|prop, priced accordingly, not affect .. use|function*`,
   asDesigned: `fin de cycle|cuisson|programme, comme indique|prevu, ce est normal, automatique*, mode eco|veille, pour economiser, is normal, as it should, when finished|done, automatically,
     est la|une securite, par securite, est prevu|voulu, safety feature|cut, by design,
-    comme tous|toutes ces|les, puisque ce est, des que on leve|lache|retire|ouvre, sans bouger|utilisation|activite`,
+    comme tous|toutes ces|les, puisque ce est, des que on leve|lache|retire|ouvre, sans bouger|utilisation|activite,
+    est sa securite, tant que .. verrouille|ferme|enclenche, voyant .. qui rappelle|indique|signale, celui qui rappelle`,
   /** has|with|small|slight|an|one|only issue|problem, issue|problem with */
   hasTrouble: `a|ai|petit|gros|seul|leger|avec|presente|un probleme|souci, probleme|souci de|au|avec|sur`,
   /** A fault in an oven, a virtue in a laptop or an engine. */
@@ -126,11 +127,13 @@ export const DEFECTS = {
     page, couverture, tranche, reliure`,
   /** Things whose damage is not the item's. */
   wrapping: `
-    verre trempe, film, protection de? ecran, protege ecran, vitre|verre de protection, coque de protection, la|sa coque .. offerte|fournie, emballage, carton, blister, boite .. abime|dechire|enfonce, housse, screen protector, protector, tempered glass, packaging, box`,
+    verre trempe, film, protection de? ecran, protege ecran, vitre|verre de protection, coque de protection, la|sa coque .. offerte|fournie, emballage, carton, blister, boite .. abime|dechire|enfonce, housse, screen protector, protector, tempered glass, packaging, box,
+    coque a pris|tout|encaisse`,
   byDesign: `
     fait|vieilli|sali|use en usine, aspect|effet sali|vintage|vieilli,
     est|sont de origine|voulu|volontaire|expres, fait expres, ce est le modele|style|design, fait|font partie du modele|style|charme|design, effet voulu, destroy, deliberate*, intentional*, by design, on purpose, part of the look|design|style|charm, distressed, factory rip*,
-    finition|coupe|effet de origine|usine, decoratif, ajoure, facon vintage|ancien, made|came|come|comes that_way|like_that`,
+    finition|coupe|effet de origine|usine, decoratif, ajoure, facon vintage|ancien, made|came|come|comes that_way|like_that,
+    done at|in the factory`,
   ownCamera: `
     ma camera,
     mon appareil photo .. casse|panne|hs|marche, camera|appareil_photo de mon, my phone? camera`,
@@ -143,7 +146,8 @@ export const DEFECTS = {
     doorbell, buzzer, the lift, not work for me,
     mon|ma|notre wifi|connexion|box|reseau|imprimante, le|la ancien|ancienne|mien|mienne .. panne|lache|casse|hs|mort|rendu, chez le|la|mon|ma voisin, my phone died,
     car|quand|lorsque|que|because|as|when mon|ma|notre|my|our .. panne|mort|lache|rendu|died|broke|packed|failed, car .. casse mon|ma, ayant rendu le ame, old one .. died|broke|packed|failed,
-    le portail, le appli|site a plante|bugue`,
+    le portail, le appli|site a plante|bugue,
+    my pc|car|phone can not`,
   onlyWrapping: `juste|seulement|que|uniquement|est le|la verre_trempe|film|protection|vitre_de_protection|reflet|poussiere, un reflet, only|just the|a screen? protector|reflection,
     une ombre, un cheveu, a shadow`,
   noDamage: `
@@ -161,7 +165,8 @@ export const DEFECTS = {
     fait bien le froid, boutons|touches|commandes repondent,
     joue parfaitement|tres_bien|juste,
     fonctionnement irreprochable, fait parfaitement son travail|boulot, quart de tour, part|demarre du premier coup,
-    prints .. without any? trouble|problem|issue`,
+    prints .. without any? trouble|problem|issue,
+    fait bien son froid, est a le heure`,
   agreement: `ca marche pour, ok|oui|accord ca marche, ca roule, works for me, that works, am working, working away|abroad|offshore|on|from|in, un|du|au|le|bon marche, marche arriere|pied|avant,
     marche en wifi, transfer|revolut|cash .. works,
     fait tourner`,

@@ -23,7 +23,8 @@ export const DESCRIPTION = {
     'premiere main, =1 ere|re|er|e main|proprietaire|proprio, premier|seul|unique|seule|premiere proprietaire|proprio, first|one|single|only|sole|original|=1 owner, owned from|since new',
   owner: `main, proprietaire, proprio, owner`,
   boughtUsed: `achete|rachete|eu|pris .. occasion|seconde_main, bought .. used|second_hand|secondhand,
-    bought it off, chap|guy|lady|bloke i bought, le ancien|precedent proprietaire|proprio, previous owner`,
+    bought it off, chap|guy|lady|bloke i bought, le ancien|precedent proprietaire|proprio, previous owner,
+    proprietaire|proprio de avant`,
   firmPrice:
     'prix ferme|fixe, non|pas negociable, pas de nego*, negocie pas, aucune nego*, firm, fixed price, no offers|haggling|lowball*, non|not negotiable',
   negotiable:

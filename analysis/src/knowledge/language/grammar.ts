@@ -48,7 +48,8 @@ export const GRAMMAR = {
     lost, =missing, long gone, is|are gone, not included|supplied|available|accepted|possible|needed|required|allowed|necessary,
     not an option, out of the question, do not have it|one|them,
     non desole|par_contre,
-    sans succes`,
+    sans succes,
+    went in the bin, parti a la poubelle, je ne? ai rien`,
   /** Verbs that speech negates with "pas" alone. */
   spokenVerb: `
     marche, fonctionne, roule, demarre, tourne, fuit, manque, drift, refuse, bloque, rouille, patine, fume, gresille, bug, rame,
@@ -103,7 +104,8 @@ export const GRAMMAR = {
     pare brise haut|teinte|chauffant|reglable|fume|neuf, brise vue|soleil|vent,
     manches|cote|dos fendu sur|de_aisance, manches =fendues, depechez|depeche vous|toi pas, vrai marbre|bois|or|diamant|cuir|fourrure|plante,
     ecaille de tortue|poisson, brise bise|jet|beton|vitre, stained|blown glass, hole punch, gage de qualite, snap on, poche factice, carte sim prepaye, dummy proof, trou du milieu|memoire, prix a jour,
-    =controle parental|qualite|vocal|tactile|de_securite|de_traction|de_pression|de_stabilite|de_vitesse|du_volume|a_distance, je|on|voyant|panneau de? =controle`,
+    =controle parental|qualite|vocal|tactile|de_securite|de_traction|de_pression|de_stabilite|de_vitesse|du_volume|a_distance, je|on|voyant|panneau de? =controle,
+    bug|bugue|beugue|erreur|bloque|passe|marche_pas|fonctionne_pas|apparait|affiche chez moi, bloque disque|roue|volant|porte`,
   /** The seller warns against something, or turns it away. */
   warning: `
     reponds pas aux demandes|propositions|offres,

@@ -30,7 +30,8 @@ export const LEGITIMACY = {
     same|identical|like|close .. the ${REAL}, not|nobody|no_one|never .. tell|spot|notice .. difference|apart, same factory, inspired by ${BRANDS}|the_original, designer inspired, call you out, not guarantee .. authentic*, not pass .. authenticat*|legit,
     never seen it|them|the_inside, engraving|logo|stamp|marking|details .. identical|spot_on, homage, lookalike, look alike, not come from .. boutique|store|factory, fool*, passes for|as, for|at this|that price .. expect|know|think,
     called out,
-    factory overrun|seconds, catch my drift, voyez ce que je veux dire,  faut pas rever`,
+    factory overrun|seconds, catch my drift, voyez ce que je veux dire,  faut pas rever,
+    tell them apart, best|top factory, lequel est lequel, reproduit a|au identique|millimetre`,
   genuine: `
     authentique, authenticite, authentifie, est|sont|ce|un|une|des|du|% vrai|original|originaux, produit|article|maillot|paire|modele|sac|version officiel|officielle|original, poinconne, legit,
     achete|commande .. boutique_officielle|site_officiel|revendeur_agree|revendeur_officiel, genuine, authentic, authenticity, authenticated, real thing|deal|ones|one, is|are|%|they|it|not real|original,
@@ -42,7 +43,8 @@ export const LEGITIMACY = {
     beaucoup|plein|trop|tellement|nombreux|contrairement .. faux|fausse|contrefacon|copie|imitation|fake|replique, circule, deteste, horreur, lots|many|unlike|hate|plenty .. fake|replica|copies,
     been scammed|burned|stung, how to spot, worried about,
     full|flooded|loads .. fake|replica|copies,
-    nombre de faux|copie|contrefacon, craignais, maquette, miniature, echelle, tableau, artificiel*, airsoft, scale, =1 / #`,
+    nombre de faux|copie|contrefacon, craignais, maquette, miniature, echelle, tableau, artificiel*, airsoft, scale, =1 / #,
+    fourrure, fur`,
   sparePart: `chargeur, cable, batterie, coque, manette, ecran, de rechange, ligne, pot, echappement, filtre, cartouche de? encre, toner, le bracelet, battery, strap, =controller|=controllers, screen, case`,
   certificate: `certificat|carte|preuve de? authenticite, certificate|proof of authenticity, authenticity card`,
   account: `
@@ -84,7 +86,7 @@ export const LEGITIMACY = {
     no way of|to reach*|contact*`,
   willRelease: `deconnecterai, retirerai, enleverai, supprimerai, desactiverai, dissocierai, reinitialiserai, effacerai, sera|seront|vais deconnecte|retire|supprime|reinitialise|dissocie|enleve|desactive|efface, deconnecte|retire|enleve|supprime|reinitialise|desactive|dissocie|efface .. devant|ensemble|avant|sur_place, i will .. remove|sign|log|wipe|reset|unlink`,
   unlocked: `
-    desimlock*, debloque tout|tous|operateur, tout|tous operateur, reinitialis*, remis|remise a zero, formate, reset, parametres|reglages de usine, imei clean|propre|ok, libre de tout compte,
+    desimlock*, debloque tout|tous|operateur, tout|tous les? operateur, reinitialis*, remis|remise a zero, formate, reset, parametres|reglages de usine, imei clean|propre|ok, libre de tout compte,
     unlocked, factory reset, sim free, any|all network|carrier, signed|logged out, wiped, clean imei`,
   blacklisted: `
     operateur .. liste|bloque|coupe,
@@ -104,7 +106,8 @@ export const LEGITIMACY = {
     pas|plus|arrete|cesse .. paye|payer|rembourse|regle .. mensualite|echeance|forfait|abonnement|credit|operateur, paye|paie|rembourse|paierai plus|pas les|le|mon mensualite|echeance|forfait|abonnement|credit, pas fini de .. payer|rembourser, reste .. mensualite|echeance,
     impaye, encore|toujours en|sous location|leasing|credit|loa|lld, credit|leasing|financement .. en cours, location|leasing|loue chez free|sfr|orange|bouygues|operateur, free flex,
     stopped paying, still paying|owe, not paid off, unpaid, outstanding finance|balance|payments, still on|under contract|finance|lease,
-    arrete|stoppe|bloque prelevement`,
+    arrete|stoppe|bloque prelevement,
+    etalement .. mois, ferme le compte .. prelev*`,
   managed: `
     mdm, gestion a distance, profil de? entreprise|gestion, gere|supervise|enrole|verrouille|administre par .. entreprise|societe|employeur|organisation|ecole|lycee|boite|region|college, jamf, intune,
     jamais|pas rendu|restitue .. employeur|entreprise|boite, remote management, managed|supervised|enrolled by|in, company|corporate profile|lock*`,

@@ -49,6 +49,7 @@ export const PAYMENT = {
     rib, iban, coordonnees bancaires, compte sequestre|securise, bank details, account number`,
   /** Money that comes from someone other than the buyer. */
   payout: `virement de|du ${SITE}|salaire|retraite, ${SITE} me .. virement, le|la|les ai|avais paye|achete`,
+  choice: 'ou, sinon, aussi, au choix, comme vous|tu voulez|veux|preferez|preferes, possible, or, either, otherwise, also',
   accepts: `accepte, je prends, uniquement, seulement, accept*, i take, only`,
   protectedPayment: `
     paiement|achat|transaction|reglement|vente|payer|passe|achete|envoi|livraison .. ${SITE}, paiement|transaction securise, via|par|through ${SITE},

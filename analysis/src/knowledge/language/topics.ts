@@ -13,7 +13,8 @@ export const TOPIC_WORDS = {
     celle de achat`,
   invoices: `=factures|=facture|=invoices|=receipts|=bills`,
   warranty: `=garantie|=garanties, =garanti|=garantis, couvert jusqu|par_le_fabricant|par_le_constructeur, the guarantee, sous garanti, apple care, applecare, warranty, under|year|month|manufacturer guarantee, guaranteed until|for, garantia, garanzia,
-    covered until`,
+    covered until,
+    still covered, encore couvert`,
   /** "Garanti" as a promise, with no warranty behind it. */
   vouches: `garanti .. authentique|origine|original|sans|authenticite, effet|succes|confort|qualite garanti`,
   expired: `

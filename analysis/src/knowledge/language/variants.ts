@@ -15,9 +15,12 @@ export const VARIANTS = {
   syntheticFibre: `=100 % acrylique|polyester|viscose|acrylic, est du|de acrylique|polyester|viscose,
     % acrylique|polyamide|polyester|acrylic|nylon|viscose`,
   discEdition: 'edition|version standard|disque, avec lecteur, disc edition|version',
-  digitalEdition: 'edition|version digital|numerique, est la digital, sans|pas lecteur, digital edition|version|one, no disc drive',
+  digitalEdition: `edition|version digital|numerique, est la digital, sans|pas lecteur, digital edition|version|one, no disc drive,
+    ce|est la digitale`,
   frenchBuilt: 'origine france|francaise, vehicule francais',
   imported: 'importe|import de|du|depuis? allemagne|allemand|belgique|italie|espagne|pologne|suisse|angleterre, imported from',
+  selfWinding: 'mouvement|montre|calibre|remontage automatique|mecanique, automatic movement|watch',
+  quartz: 'quartz',
   cellular: 'cellular, cellulaire',
   wifiOnly: 'wifi seul|seulement|uniquement|only',
 };
@@ -34,6 +37,7 @@ export const OPPOSITES: [Variant, Variant][] = [
   ['preciousMetal', 'plated'],
   ['fineFibre', 'syntheticFibre'],
   ['discEdition', 'digitalEdition'],
+  ['selfWinding', 'quartz'],
   ['cellular', 'wifiOnly'],
   ['frenchBuilt', 'imported'],
 ];

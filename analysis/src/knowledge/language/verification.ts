@@ -44,7 +44,8 @@ export const VERIFICATION = {
   notOwned: `
     ai .. jamais eu|eue,
     ai|avons pas|plus|jamais|aucun|aucune, perdu, jete, egare, retrouve|trouve|connais|connait pas|plus, pas garde|conserve|retrouve, not|no_longer have|keep|find|know, lost, threw, binned, not got, never had,
-    le|la|les ai pas|plus`,
+    le|la|les ai pas|plus,
+    went in the bin`,
   evasion: `
     tout est .. annonce|description|photo, lisez|relisez|lis|voir|regardez|regarde annonce|description, photos .. suffi*, ca suffit, faites|fais|faire .. confiance, confiance ou, croyez|crois moi, ma parole, suis .. honnete|serieux|serieuse,
     serez|seras pas decu, inquietez pas, te inquiete, prendre ou a? laisser, prenez|prends|voulez|veux|achetez|interesse .. ou pas|non, trop de questions, posez|pose pas de question, pourquoi .. questions|ca|voulez|demandez, interrogatoire, allez voir ailleurs, peu importe, passez votre chemin,
