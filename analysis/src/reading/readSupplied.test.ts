@@ -221,9 +221,46 @@ describe('typed ads', () => {
     ['Suite à un déménagement. Je vends un congélateur Liebherr, 120 €', 'congélateur Liebherr', 120],
     ['Vélo enfant 16 pouces\nprix : 40', 'Vélo enfant', 40],
     ['Aspirateur Rowenta (199€ chez Darty) 60€', 'Aspirateur Rowenta', 60],
+    ['Poussette Yoyo 2 (449€ neuve) 210€', 'Poussette Yoyo 2', 210],
+    ['Nikon Z6 originally €2,000, €1,100 cash', 'Nikon Z6', 1100],
+    ['Bosch dishwasher. Can deliver for €20. Looking for €180.', 'Bosch dishwasher', 180],
+    ['Scénic 2011, embrayage changé 900 €, distribution 600 €. Faire offre', 'Scénic', null],
+    ['Scénic 2011 embrayage changé 3500 € ou faire offre', 'Scénic', 3500],
+    ['iPhone 11, batterie changée (69€ chez Apple)', 'iPhone 11', null],
+    ['🔥 A VENDRE 🔥\nFrigo LG\nPrix 💶 : 400\nLivraison possible 30€', 'Frigo LG', 400],
+    ['Congélateur Proline 80 E à prendre sur place', 'Congélateur Proline', 80],
+    ['Dyson Supersonic\n199,-€', 'Dyson Supersonic', 199],
+    ['Regarde cet article : Blazer Zara, 18,00 € https://www.vinted.fr/items/7100000055', 'Blazer Zara', 18],
+    ['Accueil > Consoles > Lille 59000 Voir les 3 photos Xbox Series S 170 € Description Très peu servi', 'Xbox Series S', 170],
   ])('%j', (text, title, euros) => {
     expect(read(text)).toMatchObject({ title: expect.stringContaining(title), askedPriceCents: euros && euros * 100 });
   });
+
+  it.each([
+    ['ps5 slim 350', 350],
+    ['nike air max 90 60', 60],
+    ['canapé 3 places gris 150', 150],
+    ['clio 3 2009 2800', 2800],
+    ['Xbox Series X, bought for 499, want 300 for it', 300],
+    ['xbox 360', null],
+    ['Fiat 500', null],
+    ['Vespa GTS 300', null],
+    ['Clio 4 dci 90', null],
+    ['matelas neuf 140', null],
+    ['Vends 12 assiettes', null],
+  ])('tells a price with no currency from a name in %j', (text, euros) => expect(read(text).askedPriceCents).toBe(euros && euros * 100));
+
+  it.each([
+    ['JBL Charge 5 100 €', 100],
+    ['Pixel 7 200€', 200],
+    ['Peugeot 106 800€', 800],
+    ['Galaxy S23 256 550 €', 550],
+    ['MacBook Pro 1 250 €', 1250],
+    ['iPhone 16 Pro Max 1 100 €', 1100],
+    ['Nissan Note 4 200 €', 4200],
+    ['Ford Galaxy 16 500 €', 16500],
+    ['Carrera S 124 900 €', 124900],
+  ])("tells thousands from a model's number in %j", (text, euros) => expect(read(text).askedPriceCents).toBe(euros * 100));
 
   it.each([' ', '\u00A0', '\u202F'])('reads thousands parted by %j', space => {
     expect(read(`Kayak\n1${space}875${space}C$`)).toMatchObject({ askedPriceCents: 187500, currency: 'CAD' });

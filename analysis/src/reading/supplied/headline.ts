@@ -1,15 +1,14 @@
 import { type AdLine, seek } from './adLines.ts';
 import { readLabelled } from './attributes.ts';
 import { findMentions } from './prices.ts';
-import { BUYER_PROTECTION, GREETING, LISTED } from './siteWording.ts';
+import { BUYER_PROTECTION, GREETING, LISTED, SHARING_SENTENCE } from './siteWording.ts';
 
 export const TITLE_LABEL = /^(?:titre|title|annonce|objet|article) ?: ?/;
 
 const COST_LABEL =
   /^(?:envoi|livraison|postage|shipping|mondial relay|colissimo|frais .{1,30}|a partir de|des|from|apport.{0,12}|ancien prix|(?:prix|valeur) (?:du )?neu\w+|prix d'achat|achetee?|payee?)\W{0,3}$/;
 const PER_MONTH = /^(?:\/ ?|par )mois/;
-const PREAMBLE =
-  /^(?:j'ai trouve une annonce|check out this|regarde|voici l'annonce|here(?:'s| is) the (?:ad|listing)|(?:a vendre|vends|for sale|cause \w+)\W{0,4}$)/;
+const PREAMBLE = /^(?:\W{0,12}(?:a vendre|a saisir|vends|urgent|for sale|cause \w+)){1,3}\W{0,12}$/;
 const TITLE_REACH = 4;
 
 /** The indexes of the prices that could be an ad's own: the first of each run, and not a cost or an instalment. */
@@ -38,7 +37,13 @@ export function findPriceLine(lines: AdLine[], fromPage: boolean): number | unde
   return findVintedPrice(lines, prices) ?? prices.find(isListed) ?? prices.find(index => index < end);
 }
 
-const canBeTitle = ({ role, key }: AdLine): boolean => role === 'words' && /\p{L}/u.test(key.replace(GREETING, '')) && !PREAMBLE.test(key);
+function canBeTitle({ role, key }: AdLine): boolean {
+  const ownWords = key
+    .replace(GREETING, '')
+    .replace(SHARING_SENTENCE, '')
+    .replace(/https?:\S+/, '');
+  return role === 'words' && /\p{L}/u.test(ownWords) && !PREAMBLE.test(key);
+}
 
 /** A page repeats its title in the breadcrumb; a town or a seller's name is short, and a sentence ends in a stop. */
 function titleLikeness(line: AdLine, lines: AdLine[]): number {

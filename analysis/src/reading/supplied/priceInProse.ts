@@ -1,5 +1,5 @@
-import { parseAmount } from '@analyser/contract/rules/amounts';
 import { opensWith } from '../lines.ts';
+import { findBarePrice } from './barePrice.ts';
 import { findMentions, type Mention, type Price } from './prices.ts';
 
 /** How strongly the words around an amount say that it is the asking price. */
@@ -15,22 +15,23 @@ const CUES_BEFORE: [RegExp, number][] = [
   ],
   [/(?:ancien|original|retail|new|old) (?:prix|price)|vendue?s? (?:neu[fv]e?s?|en (?:magasin|boutique))|se vend|sells for/g, NOT_ASKED],
   [
-    /\b(?:achete[er]?s?|paye[er]?s?|cout\w*|valeur|vaut|valait|cote argus|argus|estimee?|bought|paid|costs?|worth|rrp|retails?|was)\b/g,
+    /\b(?:achete[er]?s?|paye[er]?s?|cout\w*|valeur|vaut|valait|cote argus|argus|estimee?|bought|paid|costs?|worth|rrp|retails?|was|originally|initialement)\b/g,
     NOT_ASKED,
   ],
   [
-    /\b(?:au lieu|instead|acompte|arrhes|caution|deposit|devis|fdp|frais de|facture de|remise de|reduction|a partir de|offres a|en option)\b/g,
+    /\b(?:au lieu|instead|acompte|arrhes|caution|deposit|devis|fdp|frais de|facture de|remise de|reduction|a partir de|offres a|en option|environ)\b/g,
     NOT_ASKED,
   ],
   [
-    /\b(?:livraison|envoi|port|shipping|postage|delivery|relay|colissimo)(?: possible)?\W{0,3}(?:(?:pour|a|de|des|for|from) )?$|\blivrer\b|(?:\+|\bdes|\b(?:ou|en) \d\d? ?(?:x|fois)(?: de)?) ?$/g,
+    /\b(?:livraison|envoi|port|shipping|postage|delivery|relay|colissimo)(?: possible)?\W{0,3}(?:(?:pour|a|de|des|for|from) )?$|\b(?:livrer|deliver)\b|\ben (?:sus|supplement)\b|(?:\+|\bdes|\b(?:ou|en) \d\d? ?(?:x|fois)(?: de)?) ?$/g,
     NOT_ASKED,
   ],
   [
-    /\b(?:prix|price|tarif|vends?|vendue?s?|vendre|cede|laisse|demande|veux|brade|baissee? a|asking|sell(?:ing)?|want|now|yours for)\b/g,
+    /\b(?:prix|price|tarif|vends?|vendue?s?|vendre|cede|laisse|demande|veux|brade|m'en separe|baissee? a|asking|sell(?:ing)?|want|now|yours for|looking for)\b/g,
     ASKED,
   ],
   [/(?<!comme |etat |like )\b(?:neu[fv]e?s?|new)\b|\b(?:factur|repar|revision|chang|prevoir|paris|lyon|marseille)/g, DOUBTFUL],
+  [/\b(?:distribution|courroie|embrayage|pneus|freins|vidange)\W{1,3}$/g, DOUBTFUL],
 ];
 
 const CUES_AFTER: [RegExp, number][] = [
@@ -38,26 +39,27 @@ const CUES_AFTER: [RegExp, number][] = [
     /^ ?(?:\/ ?|par |per |a )(?:mois|month|m2)|^ (?:de (?:f[rd]|port|livraison|repar|remise)|d'(?:acc|acompte|arrhes|opt|achat|envoi|equip))/,
     NOT_ASKED,
   ],
-  [/^ (?:en (?:boutique|magasin|plus|sus|option|supplement)|a l'achat|when new|deposit|extra)\b/, NOT_ASKED],
-  [opensWith(/fermes?|fixe|firm|a (?:debattre|negocier|deb)|(?:non )?nego\w*|o[bn]o|le (?:lot|tout)|l'ensemble|au lieu|instead/), ASKED],
-  [/^ (?:neu[fv]e?s?|new|piece|l'unite|each|chez|sur amazon)\b|^\)/, DOUBTFUL],
+  [/^ (?:chacune? )?(?:en (?:boutique|magasin|plus|sus|option|supplement)|a l'achat|when new|deposit|extra)\b/, NOT_ASKED],
+  [
+    opensWith(
+      /fermes?|fixe|firm|a (?:debattre|negocier|deb)|(?:non )?nego\w*|o[bn]o|le (?:lot|tout)|l'ensemble|au lieu|instead/,
+      /ou faire offre|or (?:best|near\w*) offer/
+    ),
+    ASKED,
+  ],
+  [/^ (?:neu[fv]e?s?|new|piece|chacune?|l'unite|each|chez|sur amazon)\b|^\)/, DOUBTFUL],
 ];
 
 const CUE_REACH = 60;
-const CLAUSE_END = /[.,;!?] | - /;
+const CLAUSE_END = /[.,;!?] | - |^[^(]*\) /;
 /** "3e étage", "Paris 15e", "iPhone 16e" and "BMW 330e" end in the e that stands for euros. */
 const NAMED_BEFORE_E = /\b(?:iphone|paris|lyon|marseille|bmw|mercedes|classe \w|serie \d|au|le|du|la) $/;
 const COUNTED_AFTER_E = /^ ?(?:etage|main(?! propre)|arr|gen|edition|anniversaire|siecle|vitesse|rapport|manette|proprietaire)/;
 
-const BARE_NUMBER = /(\d{1,3}(?:[ .]\d{3})|\d{1,6})/.source;
-const BARE_PRICE = new RegExp(
-  String.raw`\b(?:prix|price|asking|j'en (?:demande|veux))(?: ferme)? ?[:=]? ?${BARE_NUMBER}(?![.,]?\d| ?(?:%|km|g[ob]))|\b${BARE_NUMBER} (?:a debattre|ferme|negociable|o[bn]o)\b`
-);
-/** A number that stands alone after the title, unless it could be a year, a size, a capacity or a postcode. */
-const LONE_NUMBER = new RegExp(
-  String.raw`^.+(?:\n|, | - | pour | for )(?!(?:19[5-9]|20[0-3]|[34])\d\b|(?:64|128|256|512)\b|\d{4}[1-9])${BARE_NUMBER}(?:\n|$)`
-);
-const GIFT = /^\W{0,8}(?:bonjour\W{1,3})?(?:(?:je )?donne|don|free|gratuit|giving away)\b|\ba donner\b|\bgratuit\W{0,3}$/;
+const INVITES_OFFERS =
+  /\b(?:fai(?:re|tes)(?:[- ]moi)? (?:une |votre |vos )?(?:offre|proposition)|make (?:me )?an offer|open to offers|prix (?:en|par) (?:mp|prive|message))/;
+const GIFT =
+  /^\W{0,8}(?:bonjour\W{1,3})?(?:(?:je )?donne|don|free(?! (?:deliver|shipping|post))|gratuit|giving away)\b|\ba donner\b|\bgratuit\W{0,3}$/;
 const GIFT_ANYWHERE = /\b(?:donne|cede)\w* gratuitement|\bje (?:le|la|les) donne\b(?! avec)|\bfree to (?:a good|collect)|^gratuit\b/;
 
 function scoreOf(key: string, { start, end }: Mention, previousEnd: number): number {
@@ -78,11 +80,11 @@ export function findPriceInProse(keys: string[]): Price | null {
   const scored = keys.flatMap(key =>
     findMentions(key).map((mention, index, all) => ({ ...mention, score: scoreOf(key, mention, all[index - 1]?.end ?? 0) }))
   );
-  const [best] = scored.filter(({ score }) => score >= 2 * DOUBTFUL).sort((a, b) => b.score - a.score);
+  const [best] = scored.filter(({ score }) => score >= DOUBTFUL).sort((a, b) => b.score - a.score);
   if (best && best.score >= 0) return best;
 
-  const bare = BARE_PRICE.exec(keys.join('\n')) ?? LONE_NUMBER.exec(keys.join('\n'));
   const isGift = GIFT.test(keys[0] ?? '') || keys.some(key => GIFT_ANYWHERE.test(key));
-  const cents = parseAmount(bare?.[1] ?? bare?.[2] ?? '') ?? (isGift ? 0 : null);
-  return cents === null ? (best ?? null) : { cents, currency: 'EUR' };
+  const cents = findBarePrice(keys) ?? (isGift ? 0 : null);
+  if (cents !== null) return { cents, currency: 'EUR' };
+  return keys.some(key => INVITES_OFFERS.test(key)) ? null : (best ?? null);
 }

@@ -32,8 +32,9 @@ export const STATE_BADGE = {
   reserved: /^(?:reserve|reserved|pending|en attente|achat en cours)(?: ?[·•] ?|$)/,
 };
 
+/** With a price and more text after it, the line is a whole page that lost its line breaks. */
 export const BREADCRUMB =
-  /^(?:accueil|home) ?[>/›»]|^(?:accueil|femmes|hommes|enfants)(?:[a-z]{5}| .{5,90} \d{5}\b)| \| (?:facebook|vinted)$/;
+  /^(?:(?:accueil|home) ?[>/›»]|(?:accueil|femmes|hommes|enfants)(?:[a-z]{5}| .{5,90} \d{5}\b))(?!.*[€£$].{20})| \| (?:facebook|vinted)$/;
 
 /** Facebook's line under the price. */
 export const LISTED =
@@ -82,6 +83,10 @@ export const DELIVERY_HEADING = wholly(/envoi|postage|shipping|livraison|modes? 
 export const DELIVERY_TERMS = opensWith(
   /a partir de|des|from|(?:en )?(?:point )?(?:mondial relay|relais)|colissimo|shop2shop|payez en ligne|reservez/
 );
+
+/** The ad itself may follow, after a colon. */
+export const SHARING_SENTENCE =
+  /^(?:j'ai trouve (?:une|cette) annonce|check out this|regardez?|decouvrez? cet|voici l'annonce|here(?:'s| is) the (?:ad|listing))(?:.*?: |.*)/;
 
 export const GREETING =
   /^(?:(?:bonjour|bonsoir|bjr|salut|coucou|hello|hi|hey)(?: a tou(?:te)?s| tout le monde| all| everyone)?(?: ?[,.!]+ ?|$| (?=je |vends )))/;

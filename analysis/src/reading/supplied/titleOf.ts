@@ -2,9 +2,10 @@ import { fold } from '../../text/fold.ts';
 import { countWords, fitTitle } from '../lines.ts';
 import { TITLE_LABEL } from './headline.ts';
 import { findMentions } from './prices.ts';
-import { DESCRIPTION_HEADING, GREETING, STATE_BADGE } from './siteWording.ts';
+import { DESCRIPTION_HEADING, GREETING, SHARING_SENTENCE, STATE_BADGE } from './siteWording.ts';
 
-const PREFIXES = [TITLE_LABEL, DESCRIPTION_HEADING, ...Object.values(STATE_BADGE), GREETING];
+const FLATTENED_HEADER = /^(?:.* voir les \d+ photos|accueil ?[>/›»][^€]*? \d{5}) /;
+const PREFIXES = [FLATTENED_HEADER, TITLE_LABEL, DESCRIPTION_HEADING, ...Object.values(STATE_BADGE), GREETING, SHARING_SENTENCE];
 const SELLING =
   /^(?:(?:cause|suite a|urgent)\b.{0,50}?)?(?:je (?:vends?|mets en vente)|nous vendons|vends?|a vendre|(?:i'm |i am )?selling)\b[ :]*(?:(?:mon|ma|mes|notre|my) )?/;
 const LEADS_TO_PRICE =
