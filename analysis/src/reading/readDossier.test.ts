@@ -16,6 +16,10 @@ const FORMATS = Object.entries({
   names: 'Inès: {Q}\ntom.velo: {A}',
   dashes: 'moi - {Q}\ntom.velo - {A}',
   'one line': 'Moi : {Q} Lui : {A}',
+  'retold turns': 'Je lui ai écrit : {Q}\nLa dame : {A}',
+  'an arrow': '{Q} → {A}',
+  'a quoted question': '> {Q}\n{A}',
+  'dated attributions': 'Le 5 janv. 2027 à 10:00, moi a écrit :\n{Q}\nLe 5 janv. 2027 à 10:01, Tom a écrit :\n{A}',
   'times in brackets': 'MOI (10h02) : {Q}\nTom (10h15) : {A}',
   'names over messages': 'Inès — Aujourd’hui à 14:02\n{Q}\nTom — Aujourd’hui à 14:03\n{A}',
   'WhatsApp on Android':
@@ -60,6 +64,11 @@ it('gives the lines quoted in an e-mail to the buyer', () => {
   const mail = 'Non merci.\n\nLe 5 janv. 2027 à 14:02, Inès <ines@example.org> a écrit :\n> Je peux faire un virement.';
   expect(turnsOf([mail])).toEqual(['seller: Non merci.', 'buyer: Je peux faire un virement.']);
 });
+
+it.each([
+  ['I said "Can I send a deposit?"\nHe replied "No"', ['buyer: "Can I send a deposit?"', 'seller: "No"']],
+  ["J'ai demandé la facture et il m'a dit que non", ["buyer: J'ai demandé la facture", 'seller: non']],
+])('splits the retold chat %j', (text, turns) => expect(turnsOf([text])).toEqual(turns));
 
 it('keeps a date that answers a question', () => {
   expect(turnsOf(['Moi : acheté quand ?\nVendeur :\n12 mars 2024']).at(-1)).toBe('seller: 12 mars 2024');

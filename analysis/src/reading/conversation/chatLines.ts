@@ -7,6 +7,8 @@ import { type Cast, buyersQuestions } from './speakers.ts';
 export type ChatLine = Line & { label: Label | null };
 
 const RETOLD_QUESTION = /^(?:j'ai demande|je lui (?:ai )?demande|i asked)\b/;
+const RETOLD_ANSWER = / (?:(?:et|and) )?(?:(?:il|elle) (?:m'a|a|me) (?:repondu?|dit) (?:que |qu')?|s?he (?:said|replied) (?:that )?)/;
+const ARROW_TO_ANSWER = /(?<=\?) ?(?:→|[-=]>) ?/;
 const NEXT_SPEAKER =
   /(?<=\s)(?<!\b(?:pour|chez|a|de|avec|du|au|le|la|\w{2,9}ez|for|to|the|text|call|pay|e?mail) )(?:moi|lui|elle|vendeur|vendeuse|acheteur|me|him|her|seller|buyer|(?:il|elle) (?:m')?a (?:repondu|dit)|s?he (?:said|replied)) ?:/g;
 const MAIL_ATTRIBUTION = /^(?:le|on) .{0,40}\d{4}.{0,120} (?:a ecrit|wrote) ?:$/;
@@ -32,27 +34,35 @@ function withoutMailHeader(lines: Line[]): Line[] {
   return lines.slice(Math.max(body, 0));
 }
 
+function splitAtAnswer(line: ChatLine, link: RegExp): ChatLine[] {
+  const match = link.exec(fold(line.text));
+  if (!match) return [line];
+  const parts = [partOf(line, 0, match.index), partOf(line, match.index + match[0].length, undefined)];
+  return parts.map((part, index) => ({ ...part, label: saidBy(index ? 'seller' : 'buyer', part.text) }));
+}
+
 /** A buyer who types a chat from memory may put it all on one line. */
 function splitAtSpeakers(line: ChatLine): ChatLine[] {
-  const isRetold = RETOLD_QUESTION.test(line.key);
-  if (!line.label?.role && !isRetold) return [line];
+  if (!line.label?.role && !RETOLD_QUESTION.test(line.key)) return line.label ? [line] : splitAtAnswer(line, ARROW_TO_ANSWER);
   const saidAt = line.text.length - (line.label?.said ?? line.text).length;
   const starts = Array.from(fold(line.text).matchAll(NEXT_SPEAKER), ({ index }) => index).filter(start => start > saidAt);
-  if (!starts.length) return [line];
+  if (!starts.length) return line.label ? [line] : splitAtAnswer(line, RETOLD_ANSWER);
   return [0, ...starts]
     .map((from, index) => partOf(line, from, starts[index]))
     .map(part => ({ ...part, label: readLabel(part.text) ?? saidBy('buyer', part.text) }));
 }
 
-/** An e-mail quotes the buyer's message under the reply; a line quoted twice is the seller's again. */
+/** A reply quotes the buyer's message, under it or above each answer; a line quoted twice is the seller's again. */
 function withMailQuotes(lines: ChatLine[]): ChatLine[] {
-  const attribution = lines.findIndex(({ key }, index) => MAIL_ATTRIBUTION.test(key) && lines[index + 1]?.key.startsWith('>'));
-  if (attribution < 1) return lines;
+  const isQuoted = (line: ChatLine | undefined): boolean => line?.key.startsWith('>') ?? false;
+  const attribution = lines.findIndex(({ key }, index) => MAIL_ATTRIBUTION.test(key) && isQuoted(lines[index + 1]));
+  const answersInline = lines.slice(0, -1).some((line, index) => isQuoted(line) && line.key.endsWith('?') && !isQuoted(lines[index + 1]));
+  if (attribution < 1 && !answersInline) return lines;
   const quoted = lines.slice(attribution + 1).map(line => {
     const said = line.text.replace(/^[>\s]+/, '');
     return { ...line, label: saidBy(/^>(?! ?>)/.test(line.key) ? 'buyer' : 'seller', said) };
   });
-  return [...lines.slice(0, attribution), ...quoted];
+  return [...lines.slice(0, Math.max(attribution, 0)), ...quoted];
 }
 
 /** Leboncoin's and Vinted's chats are copied with no names at all. */

@@ -16,12 +16,13 @@ export interface Label {
 
 const BUYER = wholly(
   /moi|me|myself|vous|you|toi|q|(?:l')?achet(?:eur|euse)|(?:the )?buyer|(?:ma )?question|mon message/,
+  /(?:j'ai|je lui ai) (?:ecrit|dit|demande|repondu|propose)|je (?:lui )?(?:demande|dis|reponds)|i (?:said|asked|wrote|replied)/,
   /vous avez (?:envoye|repondu(?: a .+)?)|you (?:sent|replied(?: to .+)?)|(?:moi|me|acheteur) \(.+\)|.+ \((?:moi|me|vous|you|acheteur|buyer)\)/
 );
 const SELLER = wholly(
   /lui|elle|him|her|them|r|(?:sa )?reponse|answer|(?:reponse|message) (?:du vendeur|de la vendeuse)|(?:his|her|their) (?:reply|answer)/,
   /(?:il|elle) (?:(?:m')?a (?:repondu|dit|ecrit)|(?:me )?(?:repond|dit))|(?:s?he|they) (?:said|says|replied|wrote|answered)/,
-  /(?:le |la |the )?(?:vendeur|vendeuse|seller)(?: \(.+\))?|.+ \((?:vendeur|vendeuse|seller)\)/
+  /(?:le |la |the )?(?:vendeur|vendeuse|seller|monsieur|dame|gars|mec|guy)(?: \(.+\))?|.+ \((?:vendeur|vendeuse|seller)\)/
 );
 
 /** Words that head a fact ("Batterie : 89 %") or make a short message, and so never start a name. */
@@ -38,20 +39,20 @@ const ORDINARY_WORD = opensWith(
   /je|j'ai|tu|il|elle|on|nous|vous|c'est|ca|le|la|les|une?|mon|ma|mes|pour|par|et|mais|donc|alors|sinon|i|it|the|my|here|just|only/
 );
 const HANDLE = /^@?[a-z][a-z\d]*(?:[._][a-z\d]+)+$/;
-const INLINE_NAME = /^(?:~ ?|@)?\p{L}[\p{L}\d_.'-]*(?: [^\s,!?]+){0,2}$|^\+\d[\d ()-]{7,20}$/u;
+const INLINE_NAME = /^(?:~ ?|@|\d+_)?\p{L}[\p{L}\d_.'-]*(?: [^\s,!?]+){0,2}$|^\+\d[\d ()-]{7,20}$/u;
 const HEADING_NAME = /^\p{Lu}[\p{L}'-]+(?: \p{Lu}(?:[\p{L}'-]+|\.)?){0,2}$|^@?[a-zA-Z]{2,20}[\d_.]\w[\w.]*$/u;
 /** A bullet, a number or an emoji before a name, and bold marks around it. */
 const DECORATION = /^(?:[-•]|\d\d?[.)]|\p{Extended_Pictographic}\S{0,6}) |\*/gu;
 const LONGEST_LABEL = 90;
 
-const LEADING_STAMP = new RegExp(String.raw`^[[(]?${STAMP}[\])]?\s{0,3}(?:- )?`);
+const LEADING_STAMP = new RegExp(String.raw`^[[(]?${STAMP}[\]),]?\s{0,3}(?:- )?`);
 const TRAILING_STAMP = new RegExp(String.raw`[ ,·•|-]{1,3}[[(]?${STAMP}[\])]?$`);
 /** No sentence opens this way, so what follows is a contact's name, however the buyer saved it. */
 const EXPORT_STAMP = /^\[.+\]|\d[/.]\d.* - $/;
 const REPORTING_VERB = / (?:a ecrit|wrote|(?:vous |m')?a repondu|replied(?: to you)?|a envoye|sent|dit|says)$/;
 /** A colon that is not part of a time or of a link. */
 const LABEL_END = /(?<!\d):(?!\/\/)|:(?![\d/])/;
-const NAME_THEN_DASH = /^(?:\[([a-z][\w.]{1,24})\]|([a-z][\w.]{1,24})(?: (?:-|>|->|=>|→) |\t))/;
+const NAME_THEN_DASH = /^(?:\[([a-z][\w.]{1,24})\]|([a-z][\w.]{1,24})(?: (?:-|>|->|=>|→) |> |\t))/;
 
 function roleOf(name: string): Speaker | null {
   if (BUYER.test(name)) return 'buyer';
@@ -67,6 +68,14 @@ function nameBeforeDash(text: string): Label | null {
   return match && (role || !isOrdinary(name)) ? { name, role, stamped: false, said: text.slice(match[0].length).trim() } : null;
 }
 
+/** A chat retold with no colon: I said "…". */
+function roleBeforeQuote(text: string): Label | null {
+  const quote = text.search(/ ["«“]/);
+  const name = toKey(text.slice(0, Math.max(quote, 0))).replace(/,$/, '');
+  const role = name.includes(' ') && /["»”]\W{0,2}$/.test(text) ? roleOf(name) : null;
+  return role && saidBy(role, text.slice(quote + 1));
+}
+
 export const leadingStamp = (line: string): string => LEADING_STAMP.exec(fold(line.slice(0, LONGEST_LABEL)))?.[0] ?? '';
 
 /** The label of words whose speaker the layout gives away. */
@@ -75,8 +84,8 @@ export const saidBy = (role: Speaker, said: string): Label => ({ name: role, rol
 export function readLabel(line: string): Label | null {
   const stamp = leadingStamp(line);
   const text = line.slice(stamp.length);
-  const dashed = nameBeforeDash(text);
-  if (dashed && !isChatFurniture(toKey(dashed.said))) return dashed;
+  const colonless = nameBeforeDash(text) ?? roleBeforeQuote(text);
+  if (colonless && !isChatFurniture(toKey(colonless.said))) return colonless;
 
   const colon = text.search(LABEL_END);
   const head = (colon < 0 ? text : text.slice(0, colon)).replace(DECORATION, '').trim();
