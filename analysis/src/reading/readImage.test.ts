@@ -65,6 +65,12 @@ it.each([
     ["Certificat d'immatriculation", 'B. 18/06/2015', 'D.1 RENAULT', 'E. VF1RFBOOX58123456'],
     { year: 2015, vin: 'VF1RFB00X58123456' },
   ],
+  [
+    'a registration with a sign read twice',
+    'registration',
+    ["Certificat d'immatriculation", 'A. AB-123-CD|B. 03/05/2017', 'D.1 RENAULT', 'E. VFI1I5RBF0A57123456'],
+    { year: 2017, vin: 'VF15RBF0A57123456' },
+  ],
   ['an odometer', 'odometer', ['120 140 km/h', 'Autonomie 540 km', '97412 km', 'TRIP 412.6'], { mileage_km: 97412 }],
   [
     'a settings screen',

@@ -133,7 +133,7 @@ export const FACT_READERS: Partial<Record<FactName, FactReader>> = {
   storage_gb: firstOf(labelled(/^(?:capacite|capacity|stockage|storage)\b/, findStorage), readStorageOfProduct),
   ram_gb: labelled(/^(?:memoire(?: vive)?|memory|ram)\b/, integer(/^\W{0,3}(\d{1,3}) ?g[ob]\b/, 192)),
   size: firstOf(labelled(/\beur?(?![a-z])/, findSize), labelled(/\b(?:taille|size|pointure|fr)\b/, findSize)),
-  year: labelled(/(?:1\S{0,3}|premiere) (?:immatriculation|mise en circulation)|first registration|^\(?b\b/, findYear),
+  year: labelled(/(?:1\S{0,3}|premiere) (?:immatriculation|mise en circulation)|first registration|^\(?b\b| \(?b[.)] /, findYear),
   purchase_date: firstOf(
     labelled(/date (?:d'achat|de (?:la )?(?:factur|commande|vente))|(?:invoice|order|purchase) date/, findDate),
     anywhere(findDate)

@@ -9,10 +9,15 @@ export function findImei(text: string): string | null {
   return numbers.map(number => number.replace(/\D/g, '')).find(passesLuhn) ?? null;
 }
 
+const VIN_LENGTH = 17;
+/** Torn between a digit and the letter that looks like it, OCR may write both. */
+const DOUBLED_SIGN = /I(?=1)|(?<=1)I|[OQ](?=0)|(?<=0)[OQ]/g;
+
 /** A VIN has no I, O or Q, so those are misread digits. European ones carry no check digit. */
 export function findVin(text: string): string | null {
-  const words = text.match(/\b[A-Z\d]{17}\b/g) ?? [];
-  return words.map(word => word.replace(/[OQ]/g, '0').replaceAll('I', '1')).find(vin => /^.?[A-Z].*\d{4}$/.test(vin)) ?? null;
+  const words = (text.match(/\b[A-Z\d]{17,20}\b/g) ?? []).map(word => (word.length > VIN_LENGTH ? word.replace(DOUBLED_SIGN, '') : word));
+  const mended = words.map(word => word.replace(/[OQ]/g, '0').replaceAll('I', '1'));
+  return mended.find(vin => vin.length === VIN_LENGTH && /^.?[A-Z].*\d{4}$/.test(vin)) ?? null;
 }
 
 export const findSerial = (text: string): string | null =>

@@ -19,6 +19,7 @@ const readRender = async name => read(await readFile(new URL(`../../../tests/ima
 it.each([
   ['sideways-invoice', 'invoice', { purchase_date: '2023-06-03', new_price_cents: 189900, serial: '083021004417' }],
   ['tilted-inspection', 'inspection', { inspection_result: 'failed', inspection_date: '2026-10-17', mileage_km: 148230 }],
+  ['dark-settings', 'label', { storage_gb: 128, serial: expect.stringMatching(/^G6TH72/) }],
   ['odometer', 'odometer', { mileage_km: 97412 }],
   ['desktop-battery', 'battery', { battery_percent: 84, battery_cycles: 412 }],
 ])('reads %s', async (file, expectedKind, expectedFacts) => {

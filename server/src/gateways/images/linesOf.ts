@@ -23,7 +23,7 @@ function splitAtColumns({ words, rowAttributes }: Line): Word[][] {
 }
 
 /** No dictionary holds a link, a serial number or a price, so Tesseract doubts them even when it reads them right. */
-const UNSPELLABLE = /https?:|www\.|\b(?=\w*\d{4})[A-Z\d]{10,20}\b|^\d+[.,]\d\d$|^\d[\d ,.]*(?:€|e$)|^[€£]\d/;
+const UNSPELLABLE = /https?:|www\.|\b(?=\w*\d\w*\d)[A-Z\d]{10,20}\b|^\d+[.,]\d\d$|^\d[\d ,.]*(?:€|e$)|^[€£]\d/;
 
 const spell = (words: Word[]): string => words.map(({ text }) => text).join(' ');
 
