@@ -34,6 +34,10 @@ const anyLink = fc
   .map(([[form, marketplace], externalId]) => ({ text: form.replace('ID', externalId), ad: { marketplace, externalId } }));
 const check = (...parts) => fc.assert(fc.property(...parts), { seed: 1, numRuns: 300 });
 
+it.each(['👉LINK👍', 'LINK❤️', '`LINK`', '\u202ALINK\u202C'])('reads a link touched as in %j', text => {
+  expect(parseAdLink(text.replace('LINK', 'leboncoin.fr/ad/velos/4200000017')).externalId).toBe('4200000017');
+});
+
 it.each(ALL_FORMS)('reads %s', (form, marketplace) => {
   expect(adKey(parseAdLink(form.replace('ID', '4200000017')))).toBe(`${marketplace}:4200000017`);
 });

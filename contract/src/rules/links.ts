@@ -33,6 +33,8 @@ const AD_PATHS: Record<Marketplace, RegExp[]> = {
 const FORWARDING_PARAMETER = /^(?:next|ref_url|u)=/;
 const TRACKING_PARAMETER = /^(?:utm_|at_|_|ref|notif_|(?:fbclid|mibextid|rdid|sfnsn|share_id|share_url|xtor|locale)(?:=|$))/i;
 const ADDRESS = /^(?:https?:\/\/)?([a-z\d.-]+)(?::(?:80|443))?(\/[^?#]*)?(?:\?([^#]*))?(?:#|$)/i;
+/** Spaces, invisible marks, quotes, brackets and emoji. */
+const WORD_BREAK = /[\s\u200B-\u200F\u202A-\u202E\u2060-\u2069<>"`«»“”()[\]\u2190-\u2BFF\u{1F000}-\u{1FAFF}]+|\uFE0F/u;
 const SENTENCE_PUNCTUATION = ".,;:!?'’…*";
 
 function siteOfHost(host: string): (typeof SITES)[number] | undefined {
@@ -90,7 +92,7 @@ function linkInWord(word: string): string {
 
 /** The first link to an ad in any shared text, else its first link to a supported site, else null. */
 export function parseAdLink(text: string): AdLink | null {
-  const links = text.split(/[\s\u200B-\u200F<>"«»“”()[\]]+/).flatMap(word => toAdLink(linkInWord(word), 2) ?? []);
+  const links = text.split(WORD_BREAK).flatMap(word => toAdLink(linkInWord(word), 2) ?? []);
   return links.find(link => link.externalId) ?? links[0] ?? null;
 }
 
