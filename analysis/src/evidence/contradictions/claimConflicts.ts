@@ -45,12 +45,14 @@ function promisesOf(statement: Statement): string[] {
   ];
 }
 
-function retractionsOf(statement: Statement, isDefect: boolean, deal: Deal): string[] {
+function retractionsOf(statement: Statement, judgement: Judgement | undefined, deal: Deal): string[] {
   const { clause } = statement;
+  const isDefect = judgement?.signals.has('defect');
+  const lacksAccessory = judgement?.topics.get('accessories')?.state === 'denied' || clause.says('notOwned');
   return [
     ...(isDefect ? [...stemsOf(statement, DAMAGE, false), 'flawless'] : []),
     ...(clause.says('missingPart') ? stemsOf(statement, ['accessory'], false) : []),
-    ...(clause.names('trial', 'refusal', 'reassurance', 'emptyBox') ? [] : stemsOf(statement, ['accessory'], true)),
+    ...(lacksAccessory && !clause.names('trial', 'refusal', 'reassurance', 'emptyBox') ? stemsOf(statement, ['accessory'], true) : []),
     ...((isDefect && clause.says('missingPart')) || (clause.says('notOwned') && clause.names('smallPart')) ? ['complete'] : []),
     ...(clause.says('used') ? ['unused'] : []),
     ...(clause.says('repaired') && statement.sentence.names('vitalPart', 'battery') && deal.identity.category !== 'vehicles'
@@ -62,8 +64,8 @@ function retractionsOf(statement: Statement, isDefect: boolean, deal: Deal): str
 
 /** "Aucune rayure", "complet" or "jamais servi" in the ad, and the opposite in a message. */
 export function conditionConflicts(deal: Deal, judgements: Judgement[]): Signal[] {
-  const defects = new Set(judgements.flatMap(({ statement, signals }) => (signals.has('defect') ? statement : [])));
-  const retracted = (statement: Statement): string[] => retractionsOf(statement, defects.has(statement), deal);
+  const judged = new Map(judgements.map(judgement => [judgement.statement, judgement]));
+  const retracted = (statement: Statement): string[] => retractionsOf(statement, judged.get(statement), deal);
   const assertions = deal.statements.filter(isAboutTheItem);
   const inAd = assertions.filter(statement => !isMessage(statement));
   const promises = new Map(inAd.flatMap(statement => promisesOf(statement).map(key => [key, statement] as const)));

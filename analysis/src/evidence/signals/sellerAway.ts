@@ -5,7 +5,9 @@ import { admissionRule } from './rule.ts';
 /** An absence alone is ordinary. It is a sign when something is offered in place of the meeting. */
 export const sellerAway = admissionRule<'seller_away'>((statement, { seller, buyingMethod }) => {
   const { clause, turn } = statement;
-  if (!clause.says('away', 'cannotMeet')) return null;
+  const speaksFromAfar =
+    isMessage(statement) && clause.says('farPlace') && clause.says('firstPerson') && !clause.says('bought') && turn.says('intermediary');
+  if (!clause.says('away', 'cannotMeet') && !speaksFromAfar) return null;
   const hasGoBetween = seller.says('intermediary');
   if (turn.says('comesBack') && !hasGoBetween) return null;
 

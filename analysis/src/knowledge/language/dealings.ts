@@ -18,7 +18,8 @@ export const DEALINGS = {
     whatsapp, what app|se_app, telegram, viber, wechat, snap, snapchat, insta, instagram, discord, skype, tiktok, sur|via|on signal|wa,
     green app, another app,
     find|message|add me on signal,
-    appli .. telephone vert`,
+    appli .. telephone vert,
+    fantome jaune, avion en papier`,
   mailOrText: 'mail, e mail, adresse electronique|perso|personnelle, sms, text me, by|via text, text <phone>, imessage',
   emailAddress: '<email>, arobase, at .. dot com|fr|example|net',
   phoneNumber: `
@@ -72,7 +73,9 @@ export const DEALINGS = {
     am|working away, have moved|relocated, business trip, in the army|military|navy,
     on a|an .. vessel|ship|rig|platform|boat|tour|posting|assignment|mission, housebound, bedridden, no_longer live|in, left france|the_country, other side|end of,
     rembarque, consulat, ambassade, emigrated, volunteering, ayant rejoint, pas sur le territoire, i have already? moved to,
-    naviguant, navigue, installes|installe en|au|a .. depuis, pris un poste, having treatment`,
+    naviguant, navigue, installes|installe en|au|a .. depuis, pris un poste, having treatment,
+    rentre|reviens pas avant .. ete|printemps|automne|hiver|mois|an|annee`,
+  farPlace: FAR_PLACES,
   cannotMeet: `
     pas .. plaisir|occasion|possibilite|loisir|chance .. ${MEET}, nous|se verrons|verra|croiserons|rencontrerons pas,
     peux|pourrai|pourrez|pouvez|peut|pourra|pouvons|pourrons|pouvant|serai|pourrais pas|plus .. ${MEET}, ne peux|pourrai|pourrez|puis|pouvant .. ${MEET}, impossib*|pas_possible|pas_en_mesure|empeche|permet_pas|permet_plus|incapacite|difficile .. ${MEET},
@@ -81,7 +84,8 @@ export const DEALINGS = {
     not .. shake hands, not be around|there|able_to_meet,
     can not come and? see, sans .. nous rencontrer, collection .. not an option,
     saurais|puis .. presenter|montrer|recevoir|rencontrer,
-    pickup|collection will not work`,
+    pickup|collection will not work,
+    nobody|no_one .. to show|meet|let, round|viewing|visit|meeting|pickup not an option, inutile .. vous deplacer`,
   intermediary: `
     livre|livrer|livraison|apporte|amene .. camion|agence|societe|plateau, fais|ferai|faire livrer, sera livre|achemine .. domicile|chez,
     transporteur, livreur, coursier, convoyeur, demenageur, chauffeur, transitaire, intermediaire, mandataire, tiers de confiance, sequestre, notaire, huissier, mon|un|notre agent,
@@ -90,7 +94,8 @@ export const DEALINGS = {
     handle|arrange .. delivery|shipping|transport, have it delivered|shipped,
     commissionnaire, expediteur, depositaire, une|la agence|societe .. livre|amene|apporte|depose|occupe|charge|remet*, par une agence|societe, holding|relocation|removal|storage service|firm|company, forwarder, freight broker,
     les =transports,
-    dispatch agent`,
+    dispatch agent,
+    se chargera de vous le|la|les remettre|livrer|apporter`,
   shipping: `
     envoi, envoye, enverrai, expedi*, livraison, livre, livrera, livrerai, colis, je poste|posterai, achemin*, colissimo, chronopost, mondial relay, point relais, dhl, ups, fedex, gls, dpd, tnt, frais de port, fdp,
     ship, ships, shipp*, post it|them|today|tomorrow, posted, postage, dispatch*, deliver*, parcel, send it|them`,

@@ -32,7 +32,8 @@ export const DEFECTS = {
     out of order|action, trips .. fuse|breaker|electric*, not =lock,
     grincement|sifflement|cliquetis a|au|dans|en, remets|remettre|rajoute|rajouter|complete .. huile|refroidissement .. tous|chaque|souvent|regulierement, keeps rebooting, loses power, aiguille|temperature .. dans le rouge,
     joint culasse, probleme|souci moteur|boite|embrayage|turbo|injecteur|electrique|electronique|demarrage|mecanique, not get below|cold|hot|warm,
-    avance|avancent plus`,
+    avance|avancent plus,
+    se passe rien quand`,
   /** A behaviour that is a fault when it comes and goes, or has to be lived with. */
   symptom: `
     clignote, =saute|=sautent, accroche,
@@ -57,7 +58,8 @@ export const DEFECTS = {
   asDesigned: `fin de cycle|cuisson|programme, comme indique|prevu, ce est normal, automatique*, mode eco|veille, pour economiser, is normal, as it should, when finished|done, automatically,
     est la|une securite, par securite, est prevu|voulu, safety feature|cut, by design,
     comme tous|toutes ces|les, puisque ce est, des que on leve|lache|retire|ouvre, sans bouger|utilisation|activite,
-    est sa securite, tant que .. verrouille|ferme|enclenche, voyant .. qui rappelle|indique|signale, celui qui rappelle`,
+    est sa securite, tant que .. verrouille|ferme|enclenche, voyant .. qui rappelle|indique|signale, celui qui rappelle,
+    indique|signifie|signale juste|simplement|seulement, quand .. a temperature, sur toutes|tous les .. modele`,
   /** has|with|small|slight|an|one|only issue|problem, issue|problem with */
   hasTrouble: `a|ai|petit|gros|seul|leger|avec|presente|un probleme|souci, probleme|souci de|au|avec|sur`,
   /** A fault in an oven, a virtue in a laptop or an engine. */
@@ -84,7 +86,8 @@ export const DEFECTS = {
     stain, stained, staining, hole, rip, rips, ripped, torn, =tear|=tears, snag*, frayed, fraying, burn mark, cigarette burn, discolo*, yellow* patch, yellowed, yellowing, mould*, mold, small|big|large|some|or|any|one|few|two|is|has|and dent|ding|chip, dented, chipped, rust, rusty, rusted, peeling, =flaking, warped, shrunk, unstitched, come|coming apart|undone|unglued|away, smells of,
     mancha, agujero, golpe, abolladura, macchia, macchie, buco, strappo, fleck, flecken, loch,
     =dents or|and|on,
-    trace|marque de stylo|feutre|marqueur|peinture|javel|brulure, fil|maille tire, chat .. griffe|lacere, =accro|=accros sur|dans|au|a`,
+    trace|marque de stylo|feutre|marqueur|peinture|javel|brulure, fil|maille tire, chat .. griffe|lacere, =accro|=accros sur|dans|au|a,
+    rape|elime jusqu`,
   scratch:
     'rayure, est|sont|ecran|verre|vitre|dos|peu|tres|bien|jante|plateau|lentille|pas|non|legerement|choc raye, griffure, erafl*, scratch*, scuff*, scrape*, gouge*, aranazo, rayon de? uso, rasguno, graffi*, kratzer',
   wear: `usure, est|sont|tres|bien|peu|assez|semelle|talon|pneu|cuir use, abime, trace, des|quelques|petites|legeres|aucune|grosse marque, bouloch*, frottement, delave, patine du|de, plis, defaut, wear, marks, pilling, bobbl*, faded, fading, creas*, flaw, defect, very|heavily|badly|quite worn,

@@ -24,7 +24,8 @@ export const DESCRIPTION = {
   owner: `main, proprietaire, proprio, owner`,
   boughtUsed: `achete|rachete|eu|pris .. occasion|seconde_main, bought .. used|second_hand|secondhand,
     bought it off, chap|guy|lady|bloke i bought, le ancien|precedent proprietaire|proprio, previous owner,
-    proprietaire|proprio de avant`,
+    proprietaire|proprio de avant,
+    man|woman|owner|person|guy|lady before me`,
   firmPrice:
     'prix ferme|fixe, non|pas negociable, pas de nego*, negocie pas, aucune nego*, firm, fixed price, no offers|haggling|lowball*, non|not negotiable',
   negotiable:

@@ -105,7 +105,8 @@ export const GRAMMAR = {
     manches|cote|dos fendu sur|de_aisance, manches =fendues, depechez|depeche vous|toi pas, vrai marbre|bois|or|diamant|cuir|fourrure|plante,
     ecaille de tortue|poisson, brise bise|jet|beton|vitre, stained|blown glass, hole punch, gage de qualite, snap on, poche factice, carte sim prepaye, dummy proof, trou du milieu|memoire, prix a jour,
     =controle parental|qualite|vocal|tactile|de_securite|de_traction|de_pression|de_stabilite|de_vitesse|du_volume|a_distance, je|on|voyant|panneau de? =controle,
-    bug|bugue|beugue|erreur|bloque|passe|marche_pas|fonctionne_pas|apparait|affiche chez moi, bloque disque|roue|volant|porte`,
+    bug|bugue|beugue|erreur|bloque|passe|marche_pas|fonctionne_pas|apparait|affiche chez moi, bloque disque|roue|volant|porte,
+    banni de chambre|salon|maison|ecran|cuisine`,
   /** The seller warns against something, or turns it away. */
   warning: `
     reponds pas aux demandes|propositions|offres,
@@ -152,7 +153,8 @@ export const GRAMMAR = {
     enleve|retire toutes, tous les # mois|an|km, quand il faut,
     en cas de, au cas ou, contre les|la, pour eviter|proteger, risque, responsable, ideal pour, elimine, enleve les, in case, against, to avoid|prevent, not responsible, removes,
     arriverait, serait, risquerait, pourrait se, pratique|parfait|efficace|utile pour, meme en panne|hs, would get|arrive|be,
-    servi|sert|utilise|achete .. pour, a|ont servi a, achete apres|quand|suite, non|pas concerne, garantie|assurance casse, pour decaper|reboucher|nettoyer|traiter|detecter`,
+    servi|sert|utilise|achete .. pour, a|ont servi a, achete apres|quand|suite, non|pas concerne, garantie|assurance casse, pour decaper|reboucher|nettoyer|traiter|detecter,
+    fait disparaitre|partir, vient a bout`,
   optional: `possible, possibilite, eventuellement, si vous voulez|preferez|souhaitez, pouvez, peux, optional, if you like|prefer|want, you can`,
   demand: 'je demande|exige|veux|prends, il me? faut|faudra, merci de, veuillez, ce sera, i need|require|ask|want',
   past: `

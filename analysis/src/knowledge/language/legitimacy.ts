@@ -14,11 +14,12 @@ export const LEGITIMACY = {
     un|une|des|du|est|sont faux|fausse, copie aaa|conforme|parfaite|chinoise|haut|de_qualite|identique|exacte, est|sont|belle|bonne|excellente|super|ce|simple copie, =1 : =1, qualite|grade|quality|copy aaa, qualite|quality miroir|mirror|master,
     mirror|master quality|copy, is|are|good|great|quality|perfect|exact copy|copies|clone|rep, un|une clone|repro|reproduction|rep, cartouche repro, unauthori* authentic, ${NOT} officiel|officielle|official|licensed, unofficial,
     tier|grade|quality|good|is|are =rep,
-    pas =le|=la|=les|=de vrai|original|originaux|authentique, est une inspiration, un|une proxy, contref, pas celui|celle|ceux de la maison|marque,
+    pas =le|=la|=les|=de vrai|original|originaux|authentique, est une inspiration, un|une proxy, contref, pas celui|celle|ceux de|du maison|marque|magasin|boutique,
     pas ${BRANDS}|sony|apple|nintendo officiel|officielle|original`,
   /** These point to a fake only when the item is of a kind that is faked. */
   replica: 'replique, replica, repliqua, replik',
-  fromFakesMarket: `fournisseur|arrivage|import|vient|viennent|ramene|rapporte .. turquie|chine|thailande|dubai|istanbul|bangkok, marche|souk|bazar .. turquie|marrakech|vintimille|istanbul|bangkok|bali|thailande, vendeur .. plage|sauvette`,
+  fromFakesMarket: `fournisseur|arrivage|import|vient|viennent|ramene|rapporte .. turquie|chine|thailande|dubai|istanbul|bangkok, marche|souk|bazar .. turquie|marrakech|vintimille|istanbul|bangkok|bali|thailande, vendeur .. plage|sauvette,
+    market in bangkok|turkey|thailand|bali|istanbul|marrakech|china`,
   fakeHint: `
     vous savez|doutez ce que, tu sais ce que, pas de la marque,
     se y trompe*, y croit|croient, shenzhen, guangzhou, canton, aliexpress|temu|wish .. logo,
@@ -79,12 +80,13 @@ export const LEGITIMACY = {
     removed, remove, signed|logged|sign|log out, off, disabled, unlinked, unpaired, unbound, wiped, erased, cleared, free, unlocked,
     released, unenrolled,
     coupe, detache, desenregistre, vire,
-    ferme`,
+    ferme,
+    suppression`,
   cannotRelease: `
     injoignable,
     impossible|arrive_pas|peux_pas|peut_pas|pas_pu|pas_reussi|sais_pas .. enlever|retirer|supprimer|deconnecter|desactiver|debloquer|deverrouiller, a|faire|faut|faudra|se|pour debloquer|deverrouiller, oublie, not .. remove|unlock|remember, forgot*,
     no way of|to reach*|contact*`,
-  willRelease: `deconnecterai, retirerai, enleverai, supprimerai, desactiverai, dissocierai, reinitialiserai, effacerai, sera|seront|vais deconnecte|retire|supprime|reinitialise|dissocie|enleve|desactive|efface, deconnecte|retire|enleve|supprime|reinitialise|desactive|dissocie|efface .. devant|ensemble|avant|sur_place, i will .. remove|sign|log|wipe|reset|unlink`,
+  willRelease: `deconnecterai, retirerai, enleverai, supprimerai, desactiverai, dissocierai, reinitialiserai, effacerai, sera|seront|vais deconnecte|retire|supprime|reinitialise|dissocie|enleve|desactive|efface, deconnecte|retire|enleve|supprime|reinitialise|desactive|dissocie|efface .. devant|ensemble|avant|sur_place|ce_soir|demain, i will .. remove|sign|log|wipe|reset|unlink`,
   unlocked: `
     desimlock*, debloque tout|tous|operateur, tout|tous les? operateur, reinitialis*, remis|remise a zero, formate, reset, parametres|reglages de usine, imei clean|propre|ok, libre de tout compte,
     unlocked, factory reset, sim free, any|all network|carrier, signed|logged out, wiped, clean imei`,
@@ -143,7 +145,8 @@ export const LEGITIMACY = {
     buying|is_for|receive|selling only? printed? photo|photograph|picture|poster|print|pdf|guide of|only|on, printed photo*, photo|picture only,
     receive|buying|getting .. print|printed|photograph|printout|poster|drawing|miniature|keyring|sticker,
     ticket|billet|case de? tombola, participation .. tirage|tombola, raffle entry|ticket, =recevez|=recevrez|aurez .. guide|pdf|liste, version jouet,
-    =recevrez|=recevez .. scan, aucun|aucune .. physique`,
+    =recevrez|=recevez .. scan, aucun|aucune .. physique,
+    pdf list|guide, receive .. scan of`,
   rental: `
     me rapporte|rendre|ramene|restitue, a =rendre|=restituer|=rapporter, tarif|prix .. entend .. journee|jour|semaine|vendredi|samedi|week|mois|heure, tarif|prix journalier|hebdomadaire|mensuel, mise a disposition .. journee|week|semaine, je prete, reste ma propriete, prix|tarif .. loyer|mensualite,
     a louer, je loue, je le|la|les loue, en location uniquement|seulement, propose|disponible|uniquement|seulement a|en la? location, est|agit une location, location a|par la? journee|jour|semaine|mois|week|heure|soiree|uniquement|seulement, location uniquement|seulement, tarif|prix de|pour location,
@@ -159,7 +162,8 @@ export const LEGITIMACY = {
     wtb, want|looking|wanting to buy a|an|one, wanted ad, my budget, not selling anything,
     i buy your|any|all,
     qui|quelqu_un .. aurait|vend|vendrait .. me vendre|ceder, a me vendre, je suis preneur|preneuse, does anyone have,
-    wanted :`,
+    wanted :,
+    si vous en avez un|une .. vendre|ceder|dort, je vous le|la achete|rachete`,
   seeking: `recherche, cherche, rachete, =achat de, wanted, looking for`,
   selling: `vends, vend, a vendre, separe, cede, selling, for sale`,
 };
