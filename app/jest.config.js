@@ -3,6 +3,7 @@ const project = platform => ({
   preset: `jest-expo/${platform}`,
   resolver: 'react-native-worklets/jest/resolver',
   setupFilesAfterEnv: ['<rootDir>/tests/setup.ts'],
+  fakeTimers: { enableGlobally: true },
   testMatch: ['<rootDir>/**/*.test.{ts,tsx}'],
 });
 

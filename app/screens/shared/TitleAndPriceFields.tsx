@@ -18,7 +18,7 @@ interface TitleAndPriceFieldsProps {
 }
 
 /** What fits beside the price on a phone. */
-const SHORT_TITLE_CHARS = 22;
+const SHORT_TITLE_CHARS = 24;
 
 export function TitleAndPriceFields({ known, typed, onChange }: TitleAndPriceFieldsProps): ReactNode {
   const { t } = useTranslation();
