@@ -136,3 +136,42 @@ describe('ad screenshots', () => {
     });
   });
 });
+
+it('takes no estimate for an invoice', () => {
+  expect(readImage(image('DEVIS N° 4471', 'Écran|189,00 €', 'Total TTC|189,00 €')).kind).toBe('text');
+  expect(readImage(image('FACTURE N° 12', 'Devis n° 4471', 'Écran|189,00 €', 'Total TTC|189,00 €')).kind).toBe('invoice');
+});
+
+describe('a browser window', () => {
+  const window = (...lines) => ({
+    width: 1600,
+    height: 900,
+    codes: [],
+    lines: lines.map(([text, left, top, height = 18]) => ({ text, left, top, height, width: 8 * text.length })),
+  });
+
+  it("gives the ad's price and not a banner's", () => {
+    const screenshot = window(
+      ['Forfait mobile', 1100, 200, 30],
+      ['9,99 €', 1100, 250, 44],
+      ['Sony A7 III', 200, 500, 24],
+      ['890 €', 200, 540],
+      ['Description', 200, 600]
+    );
+    expect(readSupplied({ pastedText: null, screenshots: [screenshot] })).toMatchObject({ title: 'Sony A7 III', askedPriceCents: 89000 });
+  });
+
+  it('gives the open conversation and not the list of others', () => {
+    const screenshot = window(
+      ['Discussions', 20, 30],
+      ['Payez par PayPal', 20, 300],
+      ['Vous avez la facture ?', 1380, 300],
+      ['Oui', 420, 360],
+      ['Écrivez votre message', 410, 850]
+    );
+    expect(readImage(screenshot).messages).toEqual([
+      { speaker: 'buyer', text: 'Vous avez la facture ?' },
+      { speaker: 'seller', text: 'Oui' },
+    ]);
+  });
+});

@@ -90,6 +90,12 @@ const PAGES = {
       attributes: { Marque: 'Sézane', Taille: 'L / 40 / 12', Matière: 'Soie' },
     },
   ],
+  'Vinted with its services under the price': [
+    page(
+      "Sac Kelly¶Bon état·Hermès¶4 800,00 €¶5 040,70 €¶Inclut la Protection acheteurs¶Vérification de l'article 10,00 €¶Jusqu'à -20 % sur les lots¶Anse usée"
+    ),
+    { title: 'Sac Kelly', askedPriceCents: 480000, description: 'Anse usée' },
+  ],
   'Vinted in English, reserved': [
     page(
       'Skip to content¶Sell now¶Reserved¶Barbour Bedale wax jacket¶L·Good·Barbour¶£55.00¶£58.45¶Includes Buyer Protection¶Brand¶Barbour¶Colour¶Khaki¶Uploaded¶an hour ago',

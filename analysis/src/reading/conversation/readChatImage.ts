@@ -9,6 +9,7 @@ const PRICE_BANNER = /^(?=.*[€£$])[€£$]? ?\d[\d ,.]{0,10}[€£$]?(?: ?[-�
 /** WhatsApp puts the time and its ticks inside the bubble. */
 const TIME_IN_BUBBLE = /(?<!\b(?:at|vers|de)| à) [0-2]?\d[:.-][0-5]\d(?: ?[AP]M)?(?: ?[^\s€%]{1,2})?$/;
 const CUT_LINK = /(?:https?:|www\.)\S*$/;
+const CHAT_LIST_HEADING = /^(?:discussions|chats|(?:mes )?messages|messagerie|boite de reception|inbox)$/;
 const CONTACT_BAR_SHARE = 0.115;
 const AD_BANNER_SHARE = 0.25;
 
@@ -66,7 +67,21 @@ function joinLines(bubble: ImageLine[]): string {
 
 const talkRows = (lines: ImageLine[]): ImageLine[][] => rowsOf(lines.filter(line => !isTimeMark(line))).map(withoutIcons);
 
-export function readChatImage(image: ImageText): Message[] {
+const composerOf = ({ lines, height }: ImageText): ImageLine | undefined =>
+  lines.find(line => line.top > height / 2 && COMPOSER.test(toKey(line.text)));
+
+/** A browser window lists the buyer's other conversations to the left of the open one, which starts where its composer does. */
+function openConversation(image: ImageText): ImageText {
+  const composer = composerOf(image);
+  const isListHeading = (line: ImageLine): boolean => rightOf(line) < (composer?.left ?? 0) && CHAT_LIST_HEADING.test(toKey(line.text));
+  if (!composer || image.width < image.height || !image.lines.some(isListHeading)) return image;
+  const lines = image.lines.filter(line => line.left > composer.left / 2);
+  const edge = Math.min(...lines.map(({ left }) => left));
+  return { ...image, width: image.width - edge, lines: lines.map(line => ({ ...line, left: line.left - edge })) };
+}
+
+export function readChatImage(screen: ImageText): Message[] {
+  const image = openConversation(screen);
   return bubblesOf(withoutNotices(talkRows(belowHeader(image)).flat(), image.width))
     .map(bubble => ({ speaker: speakerOf(bubble, image.width), text: joinLines(bubble) }))
     .filter(({ text }) => !isChatFurniture(toKey(text)) && toKey(text) !== 'message')
@@ -75,7 +90,7 @@ export function readChatImage(image: ImageText): Message[] {
 
 /** A box to type in, or talk on both sides. Such an image is a chat whatever documents it mentions. */
 export function hasChatLayout(image: ImageText): boolean {
-  if (image.lines.some(line => line.top > image.height / 2 && COMPOSER.test(toKey(line.text)))) return true;
+  if (composerOf(image)) return true;
   const messages = readChatImage(image);
   const tableRows = talkRows(contentLines(image)).filter(row => row.length > 1);
   const buyerTalks = messages.some(({ speaker, text }) => speaker === 'buyer' && isSpoken(text));

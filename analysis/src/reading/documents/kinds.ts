@@ -12,7 +12,9 @@ export interface DocumentKind {
 
 const INVOICE_HEADING =
   /\b(?:facture|invoice|receipt|ticket(?: de caisse)?|recu|bon de commande|commande n|confirmation de commande|order (?:number|no|confirmation)|total ttc|tva)\b/;
-const INVOICE_MARKS = [/\b(?:total|ttc|tva|vat|montant|net a payer|amount)\b/, /\d[.,]\d{2}\b|\d ?(?:€|eur)/];
+/** An estimate has totals too, but shows neither a purchase nor work done. */
+const NOT_AN_ESTIMATE = /(?:^|\n)(?:facture|invoice)\b|^(?!(?:.*\n)*(?:devis|quotation|estimate)\b)/;
+const INVOICE_MARKS = [NOT_AN_ESTIMATE, /\b(?:total|ttc|tva|vat|montant|net a payer|amount)\b/, /\d[.,]\d{2}\b|\d ?(?:€|eur)/];
 
 /** The first kind that fits wins, so those whose text may mention another come first. All patterns read folded text. */
 export const DOCUMENT_KINDS: DocumentKind[] = [

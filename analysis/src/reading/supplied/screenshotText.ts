@@ -54,7 +54,9 @@ function pairLabels(lines: ImageLine[]): Map<ImageLine, ImageLine> {
 
 /** In a browser window, leaves out the menus and panels beside the column that the price is in. */
 function mainColumn(lines: ImageLine[], imageWidth: number): ImageLine[] {
-  const price = priceOf(lines);
+  // A banner beside the ad may show a larger price, but has none of the ad's headings in its column.
+  const headings = lines.filter(line => ['descriptionHeading', 'attributesHeading'].includes(role(line)));
+  const price = priceOf(lines.filter(line => headings.some(({ left }) => Math.abs(left - line.left) < line.height))) ?? priceOf(lines);
   const typicalWidth = lines.map(characterWidth).sort((a, b) => a - b)[lines.length >> 1] ?? imageWidth;
   if (!price || imageWidth < DESKTOP_CHARACTERS * typicalWidth) return lines;
   const aligned = lines.filter(line => Math.abs(line.left - price.left) < 2 * price.height && line.top > price.top - 6 * price.height);

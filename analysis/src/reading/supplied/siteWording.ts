@@ -50,6 +50,7 @@ export const BADGE = wholly(
   /(?:ou |des |a partir de |payez en .{1,40})?[^a-z]*(?:\/ ?|par )(?:mois|m2)\*?|(?:payez |ou )en \d.{0,50}|un credit vous engage.*/,
   /(?:aujourd'hui|(?:avant-)?hier|[a-z]+ dernier|\d\d\/\d\d\/\d{4}|\d{1,2} [a-z]+(?: \d{4})?),? (?:a )?\d\d?:\d\d|(?:ajoute )?il y a \w+ \w+|(?:uploaded )?(?:\d+|an?) \w+ ago|(?:in|dans) [^,]{2,40}, \w{2,3}/,
   /[^·•]{2,40} [·•] (?:(?:aujourd'hui|hier|\d\d\/\d\d\/\d{4})[\da:, ]{0,9}|il y a \w+ \w+)|door (?:pickup|dropoff)|public meetup/,
+  /(?:ou \d+ ?x|protection acheteurs?|verification de l'article) [^a-z]+€|(?:jusqu'a|up to) -?\d+ ?% (?:sur les lots|off bundles)/,
   /\d+ (?:membres? interesses?|vues|views|favoris|annonces?)|(?:[\d.,]{1,3} ?)?\(\d+(?: avis)?\)|\d\d?:\d\d/
 );
 

@@ -7,7 +7,7 @@ import { DESCRIPTION_HEADING, GREETING, SHARING_SENTENCE, STATE_BADGE } from './
 const FLATTENED_HEADER = /^(?:.* voir les \d+ photos|accueil ?[>/›»][^€]*? \d{5}) /;
 const PREFIXES = [FLATTENED_HEADER, TITLE_LABEL, DESCRIPTION_HEADING, ...Object.values(STATE_BADGE), GREETING, SHARING_SENTENCE];
 const SELLING =
-  /^(?:(?:cause|suite a|urgent)\b.{0,50}?)?(?:je (?:vends?|mets en vente)|nous vendons|vends?|a vendre|(?:i'm |i am )?selling)\b[ :]*(?:(?:mon|ma|mes|notre|my) )?/;
+  /^(?:(?:cause|suite a|urgent)\b.{0,50}?)?(?:je (?:vends?|mets en vente|me separe de)|nous vendons|vends?|a vendre|(?:i'm |i am )?selling)\b[ :]*(?:(?:mon|ma|mes|notre|my) )?/;
 const LEADS_TO_PRICE =
   /(?:(?:^|[\s,:;(|-]+)(?:achete[es]{0,2}|paye[es]{0,2}|vendu[es]{0,2}|prix|price|pour|for|a|asking|paid))*[\s,:;(|/=-]*$/;
 const ASKING =
