@@ -118,9 +118,8 @@ describe('a ruinous weak point', () => {
   });
 });
 
-it('does not praise a price far below a range that is too loose to call it a bait', () => {
-  const { findings } = contentOf(pricedAt(0.25, { title: 'Canapé en cuir Roche Bobois', description: 'Cause déménagement.' }));
-  const codes = findings.map(finding => finding.code);
-  expect(codes).toContain('oddly_cheap');
-  expect(codes).not.toContain('fair_price');
+it('neither praises nor buys a price far below a range that is too loose to call it a bait', () => {
+  const { verdict, findings } = contentOf(pricedAt(0.15, { title: 'Poêle à granulés', description: 'Fonctionne bien, avec facture.' }));
+  expect(verdict).toBe('check_first');
+  expect(findings.map(({ code }) => code).filter(code => /price|cheap/.test(code))).toEqual(['oddly_cheap']);
 });

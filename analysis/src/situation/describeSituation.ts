@@ -11,6 +11,8 @@ import { tailorProduct } from './tailorProduct.ts';
 
 type Findings = Pick<Situation, 'identity' | 'evidence' | 'estimate' | 'noRangeReason'>;
 
+const ODDLY_CHEAP = { share: 0.6, gapCents: 5_000 };
+
 const foldedWords = (passages: Passage[]): string =>
   fold(passages.map(({ label, text }) => (label ? `${label}: ${text}` : text)).join('\n'));
 
@@ -26,6 +28,11 @@ function priceSignals(askedCents: number | null, { estimate, evidence }: Finding
   return [{ code: 'price_too_low', variant: 'other', firm: true, quote, source }];
 }
 
+function isFarBelow(askedCents: number | null, { estimate }: Findings): boolean {
+  if (!askedCents || !estimate) return false;
+  return askedCents < estimate.lowCents * ODDLY_CHEAP.share && estimate.lowCents - askedCents >= ODDLY_CHEAP.gapCents;
+}
+
 /** Sets what the earlier stages found against the buyer's own circumstances: site, method, money at stake and note. */
 export function describeSituation(input: AnalysisInput, passages: Passage[], findings: Findings): Situation {
   const { ad, marketplace, buyingMethod, asOf } = input;
@@ -38,13 +45,15 @@ export function describeSituation(input: AnalysisInput, passages: Passage[], fin
   const adWords = foldedWords(sellerPassages.filter(passage => passage.source.kind === 'ad'));
   const product = tailorProduct({ identity, buyingMethod, asOf, stakeEuros, adWords, sellerWords, topics: evidence.topics });
   const deal = { ad, marketplace, buyingMethod, stakeEuros, product };
+  const signals = rankSignals([...evidence.signals, ...priceSignals(askedCents, findings)]);
 
   return {
     ...findings,
     ...deal,
     asOf,
     askedCents,
-    evidence: { ...evidence, signals: rankSignals([...evidence.signals, ...priceSignals(askedCents, findings)]) },
+    evidence: { ...evidence, signals },
+    isOddlyCheap: !signals.length && isFarBelow(askedCents, findings),
     route: chooseRoute(deal),
     note: readNote(input.note, sellerWords, evidence.topics),
     photoRemarks: input.proposals?.photoRemarks ?? [],

@@ -54,6 +54,8 @@ export interface Situation {
   askedCents: number | null;
   stakeEuros: number;
   estimate: Estimate | null;
+  /** Far below a range that is not sure enough to call the price a bait, with no signal to account for it. */
+  isOddlyCheap: boolean;
   noRangeReason: NoRangeReason;
   product: Product;
   route: Route;
@@ -66,7 +68,7 @@ export type Reason =
   | { kind: 'scam_signs'; signals: Signal[] }
   | { kind: 'unknown_facts' | 'denied_facts'; topics: Topic[] }
   | { kind: 'weak_point'; point: WeakPoint }
-  | { kind: 'unavailable' | 'damage_in_photo' | 'no_estimate' | 'no_asked_price' | 'overpriced' | 'fair' };
+  | { kind: 'unavailable' | 'damage_in_photo' | 'no_estimate' | 'no_asked_price' | 'oddly_cheap' | 'overpriced' | 'fair' };
 
 export interface Offer {
   cents: number;

@@ -66,6 +66,7 @@ function reasonToCheck(situation: Situation): Reason | null {
   const facts = factsInTheWay(situation);
   if (facts) return facts;
   if (!estimate) return { kind: 'no_estimate' };
+  if (situation.isOddlyCheap) return { kind: 'oddly_cheap' };
   return askedCents === null ? { kind: 'no_asked_price' } : null;
 }
 

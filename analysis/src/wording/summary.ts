@@ -6,7 +6,6 @@ import type { Signal } from '../types/evidence.ts';
 import type { Identity } from '../types/identity.ts';
 import type { Decision, Reason, Situation } from '../types/situation.ts';
 import type { Bilingual } from '../types/wording.ts';
-import { isOddlyCheap } from './findings/figures.ts';
 import type { Voice } from './voice.ts';
 
 const NAMES_AT_MOST = 3;
@@ -69,7 +68,7 @@ function priceReason(situation: Situation, voice: Voice): Bilingual {
     return { fr: `${asked}, c'est cher pour ${market}.`, en: `${asked} is high for ${market}.` };
   if (askedCents > estimate.highCents)
     return { fr: `${asked}, c'est un peu cher pour ${market}.`, en: `${asked} is a little high for ${market}.` };
-  if (isOddlyCheap(situation))
+  if (situation.isOddlyCheap)
     return {
       fr: `${asked} est un prix très bas pour ${market}, sans autre alerte dans le texte.`,
       en: `${asked} is very low for ${market}, with no other alarm in the text.`,
@@ -141,6 +140,11 @@ function stepToCheck({ noRangeReason }: Situation, reason: Reason): Bilingual {
     };
   if (reason.kind === 'damage_in_photo')
     return { fr: 'Regardez-la de près et demandez-lui une explication.', en: 'Look at it closely and ask them to explain.' };
+  if (reason.kind === 'oddly_cheap')
+    return {
+      fr: 'Demandez au vendeur ce qui explique ce prix avant de payer.',
+      en: 'Ask the seller what explains this price before you pay.',
+    };
   if (reason.kind === 'no_asked_price')
     return { fr: 'Demandez-le au vendeur, saisissez-le et relancez une analyse.', en: 'Ask the seller for it, enter it and reassess.' };
   if (reason.kind === 'no_estimate') {

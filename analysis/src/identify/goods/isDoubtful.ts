@@ -1,3 +1,4 @@
+import type { Kind } from '../../types/goods.ts';
 import { isAccessory, type Item } from './findItem.ts';
 import type { Scan } from './scan.ts';
 import { subjectLength } from './splitTitle.ts';
@@ -23,9 +24,10 @@ function hasUnknownHead({ start, end }: Item, { words, brands }: Scan): boolean 
   return head === -1 ? !isInTitle : !opensBrand(head);
 }
 
-function hasTrailingAccessory({ end }: Item, { words, kinds }: Scan): boolean {
+function hasTrailingAccessory({ end, kind }: Item, { words, kinds }: Scan): boolean {
   const followers = kinds.filter(({ start }) => start >= end && start < Math.min(end + 2, subjectLength(words)));
-  return followers.some(({ entry }) => isAccessory(entry) && entry.id !== 'battery') && !words.some(word => BUNDLE.has(word));
+  const couldGoWithIt = ({ id, sector }: Kind): boolean => id !== 'battery' && (sector.id !== 'gaming' || sector === kind.sector);
+  return followers.some(({ entry }) => isAccessory(entry) && couldGoWithIt(entry)) && !words.some(word => BUNDLE.has(word));
 }
 
 /** An unknown word before the item ("Nappe HDMI PS5") or an accessory right after it ("PS5 FIFA 23") may be what is really sold. */

@@ -30,6 +30,9 @@ const HIGHEST_FLOOR_SHARE = 0.48;
 /** The estimate from which a floor is safe: even a dear brand has its cheap line, and a bare kind is never sure enough. */
 const FLOOR_FROM_EUROS = { model: 110, line: 250, parts: 250, brand: 350, kind: Infinity };
 
+/** However wide the range of a branded item, a price this far under its bottom, both ways, is bait too. */
+const FAR_BELOW = { share: 0.53, euros: 100 };
+
 /** Model-labelled shares of the predecessor's new price. */
 const SUCCESSOR = { withinYears: 2.5, floor: 0.4, low: 0.68, high: 1.05 };
 
@@ -49,8 +52,12 @@ function confidenceOf(spread: number, { level }: EstimateBasis): Confidence {
 
 function floorCentsOf(euros: number, spread: number, goods: Goods, basis: EstimateBasis): number | null {
   const isUnsure = goods.doubtful || (basis.defects && confidenceOf(spread, basis) !== 'high');
-  if (isUnsure || euros < FLOOR_FROM_EUROS[precisionOf(goods)]) return null;
-  return toCents(Math.round(euros * Math.min(HIGHEST_FLOOR_SHARE, Math.exp(-FLOOR_IN_SPREADS * spread))));
+  if (isUnsure) return null;
+  const low = euros / Math.exp(spread);
+  const isSteady = euros >= FLOOR_FROM_EUROS[precisionOf(goods)];
+  const steadyFloor = isSteady ? euros * Math.min(HIGHEST_FLOOR_SHARE, Math.exp(-FLOOR_IN_SPREADS * spread)) : 0;
+  const farFloor = basis.level === 'kind' ? 0 : Math.min(low * FAR_BELOW.share, low - FAR_BELOW.euros);
+  return toCents(Math.round(Math.max(steadyFloor, farFloor))) || null;
 }
 
 /** Rounds as people quote prices. */

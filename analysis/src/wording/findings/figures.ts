@@ -6,7 +6,6 @@ import type { Draft } from './draft.ts';
 
 export const TIRED_BATTERY_PERCENT = 85;
 const HEAVY_USE_KM_A_YEAR = 25_000;
-const ODDLY_CHEAP = { share: 0.6, gapCents: 5_000 };
 const POORLY_RATED = { score: 0.8, count: 3 };
 
 const latestFact = ({ facts }: Evidence, name: FactName): Fact | undefined => facts.findLast(fact => fact.name === name);
@@ -35,14 +34,8 @@ export function yearlyMileage({ evidence, identity, product, asOf }: Situation):
   return { km: Math.round(Number(fact.value) / years / 1000) * 1000, fact };
 }
 
-/** Far below a range that is not sure enough to call the price a bait, with no signal to account for it. */
-export function isOddlyCheap({ askedCents, estimate, evidence }: Situation): boolean {
-  if (!askedCents || !estimate || evidence.signals.length) return false;
-  return askedCents < estimate.lowCents * ODDLY_CHEAP.share && estimate.lowCents - askedCents >= ODDLY_CHEAP.gapCents;
-}
-
 function lowPrice(situation: Situation): Draft[] {
-  if (!isOddlyCheap(situation)) return [];
+  if (!situation.isOddlyCheap) return [];
   const text = { fr: "L'annonce ne dit pas pourquoi le prix est si bas.", en: 'The ad does not say why the price is so low.' };
   const advice = {
     fr: "Demandez l'âge, la référence exacte et l'origine de l'article.",

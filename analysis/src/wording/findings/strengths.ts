@@ -6,7 +6,7 @@ import type { Bilingual } from '../../types/wording.ts';
 import type { Voice } from '../voice.ts';
 import type { Draft } from './draft.ts';
 import { topicsOfInterest } from './unconfirmed.ts';
-import { batteryPercent, isOddlyCheap, TIRED_BATTERY_PERCENT, yearlyMileage } from './figures.ts';
+import { batteryPercent, TIRED_BATTERY_PERCENT, yearlyMileage } from './figures.ts';
 
 /** An older item is not weighed against a new one. */
 const RECENT_YEARS = 3;
@@ -30,7 +30,7 @@ const WELCOME_REMARKS: [RemarkCode, Bilingual][] = [
 function fairPrice(situation: Situation, voice: Voice): Draft[] {
   const { askedCents, estimate, evidence } = situation;
   if (!askedCents || !estimate || askedCents > estimate.highCents) return [];
-  if (isOddlyCheap(situation) || evidence.signals.some(({ code }) => code === 'price_too_low')) return [];
+  if (situation.isOddlyCheap || evidence.signals.some(({ code }) => code === 'price_too_low')) return [];
   const asked = voice.money(askedCents);
   const place = askedCents < estimate.lowCents ? { fr: 'sous', en: 'below' } : { fr: 'dans', en: 'within' };
   const { level, newPriceCents = 0, statedNewPrice, age } = estimate.basis;
