@@ -66,7 +66,7 @@ it('gives the lines quoted in an e-mail to the buyer', () => {
 });
 
 it.each([
-  ['I said "Can I send a deposit?"\nHe replied "No"', ['buyer: "Can I send a deposit?"', 'seller: "No"']],
+  ['I said\u00A0"Can I send a deposit?"\nHe replied "No"', ['buyer: "Can I send a deposit?"', 'seller: "No"']],
   ["J'ai demandé la facture et il m'a dit que non", ["buyer: J'ai demandé la facture", 'seller: non']],
 ])('splits the retold chat %j', (text, turns) => expect(turnsOf([text])).toEqual(turns));
 

@@ -70,9 +70,9 @@ function nameBeforeDash(text: string): Label | null {
 
 /** A chat retold with no colon: I said "…". */
 function roleBeforeQuote(text: string): Label | null {
-  const quote = text.search(/ ["«“]/);
+  const quote = text.slice(0, LONGEST_LABEL).search(/\s["«“]/);
   const name = toKey(text.slice(0, Math.max(quote, 0))).replace(/,$/, '');
-  const role = name.includes(' ') && /["»”]\W{0,2}$/.test(text) ? roleOf(name) : null;
+  const role = name.includes(' ') ? roleOf(name) : null;
   return role && saidBy(role, text.slice(quote + 1));
 }
 
