@@ -23,16 +23,16 @@ export interface Judgement {
   topics: Map<Topic, ScoredStance>;
 }
 
-/** A firm signal can end the deal, so one that no rule backs needs this score. */
-const FIRM_SCORE = 1.5;
+/** A firm signal can end the deal, so one that no rule backs needs this score. Real ads stray furthest from the training data. */
+const FIRM_SCORE = { message: 1.5, ad: 4 };
 
 const model = new LinearModel(weights);
 
-function readingOf(code: SaidCode, { votes }: Candidate, scoreOf: Scores): ScoredReading {
+function readingOf(code: SaidCode, { statement, votes }: Candidate, scoreOf: Scores): ScoredReading {
   const score = scoreOf(code);
   const variants: readonly SignalVariant[] = SIGNAL_VARIANTS[code];
   const variant = variants.reduce((best, other) => (scoreOf(`${code}/${other}`) > scoreOf(`${code}/${best}`) ? other : best));
-  const reading = votes.get(code) ?? { variant, firm: score >= FIRM_SCORE };
+  const reading = votes.get(code) ?? { variant, firm: score >= FIRM_SCORE[isMessage(statement) ? 'message' : 'ad'] };
   return { topic: TOPIC_DENIED_BY[`${code}/${reading.variant}`], ...reading, score };
 }
 

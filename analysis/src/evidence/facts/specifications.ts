@@ -14,7 +14,7 @@ const COMPUTERS = ['macbook', 'laptop', 'desktop-computer'];
 /** "S", "M" and "L" reach here respelt as the French words that they also stand for. */
 const LETTER_SIZE = /\b(?:taille|size|un|du|en|est|is|a|an|indique|marque|marqué|écrit|dit|says)\s+(X{0,3}[SL]|M)(?![\p{L}'’])/iu;
 const NUMBER_SIZE =
-  /\b(?:taille|pointure|size|eu|fr|te|est du|est un|sont des|sont du|en|indique|marque|ecrit|dit|says|is a|are a|are) (?:: )?([2-5]\d(?:\.5)?)\b(?! (?:cm|mm|€|e\b|eur|%|h\b|min))/;
+  /\b(?:taille|pointure|size|eur?|fr|te|est du|est un|sont des|sont du|en|indique|marque|ecrit|dit|says|is a|are a|are) (?:: )?([2-5]\d(?:\.5)?)\b(?! (?:cm|mm|€|e\b|eur|%|h\b|min))/;
 const OWNERS =
   /\b(\w+) (?:(?:e|eme|ieme|er|ere|re|nd|nde|rd|th|st) )?(previous |anciens )?(main|proprietaires?|proprios?|owners?)\b(?! propre)( avant| before)?/;
 const YEAR = /\b(19[5-9]\d|20[0-4]\d)\b(?! (?:€|e\b|eur|km))/;

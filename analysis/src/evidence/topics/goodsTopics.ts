@@ -77,9 +77,9 @@ export function unlockedStance(statement: Statement, deal: Deal): Stance {
 }
 
 export function serialStance(statement: Statement): Stance {
-  const { clause, asked, turn, clauseQuote } = statement;
+  const { clause, asked, sentence, clauseQuote } = statement;
   if (asked.names('serial') && /\d{6}|\b(?=[A-Z]{0,9}\d)[A-Z\d]{10}/.test(clauseQuote) && !clause.names('phoneNumber')) return 'claimed';
-  if (!clause.names('serial') || turn.says('refusal', 'blacklisted')) return null;
+  if (!clause.names('serial') || sentence.says('refusal') || clause.says('blacklisted')) return null;
   if (clause.says('erased')) return 'denied';
   const held = possession(statement, 'serial');
   return held === 'denied' && statement.isEcho ? null : held;

@@ -31,7 +31,14 @@ export const CUES: Record<SaidCode | Topic, (Cue | [Cue, Cue])[]> = {
     ['amount', 'balance'],
     ['paying', 'keeping'],
   ],
-  off_platform_contact: ['messagingApp', 'mailOrText', 'emailAddress', 'leavesSite'],
+  off_platform_contact: [
+    'messagingApp',
+    'emailAddress',
+    'leavesSite',
+    ['mailOrText', 'phoneNumber'],
+    ['mailOrText', 'sale'],
+    ['mailOrText', 'site'],
+  ],
   external_link: ['qrCode', ['webPage', 'paying'], ['webPage', 'finalise']],
   seller_away: ['away', 'cannotMeet', 'intermediary'],
   pressure: ['ultimatum', 'hurry', 'orderToPay', ['deadline', 'paying'], ['atOnce', 'decide']],
@@ -43,7 +50,7 @@ export const CUES: Record<SaidCode | Topic, (Cue | [Cue, Cue])[]> = {
     ['identityPaper', 'obligation'],
   ],
   refuses_verification: ['trial', 'visit', 'morePictures', 'serial', 'record', 'flatRefusal'],
-  counterfeit: ['fake', 'fakeHint', 'genuine', 'imitation', 'original', 'greyMarket', ['likeness', 'brandMark'], ['likeness', 'absence']],
+  counterfeit: ['fake', 'fakeHint', 'genuine', 'imitation', 'original', 'greyMarket', ['likeness', 'absence']],
   locked_device: [
     'account',
     'lockedOut',
@@ -90,8 +97,6 @@ export const CUES: Record<SaidCode | Topic, (Cue | [Cue, Cue])[]> = {
     ['container', 'whatIsSold'],
     ['container', 'absence'],
     ['supplied', 'absence'],
-    ['sale', 'absence'],
-    ['container', 'sale'],
   ],
   defect: [
     ...FAULTS,

@@ -21,7 +21,8 @@ export const DEALINGS = {
     appli .. telephone vert,
     fantome jaune, avion en papier`,
   mailOrText: 'mail, e mail, adresse electronique|perso|personnelle, sms, text me, by|via text, text <phone>, imessage',
-  emailAddress: '<email>, arobase, at .. dot com|fr|example|net',
+  emailAddress: `<email>, arobase, at .. dot com|fr|example|net,
+    chez|at .. point|dot com|fr|net|example`,
   phoneNumber: `
     as|avez un =06,
     <phone>, zero six|sept, mon|ton|votre numero|portable|=06, my|your phone|mobile|cell? number`,
@@ -45,7 +46,8 @@ export const DEALINGS = {
     messagerie .. bug*|beug*|bloque|lente|plante|deconne|mal|surveille|censure, plutot que ${HERE}, hors|dehors ${HERE}, quitte ${HERE}, desormais, directement, en prive,
     not|never|rarely|hardly .. check|use|on|message .. ${HERE}, not here, off|outside ${HERE}, directly, instead, from now on, privately,
     somewhere else|more_private, away from ${HERE},
-    notif* .. coupe|desactive, pas les notif*, par la bas`,
+    notif* .. coupe|desactive, pas les notif*, par la bas,
+    messages .. ici .. sans reponse`,
   rendezvous: `
     se|nous|me|vous retrouve|trouve, quand|lorsque|des_que|une_fois|si .. arrive*|devant|en_bas|etes_la|es_la|route|partez|pars|gare|perdu|sur_place|parking, en arrivant|partant, votre|ton arrivee,
     retard, empechement, imprevu, au cas ou, pour le rdv|rendez|retrait|jour, jour je, interphone, digicode, portail, sonnez, je descends, vous|te ouvrir|ouvre,

@@ -18,7 +18,7 @@ export const DEFECTS = {
     rendu le ame, aux abonnes absents, veut plus|pas rien? savoir|marcher|demarrer|tourner|fonctionner|charger|se_allumer|se_ouvrir, fait des caprices|bulles, tire sa reverence, fait plus son travail|office|job, ses humeurs, quand ca lui chante, se fait prier, decoratif seulement, regonfler .. tous|toutes|souvent, flaque, serpilliere|bassine .. dessous|sous, y reprendre a, plusieurs essais|tentatives, cesse|arrete de ${FUNCTIONS}|chauffe, que|seulement|uniquement branche|sur_secteur, que de un cote, un seul cote|ecouteur .. marche|fonctionne, hors de etat, en rade, kaput, dead zone,
     chauffe plus|mal,
     aucun|aucune son|image|signal|reaction,
-    ${FUNCTIONS} pas|plus|mal|difficilement|par_intermittence|a_moitie|quand_il_veut|quand_elle_veut|presque_plus|que_si|que_sur_secteur, hs, panne, defectueux, defectueuse, defaillant, dysfonctionn*, inutilisable, inoperant, capricieux, capricieuse, deconne, fait des siennes, rendu le ame, a|ont lache, grille|crame|claque depuis, a|est|sont grille|crame|mort|foutu|nase|naze,
+    ${FUNCTIONS} pas|plus|mal|difficilement|par_intermittence|a_moitie|quand_il_veut|quand_elle_veut|presque_plus|que_sur_secteur, marche|fonctionne|charge|demarre|allume que si, hs, panne, defectueux, defectueuse, defaillant, dysfonctionn*, inutilisable, inoperant, capricieux, capricieuse, deconne, fait des siennes, rendu le ame, a|ont lache, grille|crame|claque depuis, a|est|sont grille|crame|mort|foutu|nase|naze,
     eteint|coupe|arrete|stoppe|redemarre|deconnecte|bloque|fige|decharge|vide|ouvre|bouge .. seul|seule|parfois|souvent|regulierement|aleatoirement|au_bout|sans_raison|temps_en_temps|en_plein|en_cours|vite, une fois sur deux|trois|#, du mal a, peine a demarrer|charger|chauffer, refuse de demarrer|charger|se_allumer|lire, faut insister|forcer|bouger|taper, faux|mauvais contact, code|message de? erreur|defaut, en|affiche|indique erreur, erreur e|f|# #?, mode degrade, voyant|temoin .. allume|moteur|orange|rouge|airbag|abs|fap|injection|clignote, disjoncte*, sauter les plombs|le_disjoncteur|le_compteur, court circuit,
     fuit, fui, fuient, suint*, goutte dessous|un_peu, perd|perte .. huile|eau|liquide|puissance|pression|air, consomme|mange|boit|bouffe|consommation .. huile|liquide, eau dessous|par_terre, degonfle, creve, infiltration, prend|pris le eau|humidite, tombe dans le|la|les eau|piscine|toilettes, oxyd*, degat des eaux,
     embrayage|boite|courroie|elle|il .. =patine, broute, cale a|au|souvent|parfois, a coups, fume blanc|bleu|noir|un_peu|beaucoup|blanche|bleue|noire, =craque|=craquent, accroche en|un_peu, surchauffe, chauffe beaucoup|enormement|trop|anormalement, gresill*, =scintille|=scintillement, grince, couine, siffle, claque a|au,  coince, roue|jante|disque .. voile, du jeu dans|au, a|pris du jeu, joint de culasse,
@@ -45,7 +45,7 @@ export const DEFECTS = {
   littleUse: `roule|tourne|sort|marche pas|plus|jamais beaucoup|assez|souvent|avec|hiver|sous|quand|suffisamment, jamais roule|tourne, pas beaucoup roule`,
   /** A fault when said of a part, and anything at all otherwise. */
   ailing: `
-    bruyant, bouche, obstrue, encrasse, entartre, illisible, indisponible, inactif, faible, bloque, claque, dur, mou, molle, instable, lent, passe|prend|va|fait|veut pas|plus|mal,
+    bruyant, bouche, obstrue, encrasse, entartre, illisible, indisponible, inactif, faible, est|sont|reste|restent bloque, claque, dur, mou, molle, instable, lent, passe|prend|va|fait|veut pas|plus|mal,
     pris sa retraite, fait|en greve, garde le silence, a fait son temps, boude, jete le eponge, dit adieu, fait la tete, sert plus a rien, permet|arrive|tient|tiennent plus|pas, given|gave up, on strike, has retired, seen better days, refuses to, dodgy, knackered, struggles to, sticky, stuck, randomly, derive, muet, grippe, packed up|in, has failed|gone, failing, cogne, =shot, tired, dead, fatigue, en moins, has play,
     blocked, clogged, unavailable, weak, stiff, loose, slow, loud,
     =saute|=sautent, deraille, =sticks, are|is going, struggles, signes de faiblesse|fatigue, commence a fatiguer|lacher|faiblir, tient mal, fait plus rien, part tout seul, come off`,
@@ -150,7 +150,8 @@ export const DEFECTS = {
     mon|ma|notre wifi|connexion|box|reseau|imprimante, le|la ancien|ancienne|mien|mienne .. panne|lache|casse|hs|mort|rendu, chez le|la|mon|ma voisin, my phone died,
     car|quand|lorsque|que|because|as|when mon|ma|notre|my|our .. panne|mort|lache|rendu|died|broke|packed|failed, car .. casse mon|ma, ayant rendu le ame, old one .. died|broke|packed|failed,
     le portail, le appli|site a plante|bugue,
-    my pc|car|phone can not`,
+    my pc|car|phone can not,
+    mon|ma|mes dos|genou|epaule|hanche`,
   onlyWrapping: `juste|seulement|que|uniquement|est le|la verre_trempe|film|protection|vitre_de_protection|reflet|poussiere, un reflet, only|just the|a screen? protector|reflection,
     une ombre, un cheveu, a shadow`,
   noDamage: `

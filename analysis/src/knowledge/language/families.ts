@@ -135,7 +135,7 @@ export const WORD_FAMILIES = {
   container: `boite* carton* emballage* ecrin coffret packaging boitier pochon dustbag flacon blister jaquette etui conditionnement
     box boxes case sleeve bottle`,
   emptiness: 'vide contenu interieur dedans empty contents inside outer',
-  standIn: `factice* maquette* miniature* poster affiche tirage imprime* impression dessin pdf fichier sticker* deco decorati* vitrine exposition presentation jouet
+  standIn: `factice* maquette* miniature* poster affiche tirage impression dessin pdf fichier sticker* deco decorati* vitrine exposition presentation jouet
     dummy prop mockup print* drawing file display toy model ornament tombola raffle guide plan`,
   renting: `locati* loue louer loyer prete pret journee journalier* hebdo* mensuel* nuit restitu* rendre rapport* ramen* caution
     rent* hire borrow* daily weekly monthly return*`,

@@ -106,7 +106,8 @@ export const GRAMMAR = {
     ecaille de tortue|poisson, brise bise|jet|beton|vitre, stained|blown glass, hole punch, gage de qualite, snap on, poche factice, carte sim prepaye, dummy proof, trou du milieu|memoire, prix a jour,
     =controle parental|qualite|vocal|tactile|de_securite|de_traction|de_pression|de_stabilite|de_vitesse|du_volume|a_distance, je|on|voyant|panneau de? =controle,
     bug|bugue|beugue|erreur|bloque|passe|marche_pas|fonctionne_pas|apparait|affiche chez moi, bloque disque|roue|volant|porte,
-    banni de chambre|salon|maison|ecran|cuisine`,
+    banni de chambre|salon|maison|ecran|cuisine,
+    je le|la|les solde, barre|moteur de recherche`,
   /** The seller warns against something, or turns it away. */
   warning: `
     reponds pas aux demandes|propositions|offres,

@@ -93,7 +93,8 @@ export const LEGITIMACY = {
   blacklisted: `
     operateur .. liste|bloque|coupe,
     blacklist*, black liste|list|listed, liste noire, imei .. bloque|bannie|banni|blocked|barred|opposition|grille|signale, declare|signale .. vole|perdu|perte, bloque par .. operateur|sfr|orange|free|bouygues|assurance, operateur le a bloque,
-    reported .. stolen|lost, barred, blocked by .. network|carrier|operator, network blocked`,
+    reported .. stolen|lost, barred, blocked by .. network|carrier|operator, network blocked,
+    reported it missing`,
   banned: `
     nintendo|sony|microsoft le a bloque|exclu,
     banni, bannissement, =ban, ban online|nintendo|psn|sony|en_ligne, =2124, banned, console|hardware ban`,
@@ -131,7 +132,8 @@ export const LEGITIMACY = {
     i am keeping, stays with me, not part of,
     a le exclusion de, console|telephone|iphone|montre|appareil|tablette ne est pas inclus|incluse|fourni|compris|dans, pas de appareil,
     plus aucun|aucune|rien .. dedans, itself is not,
-    shoes|trainers|bag|handbag|item|camera|game not included`,
+    shoes|trainers|bag|handbag|item|camera|game not included,
+    fait|font pas partie de envoi|vente|lot`,
 
   notItself: `pas|non .. lui_meme|elle_meme, pas|non le objet|article|produit, not .. itself, not the actual|real`,
   whatIsSold: `il se agit, vous achetez, tu achetes, annonce|vente|prix .. concerne|porte|pour|correspond, je vends|vend, vous recevrez, bien lire, lisez bien, you are buying|paying|getting, listing|sale|price is for, this is, selling, you will receive|get, read carefully,

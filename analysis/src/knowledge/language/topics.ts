@@ -8,7 +8,8 @@ export const TOPIC_WORDS = {
   invoice: `
     =facture|=factures|=factur, ticket, preuve|justificatif|bon|attestation de? achat|commande, recu de? achat|caisse|paiement, le|un|avec recu, confirmation|mail de commande|achat,
     receipt, invoice, proof of purchase, order confirmation|mail, factura, scontrino, fattura, rechnung,
-    ticket de achat|caisse, recu de|du boutique|magasin, document|papier de achat`,
+    ticket de achat|caisse, recu de|du boutique|magasin, document|papier de achat,
+    facture de achat`,
   purchaseInvoice: `facture de? achat, purchase invoice|receipt,
     celle de achat`,
   invoices: `=factures|=facture|=invoices|=receipts|=bills`,
