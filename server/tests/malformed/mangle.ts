@@ -20,11 +20,9 @@ const oddText = fc.oneof(
   { weight: 1, arbitrary: fc.tuple(fragment, fragment, fc.constantFrom(10, 300, 6_000)).map(([a, b, times]) => (a + b).repeat(times)) }
 );
 
-const oddValue = fc.oneof(
-  fc.constantFrom(undefined, null, true, '', [], {}, [null], -1, 0, 0.5, 2 ** 31, 2 ** 53, 1e308, '-1', '0.5', '1e400'),
-  oddText,
-  fc.jsonValue({ maxDepth: 2 })
-);
+const oddNumber = fc.constantFrom(-1, 0, 0.001, 1.5, 2e9, 2 ** 31, 2 ** 53, 1e308);
+
+const oddValue = fc.oneof(fc.constantFrom(undefined, null, true, '', [], {}, [null]), oddNumber, oddText, fc.jsonValue({ maxDepth: 2 }));
 
 /** One to four cuts, each filled with something that does not belong. */
 const spliced = (text, filler) =>
@@ -55,8 +53,13 @@ function placesIn(tree) {
   });
 }
 
+/** A wrong value of the right type gets further than one of the wrong type. */
+function lookalikeOf(value) {
+  if (typeof value === 'number') return oddNumber;
+  if (typeof value !== 'string') return oddValue;
+  return Number(value) ? oddNumber.map(String) : mangledText(value);
+}
+
 /** Still valid JSON, with one value of the wrong type, size or content. */
 export const mangledJson = tree =>
-  fc
-    .constantFrom(...placesIn(tree))
-    .chain(({ value, put }) => (typeof value === 'string' ? fc.oneof(oddValue, mangledText(value)) : oddValue).map(put));
+  fc.constantFrom(...placesIn(tree)).chain(({ value, put }) => fc.oneof(oddValue, lookalikeOf(value)).map(put));

@@ -2,6 +2,7 @@ import { LIMITS } from '@analyser/contract/rules/limits';
 import { isRunning } from '@analyser/contract/rules/reportStates';
 import { eventually } from './buyer.ts';
 
+/** A whole backlog may be ahead of this account's reports. */
 const PATIENCE_MS = 240_000;
 
 async function settledDetails(api, cursor = undefined) {

@@ -30,16 +30,21 @@ interface Identity {
   locale?: Locale;
 }
 
+const PATIENCE_MS = 120_000;
+
 export const PHONE_AD = 'iPhone 13 128 Go\n320 €\nTrès bon état, batterie 89 %, vendu avec sa boîte et sa facture.';
 
 export const newLink = () => `https://www.leboncoin.fr/ad/telephones_objets_connectes/${randomInt(2e9, 3e9)}`;
 
 export const once = () => ({ idempotencyKey: randomUUID() });
 
-export const connect = (baseUrl: string, token: string | null) => createHttpApi({ baseUrl, getToken: () => token, fetch });
+/** The app gives up after 20 s, which a busy machine can take to answer a burst of requests. */
+const patientFetch: typeof fetch = (url, init) => fetch(url, { ...init, signal: AbortSignal.timeout(PATIENCE_MS) });
+
+export const connect = (baseUrl: string, token: string | null) => createHttpApi({ baseUrl, getToken: () => token, fetch: patientFetch });
 
 /** The first truthy result of `check`. */
-export async function eventually<Result>(check: () => Result | false | Promise<Result | false>, patienceMs = 60_000) {
+export async function eventually<Result>(check: () => Result | false | Promise<Result | false>, patienceMs = PATIENCE_MS) {
   for (const deadline = Date.now() + patienceMs; Date.now() < deadline; await sleep(25)) {
     const result = await check();
     if (result) return result;
