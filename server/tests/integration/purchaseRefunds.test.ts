@@ -1,4 +1,7 @@
+import { lockBalance } from '../../src/repositories/ledger.ts';
+import { deleteUser } from '../../src/repositories/users.ts';
 import { eventually } from '../support/buyer.ts';
+import { onPostgres } from '../support/storage.ts';
 import { appleSigner } from '../support/stores/appleSigner.ts';
 import { useStores } from '../support/stores/useStores.ts';
 import { useServer } from '../support/testServer.ts';
@@ -67,6 +70,21 @@ describe('an App Store refund', () => {
     const { record } = await buy('app_store');
     await buyer.api.deleteAccount();
     expect(await notify('REFUND', record)).toBe(200);
+  });
+
+  (onPostgres ? it : it.skip)('does not deadlock with the purge of its account', async () => {
+    const { record } = await buy('app_store');
+    let status;
+    await server.backend.database.asSystem(async tx => {
+      await lockBalance(tx, buyer.account.id);
+      status = notify('REFUND', record);
+      await eventually(
+        async () =>
+          (await server.query`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`).length
+      );
+      await deleteUser(tx, buyer.account.id);
+    });
+    expect(await status).toBe(200);
   });
 
   it('takes nothing when declined, forged, from the sandbox or about another app', async () => {

@@ -6,6 +6,7 @@ import type { PackOffer, Receipt } from '@analyser/contract/schemas/purchase';
 import type { Tx } from '../../db/Database.ts';
 import type { PurchaseRow } from '../../db/tables/credits.ts';
 import type { Stores } from '../../gateways/receipts/configuredStores.ts';
+import { ignoreGone } from '../../repositories/found.ts';
 import { lockBalance, postToLedger } from '../../repositories/ledger.ts';
 import { findPurchase, markRefunded, savePurchase, spendReceipt, type NewPurchase } from '../../repositories/purchases.ts';
 import type { Platform } from '../Platform.ts';
@@ -92,10 +93,13 @@ export class PurchaseService {
     const { database, clock } = this.platform;
     return database.asSystem(async tx => {
       await spendReceipt(tx, providerRef);
-      const refunded = await markRefunded(tx, providerRef);
-      if (!refunded) return;
-      const { userId, packSize } = refunded;
-      const takenBack = Math.min(packSize, await lockBalance(tx, userId));
+      const purchase = await findPurchase(tx, providerRef);
+      if (purchase?.status !== 'paid') return;
+      const { userId, packSize } = purchase;
+      // The user's row is locked before the purchase's, as a purge does, or the two would deadlock.
+      const balance = await lockBalance(tx, userId).catch(ignoreGone);
+      if (balance === undefined || !(await markRefunded(tx, providerRef))) return;
+      const takenBack = Math.min(packSize, balance);
       if (takenBack > 0) await postToLedger(tx, { userId, delta: -takenBack, reason: 'refund_purchase', createdAt: clock() });
     });
   }
