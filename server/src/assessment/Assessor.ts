@@ -29,6 +29,10 @@ async function remarksOnPhotos(model: LanguageModel, input: AnalysisInput, loadP
 export class Assessor {
   constructor(private readonly model: LanguageModel | null) {}
 
+  get asksModel(): boolean {
+    return this.model !== null;
+  }
+
   async assess(input: AnalysisInput, loadPhotos: LoadPhotos): Promise<Analysis> {
     const { model } = this;
     const builtIn = analyse(input);

@@ -31,6 +31,12 @@ interface Jobs {
 
 type JobName = keyof Jobs;
 
+/** Workers never wait for one another, but each new job makes every one of them query the queue. A batch starts and ends together. */
+interface Pace {
+  workers?: number;
+  batchSize?: number;
+}
+
 interface UnfinishedJob {
   name: JobName;
   data: Jobs[JobName];
@@ -89,11 +95,15 @@ export class JobQueue {
     await this.boss.schedule(name, cron);
   }
 
-  async work<Name extends JobName>(name: Name, concurrency: number, handle: (job: Jobs[Name]) => Promise<void>): Promise<void> {
-    const options = { localConcurrency: concurrency, burstWhenBatchFull: true, notifyPollingIntervalSeconds: RECOVERY_SECONDS };
+  async work<Name extends JobName>(
+    name: Name,
+    { workers = 1, batchSize = 1 }: Pace,
+    handle: (job: Jobs[Name]) => Promise<void>
+  ): Promise<void> {
+    const options = { localConcurrency: workers, batchSize, burstWhenBatchFull: true, notifyPollingIntervalSeconds: RECOVERY_SECONDS };
     await this.boss.work<Jobs[Name]>(name, options, async jobs => {
       try {
-        for (const job of jobs) await handle(job.data);
+        await Promise.all(jobs.map(job => handle(job.data)));
       } catch (err) {
         this.logger.error({ err, job: name }, 'job failed');
         // pg-boss stores what is thrown, and the real error may quote a user's text.

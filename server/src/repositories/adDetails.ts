@@ -1,6 +1,7 @@
 import type { Version } from '@analyser/contract/schemas/report';
-import { desc, inArray } from 'drizzle-orm';
+import { desc, sql } from 'drizzle-orm';
 import type { Tx } from '../db/Database.ts';
+import { prepared } from '../db/prepared.ts';
 import { ads, mediaFiles, sellerEntries, type AdRow, type EntryRow, type MediaRow } from '../db/tables/ads.ts';
 import { reports, type ReportRow } from '../db/tables/reports.ts';
 import { WITH_CHECKLIST, type ReportWithChecklist } from './reports.ts';
@@ -17,9 +18,9 @@ export interface AdDetailRow extends AdRow {
 }
 
 /** One statement, so that revision, report and balance come from the same instant. */
-export function findAdDetails(tx: Tx, adIds: string[]): Promise<AdDetailRow[]> {
-  return tx.query.ads.findMany({
-    where: inArray(ads.id, adIds),
+const detailsQuery = prepared('ad_details', tx =>
+  tx.query.ads.findMany({
+    where: sql`${ads.id} = any(${sql.placeholder('adIds')}::uuid[])`,
     with: {
       owner: { columns: { credits: true } },
       readyReport: { with: WITH_CHECKLIST },
@@ -30,5 +31,7 @@ export function findAdDetails(tx: Tx, adIds: string[]): Promise<AdDetailRow[]> {
       entries: { orderBy: sellerEntries.sequence },
       images: { columns: { readText: false }, orderBy: mediaFiles.position },
     },
-  });
-}
+  })
+);
+
+export const findAdDetails = (tx: Tx, adIds: string[]): Promise<AdDetailRow[]> => detailsQuery(tx).execute({ adIds });

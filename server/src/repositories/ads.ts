@@ -1,7 +1,8 @@
 import { adSchema, type Ad } from '@analyser/contract/schemas/ad';
 import type { Category } from '@analyser/contract/schemas/enums';
-import { and, desc, eq, sql } from 'drizzle-orm';
+import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import type { Tx } from '../db/Database.ts';
+import { prepared } from '../db/prepared.ts';
 import { ads, type AdRow } from '../db/tables/ads.ts';
 import { found } from './found.ts';
 
@@ -35,21 +36,28 @@ export async function reviseAd(tx: Tx, adId: string, now: Date, changes: Partial
     .where(eq(ads.id, adId));
 }
 
+const TOP_OF_HISTORY = { createdAt: 'infinity', id: '00000000-0000-0000-0000-000000000000' };
+
+function historyQuery(name: string, filter?: SQL): (tx: Tx) => { execute(values: Record<string, unknown>): Promise<ListedAd[]> } {
+  const isOlder = sql`(${ads.createdAt}, ${ads.id}) < (${sql.placeholder('createdAt')}::timestamptz, ${sql.placeholder('id')}::uuid)`;
+  return prepared(name, tx =>
+    tx
+      .select(LISTED_COLUMNS)
+      .from(ads)
+      .where(and(filter, isOlder))
+      .orderBy(desc(ads.createdAt), desc(ads.id))
+      .limit(sql.placeholder('limit'))
+  );
+}
+
+const wholeHistory = historyQuery('history');
+const categoryHistory = historyQuery('category_history', eq(ads.category, sql.placeholder('category')));
+
 export function listAds(
   tx: Tx,
   { category, after, limit }: { category?: Category; after?: HistoryPosition; limit: number }
 ): Promise<ListedAd[]> {
-  return tx
-    .select(LISTED_COLUMNS)
-    .from(ads)
-    .where(
-      and(
-        category && eq(ads.category, category),
-        after && sql`(${ads.createdAt}, ${ads.id}) < (${after.createdAt.toISOString()}::timestamptz, ${after.id}::uuid)`
-      )
-    )
-    .orderBy(desc(ads.createdAt), desc(ads.id))
-    .limit(limit);
+  return (category ? categoryHistory : wholeHistory)(tx).execute({ category, limit, ...(after ?? TOP_OF_HISTORY) });
 }
 
 export async function deleteAd(tx: Tx, adId: string): Promise<void> {

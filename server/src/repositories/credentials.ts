@@ -1,5 +1,6 @@
-import { and, eq, gt, isNull, lt } from 'drizzle-orm';
+import { and, eq, gt, isNull, lt, sql } from 'drizzle-orm';
 import type { Tx } from '../db/Database.ts';
+import { prepared } from '../db/prepared.ts';
 import { passkeys, tokens, users, type PasskeyRow } from '../db/tables/accounts.ts';
 import { challenges } from '../db/tables/system.ts';
 
@@ -8,12 +9,16 @@ export async function insertToken(tx: Tx, token: typeof tokens.$inferInsert): Pr
 }
 
 /** The join covers a token that was issued while its account was being hidden. */
-export async function findToken(tx: Tx, hash: string): Promise<{ userId: string; expiresAt: Date } | undefined> {
-  const [token] = await tx
+const tokenQuery = prepared('find_token', tx =>
+  tx
     .select({ userId: tokens.userId, expiresAt: tokens.expiresAt })
     .from(tokens)
     .innerJoin(users, eq(users.id, tokens.userId))
-    .where(and(eq(tokens.hash, hash), isNull(users.deletionRequestedAt)));
+    .where(and(eq(tokens.hash, sql.placeholder('hash')), isNull(users.deletionRequestedAt)))
+);
+
+export async function findToken(tx: Tx, hash: string): Promise<{ userId: string; expiresAt: Date } | undefined> {
+  const [token] = await tokenQuery(tx).execute({ hash });
   return token;
 }
 

@@ -1,14 +1,14 @@
 import { lte, sql } from 'drizzle-orm';
 import type { Tx } from '../db/Database.ts';
+import { prepared } from '../db/prepared.ts';
 import { rateCounters } from '../db/tables/system.ts';
 import { found } from './found.ts';
 
-/** Counts a hit in the key's window, or opens a new window that ends at `windowEnd`. */
-export async function countHit(tx: Tx, key: string, now: Date, windowEnd: Date): Promise<{ hits: number; expiresAt: Date }> {
-  const lapsed = lte(rateCounters.expiresAt, now);
-  const [counter] = await tx
+const hitQuery = prepared('count_hit', tx => {
+  const lapsed = lte(rateCounters.expiresAt, sql.placeholder('now'));
+  return tx
     .insert(rateCounters)
-    .values({ key, hits: 1, expiresAt: windowEnd })
+    .values({ key: sql.placeholder('key'), hits: 1, expiresAt: sql.placeholder('windowEnd') })
     .onConflictDoUpdate({
       target: rateCounters.key,
       set: {
@@ -17,6 +17,11 @@ export async function countHit(tx: Tx, key: string, now: Date, windowEnd: Date):
       },
     })
     .returning();
+});
+
+/** Counts a hit in the key's window, or opens a new window that ends at `windowEnd`. */
+export async function countHit(tx: Tx, key: string, now: Date, windowEnd: Date): Promise<{ hits: number; expiresAt: Date }> {
+  const [counter] = await hitQuery(tx).execute({ key, now, windowEnd });
   return found(counter);
 }
 

@@ -24,4 +24,4 @@ const STEPS = {
 
 await services.accounts.delete(userId);
 STEPS[step]();
-await queue.work('purge', 1, job => services.erasure.purge(job.userId));
+await queue.work('purge', {}, job => services.erasure.purge(job.userId));

@@ -21,7 +21,7 @@ import { saveAnalysis, type FinishedAnalysis } from './saveAnalysis.ts';
 
 export interface AnalysisTools {
   pages: PageSource;
-  assessor: Pick<Assessor, 'assess'>;
+  assessor: Assessor;
   media: MediaStore;
 }
 
@@ -44,6 +44,10 @@ export class AnalysisRunner {
     private readonly scheduler: ReportScheduler,
     private readonly tools: AnalysisTools
   ) {}
+
+  get asksModel(): boolean {
+    return this.tools.assessor.asksModel;
+  }
 
   async run(ref: ReportRef): Promise<void> {
     const { database, clock } = this.platform;
