@@ -31,7 +31,7 @@ const brandsIn = ({ brands, words }: Scan): Scan['brands'] => brands.filter(({ s
 /** A garment's size or a book's genre outweighs a title such as "Peluche rose" or "La Table du roi". */
 function agreesWithAttributes({ entry: { sector }, start }: Mention<Kind>, { fit, hasGenre }: AdWords): boolean {
   if (hasGenre) return ['media', 'gaming', 'toy'].includes(sector.id);
-  if (fit.length === 0 || fit.includes('cm') || fit.includes('pouces')) return true;
+  if (fit.length === 0 || fit.includes('cm') || fit.includes('pouces') || (start === 0 && fit.includes('unique'))) return true;
   return sector.category === 'fashion' || (start === 0 && FITTED_SECTOR_IDS.includes(sector.id));
 }
 

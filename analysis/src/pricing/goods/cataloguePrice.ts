@@ -52,7 +52,7 @@ export function cataloguePrice(goods: Goods): number {
   const materials = FEATURES.filter(({ id }) => features.includes(id)).reduce((product, { factor }) => product * factor, 1);
   const lot =
     ((quantity ?? kind.usualQuantity) / kind.usualQuantity) **
-    (['furniture', 'motor', 'misc', 'media'].includes(kind.sector.id) || model ? SET_POWER : LOT_POWER);
+    (['furniture', 'motor', 'misc', 'media'].includes(kind.sector.id) || kind.id === 'firewood' || model ? SET_POWER : LOT_POWER);
   const host = ((hostPrice ?? USUAL_HOST_PRICE) / USUAL_HOST_PRICE) ** HOST_POWER;
   const child = forChild ? CHILD.factor * (base / CHILD.atEuros) ** CHILD.power : 1;
   return base * sizeFactor(goods) * materials ** featureWeight(goods) * lot * host * child;

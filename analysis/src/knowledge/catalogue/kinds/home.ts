@@ -183,6 +183,8 @@ mini-pelle | mini digger, mini excavator | | 11000
 gyrobroyeur, charrue, herse, girobroyeur | flail mower, plough | | 750
 chariot élévateur | forklift | | 4500
 conteneur maritime, container, algeco | shipping container | | 1900
+mobil-home, mobile home, mobilhome | mobile home, static caravan | | 13000
+tracteur agricole, micro tracteur, ~tracteur | farm tractor, compact tractor | | 7000
 chaudière | boiler | | 480
 pompe à chaleur | heat pump | | 1300
 paroi de douche, {cabine/receveur/porte} de douche, receveur | shower screen, shower {tray/enclosure} | | 80
