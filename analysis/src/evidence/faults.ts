@@ -105,7 +105,9 @@ function gravityOf(statement: Statement, deal: Deal): Fault | null {
     clause.names('vitalPart') ||
     (deal.identity.category === 'vehicles' && !namesPart && ['title', 'attribute'].includes(statement.passage.field));
   if (clause.says('forParts')) return 'dead';
-  if (failsToWork(statement, deal)) return namesPart ? (isVital ? 'major' : 'minor') : clause.says('dead') ? 'dead' : 'major';
+  // What "ne s'allume plus" in an item that otherwise works is a part that the lexicon lacks.
+  const isDead = clause.says('dead') && !statement.turn.says('works');
+  if (failsToWork(statement, deal)) return namesPart ? (isVital ? 'major' : 'minor') : isDead ? 'dead' : 'major';
   if (mayBeAName(statement, deal) && !namesPart) return needsWork(statement) ? 'minor' : null;
   if (clause.says('breakage')) return isVital ? 'major' : 'minor';
   if (isVital && statement.passage.field === 'title' && clause.says('accident')) return 'major';

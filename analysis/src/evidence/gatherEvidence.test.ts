@@ -33,6 +33,7 @@ describe('defects', () => {
   test.each([
     ['ad: Une bosse sur le côté', 'cosmetic'],
     ['ad: Poignée cassée', 'minor'],
+    ["ad: Cuit très bien. Le voyant ne s'allume plus", 'minor'],
     ['ad: La pompe ne vidange plus', 'major'],
     ['ad: Vendu pour pièces', 'dead'],
   ])('%s is %s', (script, variant) => {
@@ -50,6 +51,19 @@ describe('documents', () => {
   test('a later claim does not undo a proof', () => {
     const { topics } = evidenceOf("Voici >> J'ai la facture", { documents: [shown('invoice')] });
     expect(topics.proof_of_purchase.state).toBe('shown');
+  });
+
+  test.each([
+    ['vehicles', 'Kit courroie de distribution 289,00', ['service_history', 'timing_belt']],
+    ['vehicles', 'Courroie de distribution à prévoir', ['service_history']],
+    ['electronics', 'Remplacement écran 129,00', ['service_history']],
+  ])('an invoice for %s with the line "%s"', (category, line, topics) => {
+    expect(Object.keys(evidenceOf('', { category, documents: [{ ...shown('invoice'), lines: [line] }] }).topics)).toEqual(topics);
+  });
+
+  test('an activation lock on the screen is a locked device', () => {
+    const documents = [{ ...shown('label'), lines: ['iPhone associé à un propriétaire'] }];
+    expect(evidenceOf('', { documents }).signals).toMatchObject([{ code: 'locked_device', firm: true }]);
   });
 
   test('a screen that belies the ad quotes both sides', () => {
@@ -84,6 +98,10 @@ describe('documents', () => {
 });
 
 describe('facts', () => {
+  test.each(['Radiateur 2000 W', 'Purificateur 2000i', 'Puzzle 2000 pièces'])('the title "%s" gives no year', title => {
+    expect(evidenceOf('', { title }).facts).toEqual([]);
+  });
+
   test.each([
     ['ad: Acheté 1 199 € en mars 2024', { new_price_cents: 119900, purchase_date: '2024-03-01' }],
     ['ad: Vendu 80€, prix neuf 249,99€', { new_price_cents: 24999 }],

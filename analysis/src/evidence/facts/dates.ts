@@ -2,7 +2,7 @@ import { MONTHS, SMALL_NUMBERS } from '../../knowledge/language/numbers.ts';
 import { type Statement, wordingOf } from '../parsing/statement.ts';
 
 const NUMERIC = /\b(?:\d{1,2} \/ (\d{1,2}) \/ ((?:20)?\d{2})|(\d{1,2}) \/ (20\d{2}))\b/;
-const YEAR = /(?:\b([a-z]+) )?\b(20[0-4]\d|19[5-9]\d)\b(?! (?:€|e\b|eur|km|w\b|tr))/;
+const YEAR = /(?:\b([a-z]+) )?\b(20[0-4]\d|19[5-9]\d)\b(?! (?:€|e\b|eur|km|w\b|watt|tr))/;
 const AGO =
   /\by a (?:\w+ ){0,2}?(\w+) (an|mois|semaine|jour)|\b(\w+) (year|month|week|day)s? ago|\b(?:date de|a) (?:plus de )?(\w+) (ans?\b|mois)/;
 const LAST_YEAR = /\b(?:an dernier|annee derniere|an passe|last year)\b/;

@@ -17,7 +17,8 @@ const NUMBER_SIZE =
   /\b(?:taille|pointure|size|eur?|fr|te|est du|est un|sont des|sont du|en|indique|marque|ecrit|dit|says|is a|are a|are) (?:: )?([2-5]\d(?:\.5)?)\b(?! (?:cm|mm|€|e\b|eur|%|h\b|min))/;
 const OWNERS =
   /\b(\w+) (?:(?:e|eme|ieme|er|ere|re|nd|nde|rd|th|st) )?(previous |anciens )?(main|proprietaires?|proprios?|owners?)\b(?! propre)( avant| before)?/;
-const YEAR = /\b(19[5-9]\d|20[0-4]\d)\b(?! (?:€|e\b|eur|km))/;
+/** A figure with a unit is no year. */
+const YEAR = /\b(19[5-9]\d|20[0-4]\d)\b(?! (?:€|eur|km|(?:e|w|watts?|wh|va|mah|mm|kg|tr|tours|rpm|cc|ml|lm|lumens|pieces|pcs|dpi)\b))/;
 
 export function mileageIn(statement: Statement, { identity }: Deal): number | undefined {
   const { clause, before, asked, passage } = statement;

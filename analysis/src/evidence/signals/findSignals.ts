@@ -6,6 +6,7 @@ import type { Deal } from '../deal.ts';
 import { quoteSentence, type Statement } from '../parsing/statement.ts';
 import { describeDefects } from './defect.ts';
 import { sentCodes } from './externalLink.ts';
+import { lockScreens } from './lockedDevice.ts';
 import { flawedReports } from './missingPapers.ts';
 
 /** Clearest first. */
@@ -35,7 +36,7 @@ export function findSignals(deal: Deal, judgements: Judgement[]): Signal[] {
     return code === 'defect' ? describeDefects(found, deal) : [...found.values()];
   });
   const strongest = new Map<string, Signal>();
-  for (const signal of [...sentCodes(deal), ...said, ...flawedReports(deal)]) {
+  for (const signal of [...sentCodes(deal), ...said, ...flawedReports(deal), ...lockScreens(deal)]) {
     const kept = strongest.get(keyOf(signal));
     if (!kept || weightOf(signal) > weightOf(kept)) strongest.set(keyOf(signal), signal);
   }

@@ -1,6 +1,7 @@
-import type { SignalVariant } from '../../types/evidence.ts';
+import type { Signal, SignalVariant } from '../../types/evidence.ts';
 import type { Deal } from '../deal.ts';
 import type { Statement } from '../parsing/statement.ts';
+import { lineSaying } from '../topics/shownTopics.ts';
 import { admissionRule } from './rule.ts';
 
 const LOCKS = { blacklisted: 'blacklist', banned: 'ban', managed: 'managed', lockedOut: 'account' } as const;
@@ -31,3 +32,12 @@ export const lockedDevice = admissionRule<'locked_device'>((statement, deal) => 
   const variant = readLock(statement, deal);
   return variant && { variant, firm: true };
 });
+
+export function lockScreens({ dossier }: Deal): Signal[] {
+  return dossier.documents.flatMap(document => {
+    const quote = lineSaying(document, 'lockScreen');
+    return quote
+      ? { code: 'locked_device', variant: 'account', firm: true, topic: 'account_unlocked', quote, source: document.source }
+      : [];
+  });
+}

@@ -1,7 +1,9 @@
+import type { Concept } from '../../knowledge/language/lexicon.ts';
 import type { Topic, TopicEvidence } from '../../types/evidence.ts';
 import type { FactName, ShownDocument } from '../../types/passage.ts';
 import type { Deal } from '../deal.ts';
 import { monthsBetween } from '../facts/dates.ts';
+import { parsePassage } from '../parsing/parsePassage.ts';
 
 export type TopicStatement = TopicEvidence & { topic: Topic };
 
@@ -14,15 +16,34 @@ const SHOWN_BY_FACT: Partial<Record<FactName, Topic>> = {
   serial: 'serial_number',
 };
 
-function shownByKind({ kind, facts, quote, source }: ShownDocument, { identity, asOf }: Deal): TopicStatement[] {
+/** The first line of a document that affirms the concept. Work that is only advised does not count. */
+export function lineSaying({ lines, source }: ShownDocument, concept: Concept): string | undefined {
+  return lines.find(text =>
+    parsePassage({ text, source, field: 'description', speaker: 'seller' }).some(
+      ({ clause }) => clause.says(concept) && !clause.says('due')
+    )
+  );
+}
+
+function shownByInvoice(invoice: ShownDocument, { identity }: Deal): TopicStatement[] {
+  const { facts, quote, source } = invoice;
+  const isVehicle = identity.category === 'vehicles';
+  const isFromWorkshop = !facts.some(({ name }) => name === 'product') && (isVehicle || lineSaying(invoice, 'labour'));
+  const belt = isVehicle && lineSaying(invoice, 'timingKit');
+  return [
+    { topic: isFromWorkshop ? 'service_history' : 'proof_of_purchase', state: 'shown', quote, source },
+    ...(belt ? [{ topic: 'timing_belt', state: 'shown', quote: belt, source } as const] : []),
+  ];
+}
+
+function shownByKind(document: ShownDocument, deal: Deal): TopicStatement[] {
+  const { kind, facts, quote, source } = document;
   if (kind === 'registration') return [{ topic: 'registration', state: 'shown', quote, source }];
-  if (kind === 'invoice') {
-    const isFromWorkshop = identity.category === 'vehicles' && !facts.some(({ name }) => name === 'product');
-    return [{ topic: isFromWorkshop ? 'service_history' : 'proof_of_purchase', state: 'shown', quote, source }];
-  }
+  if (kind === 'invoice') return shownByInvoice(document, deal);
   if (kind !== 'inspection') return [];
   const flaw = facts.find(
-    ({ name, value }) => value === 'failed' || (name === 'inspection_date' && monthsBetween(String(value), asOf) > VALID_INSPECTION_MONTHS)
+    ({ name, value }) =>
+      value === 'failed' || (name === 'inspection_date' && monthsBetween(String(value), deal.asOf) > VALID_INSPECTION_MONTHS)
   );
   return [{ topic: 'inspection', state: flaw ? 'denied' : 'shown', quote: flaw?.quote ?? quote, source }];
 }

@@ -127,7 +127,8 @@ export const DEFECTS = {
     bouton, touche, poignee, charniere, cache, capot, couvercle, clapet, trappe, bac, tiroir, clayette, etagere, balconnet, joint, ampoule, lampe, lumiere, eclairage, led, horloge, minuteur, molette, pied, roulette, latte, accoudoir, patte, clip, attache, sangle, laniere, lacet, zip, fermeture, tirette, doublure, couture, bracelet, fermoir, piece, pixel,
     retro, retroviseur, enjoliveur, antenne, autoradio, essuie glace, phare, feu, clignotant, vitre, carenage, garde boue, bequille, sonnette, pneu, plaquette, joystick, joycon, joy con, stick, gachette, coussinet, mousse, haut parleur, plastique, coin, angle, dos, corde,
     button, key, handle, hinge, cover, lid, flap, drawer, shelf, seal, bulb, knob, strap, zipper, lining, seam, clasp, mirror, trim, tyre, tire, mudguard, trigger, pad, corner, part,
-    page, couverture, tranche, reliure`,
+    page, couverture, tranche, reliure,
+    voyant, temoin`,
   /** Things whose damage is not the item's. */
   wrapping: `
     verre trempe, film, protection de? ecran, protege ecran, vitre|verre de protection, coque de protection, la|sa coque .. offerte|fournie, emballage, carton, blister, boite .. abime|dechire|enfonce, housse, screen protector, protector, tempered glass, packaging, box,

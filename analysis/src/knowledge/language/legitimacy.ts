@@ -74,6 +74,8 @@ export const LEGITIMACY = {
     mode perdu, iphone|ipad a ete perdu, lost mode, schema|code .. connais|connai pas,
     code|mot_de_passe de administrateur|admin .. societe|entreprise, affiche un cadenas,
     mac|telephone a ete perdu, un cadenas .. message|code|compte`,
+  /** What a locked device shows in place of its setup. */
+  lockScreen: 'iphone|ipad|mac|watch|appareil associe|verrouille .. proprietaire, locked to owner',
   released: `
     sorti, desinscrit, desenrole,
     retire, supprime, deconnecte, deconnecterai, dissocie, desactive, efface, enleve, libre, vierge, clean, propre, ok, delie, desassocie, dejumele, debloque, deverrouille,

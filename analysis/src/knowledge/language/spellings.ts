@@ -100,7 +100,6 @@ export const SHORTHANDS: Record<string, string> = {
   vraiment: 'vrmt',
   meme: 'mem',
   argent: 'thune thunes fric',
-
   you: 'u',
   your: 'ur',
   please: 'pls plz kindly svp stp',
@@ -120,7 +119,6 @@ export const SHORTHANDS: Record<string, string> = {
   'could not': 'couldnt',
   'will not': 'wont',
   'would not': 'wouldnt',
-  with: 'w',
   transfer: 'xfer',
   included: 'incl inc',
   because: 'cos cuz coz bc',

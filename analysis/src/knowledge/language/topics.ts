@@ -125,6 +125,10 @@ export const TOPIC_WORDS = {
     never dropped|been_dropped|been_down,
     connu|subi|eu aucun choc`,
   timingBelt: 'distribution, courroie, cambelt, cam|timing|wet belt|chain, the belt, moteur a chaine',
+  /** Lines of an invoice. */
+  timingKit: 'kit|courroie|chaine .. distribution, timing|cam belt|chain|kit, cambelt',
+  labour:
+    'main de oeuvre, reparation|remplacement ecran|batterie|vitre|connecteur, forfait reparation, labour, screen|battery repair|replacement',
   timingChain: `moteur|distribution a|par chaine, est une chaine, chaine de distribution, timing chain, chain driven`,
   done: 'fait, refait, change, remplace, neuf, neuve, ok, recent, effectue, a jour, chaine, a|en #, done, changed, replaced, new, chain, at|in #',
   due: `a faire|refaire|=changer|prevoir|=remplacer, prevoir, de origine, faudra, pas|non|jamais .. fait|refait|change|remplace|touche, depasse, due, overdue, original, needs, not|never .. done|changed|replaced`,
