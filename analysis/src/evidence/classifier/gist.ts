@@ -1,5 +1,4 @@
 import { WORD_FAMILIES } from '../../knowledge/language/families.ts';
-import { FILLERS, NEGATIVE_WORDS } from '../../knowledge/language/grammar.ts';
 import type { Statement } from '../parsing/statement.ts';
 import type { Token } from '../parsing/tokens.ts';
 import { stemOf, wordSet } from '../parsing/words.ts';
@@ -15,8 +14,6 @@ const ROOT_LETTERS = { min: 4, max: 12 };
 /** How many words after a negative one count as denied. */
 const NEGATION_REACH = 3;
 
-const fillers = wordSet(FILLERS);
-const negativeWords = wordSet(NEGATIVE_WORDS);
 const secondPerson = wordSet('votre vos ton ta vous your you');
 const followsVerb = wordSet('pas plus jamais');
 
@@ -44,8 +41,8 @@ export function gistOf({ tokens, clause }: Statement): Gist {
   const families: string[] = [];
   let reach = 0;
   tokens.forEach((token, at) => {
-    if (fillers.has(token.word) && !secondPerson.has(token.word)) return;
-    const isNegative = negativeWords.has(token.word);
+    if (token.isFiller && !secondPerson.has(token.word)) return;
+    const { isNegative } = token;
     // The parser knows what a negation denies only for the lexicon's words.
     const isInScope = mentions.find(({ from }) => from === at)?.negated ?? reach > 0;
     const sign = !isNegative && (isInScope || followsVerb.has(tokens[at + 1]?.word ?? '')) ? '!' : '';

@@ -19,7 +19,9 @@ export class TextSpan {
   }
 
   static over(parts: { mentions: Mention[] }[]): TextSpan {
-    return new TextSpan(parts.flatMap(({ mentions }) => mentions));
+    const mentions: Mention[] = [];
+    for (const part of parts) for (const mention of part.mentions) mentions.push(mention);
+    return new TextSpan(mentions);
   }
 
   says(...concepts: Concept[]): boolean {

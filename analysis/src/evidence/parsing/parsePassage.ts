@@ -34,7 +34,15 @@ function readClauses(sentence: SentenceTokens, opensReply: boolean): Clause[] {
     negationOpen = staysOpen;
     return {
       tokens,
-      span: new TextSpan(matches.map(match => ({ ...match, negated: denied.has(match), stem: tokens[match.from]?.stem ?? '' }))),
+      span: new TextSpan(
+        matches.map(match => ({
+          concept: match.concept,
+          from: match.from,
+          to: match.to,
+          negated: denied.has(match),
+          stem: tokens[match.from]?.stem ?? '',
+        }))
+      ),
     };
   });
 }

@@ -1,13 +1,14 @@
-import { FILLERS, NEGATIVE_WORDS } from '../../knowledge/language/grammar.ts';
 import { type Concept, LEXICON } from '../../knowledge/language/lexicon.ts';
 import type { Match, Token } from './tokens.ts';
-import { stemOf, wordSet } from './words.ts';
+import { stemOf } from './words.ts';
 
 /** The words that may come next. A node that `ends` completes one of the choices. */
 interface Choices {
   next: Map<string, Choices>;
   prefixes: string[];
   hasExact: boolean;
+  /** The first letters of those words, as bits, which rule most tokens out before any look-up. */
+  initials: number;
   ends: boolean;
 }
 
@@ -20,17 +21,18 @@ interface Slot {
 interface Phrase {
   concept: Concept;
   slots: Slot[];
+  /** What may follow the first word within the first slot. */
+  opened: Choices | null;
 }
 
-const fillers = wordSet(FILLERS);
-const negativeWords = wordSet(NEGATIVE_WORDS);
 const GAP = '..';
 const GAP_WORDS = 4;
 const GAP_TOKENS = 8;
 const FILLER_TOKENS = 4;
 const INDEX_LETTERS = 4;
 
-const noChoices = (): Choices => ({ next: new Map(), prefixes: [], hasExact: false, ends: false });
+const initialOf = (word: string): number => 1 << word.charCodeAt(0);
+const noChoices = (): Choices => ({ next: new Map(), prefixes: [], hasExact: false, initials: 0, ends: false });
 const choicesBySpelling = new Map<string, Choices>();
 
 /** Every whole word of the lexicon. */
@@ -49,6 +51,7 @@ function compileChoices(spelling: string): Choices {
       if (isPrefix) node.prefixes.push(word.slice(0, -1));
       else vocabulary.add(isExact ? word.slice(1) : word);
       node.hasExact ||= isExact;
+      node.initials |= initialOf(isExact ? word.slice(1) : word);
       node.next.set(key, child);
       node = child;
     }
@@ -73,9 +76,10 @@ function indexByFirstWord(): Map<string, Phrase[]> {
   const index = new Map<string, Phrase[]>();
   for (const [concept, phrases] of Object.entries(LEXICON) as [Concept, string][]) {
     for (const slots of phrases.split(',').map(compileSlots)) {
-      const phrase = { concept, slots };
-      for (const word of slots[0]?.choices.next.keys() ?? []) {
-        const key = word.length > 1 && word.endsWith('*') ? prefixKey(word) : word;
+      for (const [word, opened] of slots[0]?.choices.next ?? []) {
+        // A prefix is indexed by its first letters only, so it has yet to be matched.
+        const phrase = { concept, slots, opened: word.length > 1 && word.endsWith('*') ? null : opened };
+        const key = phrase.opened ? word : prefixKey(word);
         if (!index.get(key)?.push(phrase)) index.set(key, [phrase]);
       }
     }
@@ -90,7 +94,7 @@ function endOfChoice(node: Choices | undefined, tokens: Token[], at: number): nu
   if (!node) return -1;
   const token = tokens[at];
   let end = node.ends ? at : -1;
-  if (!token || !node.next.size) return end;
+  if (!token || !(node.initials & (initialOf(token.word) | initialOf(token.stem)))) return end;
   for (const prefix of node.prefixes) {
     if (token.word.startsWith(prefix)) end = Math.max(end, endOfChoice(node.next.get(`${prefix}*`), tokens, at + 1));
   }
@@ -101,18 +105,18 @@ function endOfChoice(node: Choices | undefined, tokens: Token[], at: number): nu
 function endOfSlots(slots: Slot[], position: number, tokens: Token[], from: number): number {
   const slot = slots[position];
   if (!slot) return from;
-  const reach = position === 0 ? 0 : slot.afterGap ? GAP_TOKENS : FILLER_TOKENS;
+  const reach = slot.afterGap ? GAP_TOKENS : FILLER_TOKENS;
   let spareWords = slot.afterGap ? GAP_WORDS : 0;
   for (let at = from; at <= from + reach; at++) {
     const token = tokens[at];
     // In "marche bien pas de fuite", the "pas" starts a new thought.
-    if (!token || (at > from && negativeWords.has(token.word) && tokens[at - 1]?.word === 'bien')) break;
+    if (!token || (at > from && token.isNegative && tokens[at - 1]?.word === 'bien')) break;
     const choiceEnd = endOfChoice(slot.choices, tokens, at);
     const end = choiceEnd < 0 ? -1 : endOfSlots(slots, position + 1, tokens, choiceEnd);
     if (end >= 0) return end;
-    if (!fillers.has(token.word) && (spareWords-- === 0 || negativeWords.has(token.word))) break;
+    if (!token.isFiller && (spareWords-- === 0 || token.isNegative)) break;
   }
-  return slot.optional && position > 0 ? endOfSlots(slots, position + 1, tokens, from) : -1;
+  return slot.optional ? endOfSlots(slots, position + 1, tokens, from) : -1;
 }
 
 /** Every phrase of the lexicon in the tokens, in order. Matches overlap, except those of one concept. */
@@ -121,8 +125,9 @@ export function findPhrases(tokens: Token[]): Match[] {
   const latest = new Map<Concept, Match>();
   tokens.forEach((token, from) => {
     for (const key of [token.stem, token.exact, prefixKey(token.word)]) {
-      for (const { concept, slots } of phrasesByFirstWord.get(key) ?? []) {
-        const to = endOfSlots(slots, 0, tokens, from);
+      for (const { concept, slots, opened } of phrasesByFirstWord.get(key) ?? []) {
+        const firstEnd = opened ? endOfChoice(opened, tokens, from + 1) : endOfChoice(slots[0]?.choices, tokens, from);
+        const to = firstEnd < 0 ? -1 : endOfSlots(slots, 1, tokens, firstEnd);
         if (to < 0) continue;
         const previous = latest.get(concept);
         if (to <= (previous?.to ?? 0)) continue;

@@ -1,7 +1,11 @@
+import { FILLERS, NEGATIVE_WORDS } from '../../knowledge/language/grammar.ts';
 import { fold } from '../../text/fold.ts';
 import { respell, unmask } from './respell.ts';
 import type { Token } from './tokens.ts';
-import { stemOf } from './words.ts';
+import { stemOf, wordSet } from './words.ts';
+
+const fillers = wordSet(FILLERS);
+const negativeWords = wordSet(NEGATIVE_WORDS);
 
 /** Tried in order. Repeats are bounded, so that time stays linear on any text. */
 const SHAPES = {
@@ -45,7 +49,15 @@ export function tokenise(text: string): Token[] {
     const [typed] = match;
     const shape = SHAPE_NAMES[match.indexOf(typed, 1) - 1] ?? 'mark';
     for (const { word, stem } of readShape(shape, typed)) {
-      tokens.push({ word, stem, exact: `=${word}`, start: match.index, end: match.index + typed.length });
+      tokens.push({
+        word,
+        stem,
+        exact: `=${word}`,
+        isFiller: fillers.has(word),
+        isNegative: negativeWords.has(word),
+        start: match.index,
+        end: match.index + typed.length,
+      });
     }
   }
   return tokens;

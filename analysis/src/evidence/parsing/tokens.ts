@@ -7,6 +7,8 @@ export interface Token {
   stem: string;
   /** The word as the lexicon writes it to ask for this very spelling. */
   exact: string;
+  isFiller: boolean;
+  isNegative: boolean;
   start: number;
   end: number;
 }
