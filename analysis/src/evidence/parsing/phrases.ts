@@ -23,6 +23,8 @@ interface Phrase {
   slots: Slot[];
   /** What may follow the first word within the first slot. */
   opened: Choices | null;
+  /** The initials of the words that may come second. */
+  seconds: number;
 }
 
 const GAP = '..';
@@ -30,8 +32,10 @@ const GAP_WORDS = 4;
 const GAP_TOKENS = 8;
 const FILLER_TOKENS = 4;
 const INDEX_LETTERS = 4;
+const ANY_INITIAL = -1;
 
 const initialOf = (word: string): number => 1 << word.charCodeAt(0);
+const initialsOf = ({ word, stem }: Token): number => initialOf(word) | initialOf(stem);
 const noChoices = (): Choices => ({ next: new Map(), prefixes: [], hasExact: false, initials: 0, ends: false });
 const choicesBySpelling = new Map<string, Choices>();
 
@@ -72,13 +76,29 @@ function compileSlots(phrase: string): Slot[] {
 
 const prefixKey = (word: string): string => `${word.slice(0, INDEX_LETTERS)}*`;
 
+function secondsOf({ ends, initials }: Choices, second: Slot | undefined): number {
+  if (!ends) return initials;
+  return !second || second.optional || second.afterGap ? ANY_INITIAL : initials | second.choices.initials;
+}
+
+/** The initials of the next word and of the fillers before it. */
+function initialsFrom(tokens: Token[], at: number): number {
+  const token = tokens[at];
+  return token ? initialsOf(token) | (token.isFiller ? initialsFrom(tokens, at + 1) : 0) : initialOf(' ');
+}
+
 function indexByFirstWord(): Map<string, Phrase[]> {
   const index = new Map<string, Phrase[]>();
   for (const [concept, phrases] of Object.entries(LEXICON) as [Concept, string][]) {
     for (const slots of phrases.split(',').map(compileSlots)) {
       for (const [word, opened] of slots[0]?.choices.next ?? []) {
         // A prefix is indexed by its first letters only, so it has yet to be matched.
-        const phrase = { concept, slots, opened: word.length > 1 && word.endsWith('*') ? null : opened };
+        const phrase = {
+          concept,
+          slots,
+          opened: word.length > 1 && word.endsWith('*') ? null : opened,
+          seconds: secondsOf(opened, slots[1]),
+        };
         const key = phrase.opened ? word : prefixKey(word);
         if (!index.get(key)?.push(phrase)) index.set(key, [phrase]);
       }
@@ -94,7 +114,7 @@ function endOfChoice(node: Choices | undefined, tokens: Token[], at: number): nu
   if (!node) return -1;
   const token = tokens[at];
   let end = node.ends ? at : -1;
-  if (!token || !(node.initials & (initialOf(token.word) | initialOf(token.stem)))) return end;
+  if (!token || !(node.initials & initialsOf(token))) return end;
   for (const prefix of node.prefixes) {
     if (token.word.startsWith(prefix)) end = Math.max(end, endOfChoice(node.next.get(`${prefix}*`), tokens, at + 1));
   }
@@ -124,8 +144,10 @@ export function findPhrases(tokens: Token[]): Match[] {
   const matches: Match[] = [];
   const latest = new Map<Concept, Match>();
   tokens.forEach((token, from) => {
+    const following = initialsFrom(tokens, from + 1);
     for (const key of [token.stem, token.exact, prefixKey(token.word)]) {
-      for (const { concept, slots, opened } of phrasesByFirstWord.get(key) ?? []) {
+      for (const { concept, slots, opened, seconds } of phrasesByFirstWord.get(key) ?? []) {
+        if (!(seconds & following)) continue;
         const firstEnd = opened ? endOfChoice(opened, tokens, from + 1) : endOfChoice(slots[0]?.choices, tokens, from);
         const to = firstEnd < 0 ? -1 : endOfSlots(slots, 1, tokens, firstEnd);
         if (to < 0) continue;
