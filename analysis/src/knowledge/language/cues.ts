@@ -128,8 +128,8 @@ export const CUES: Record<SaidCode | Topic, (Cue | [Cue, Cue])[]> = {
     ['concession', 'running'],
     ['pending', 'component'],
   ],
-  early_confirmation: ['confirmReceipt', ['clicking', 'receiving'], ['clicking', 'beforeArrival']],
-  hidden_dealer: ['trade', 'trading'],
+  early_confirmation: ['confirmReceipt', ['clicking', 'receiving'], ['clicking', 'beforeArrival'], 'confirming', 'receiving'],
+  hidden_dealer: ['trade', 'trading', 'privateSeller'],
 
   proof_of_purchase: ['invoice'],
   warranty: ['warranty'],

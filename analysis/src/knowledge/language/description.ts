@@ -38,6 +38,7 @@ export const DESCRIPTION = {
   trade: `
     je suis .. marchand|negociant|revendeur|garagiste|professionnel_de, achat /|et? revente, mon|notre parc|showroom, autres vehicules|voitures .. disponible|stock|vente, je en vends .. par mois|semaine, frais de mise a la route, reprise possible, tva recuperable,
     toutes tailles disponible, plusieurs .. en stock, prix de gros, i am a dealer|trader|reseller, i buy and sell, i flip, part exchange welcome, more in stock, other cars available`,
+  privateSeller: 'particulier, titre prive, private seller|sale|account',
   business: `siret, siren, professionnel, societe, notre garage|magasin|boutique|concession|entreprise, sarl, sas, horaires, ltd, our shop|store|dealership`,
   bought: `
     recu|offert|commande en|a_noel|il_y_a,

@@ -82,6 +82,7 @@ export const WORD_FAMILIES = {
   secret: `code chiffre* cryptogramme cvv cvc pin mdp identifiant* otp expiration validite digit* password passcode login credentials expiry schema carte card`,
   personalPaper: `identite cni passeport permis selfie justificatif domicile salaire imposition vitale secu recto verso sejour releve
     id passport licence license payslip* statement utility`,
+  confirming: 'valid* confirm* clotur* conforme conformite coche* liber* debloqu* declar* accuse* release* mark marked',
   receiving: 'recev* recoi* recu arriv* parven* apparai* affich* receiv* get got pops',
 
   // Meeting and checking
@@ -139,8 +140,7 @@ export const WORD_FAMILIES = {
     dummy prop mockup print* drawing file display toy model ornament tombola raffle guide plan`,
   renting: `locati* loue louer loyer prete pret journee journalier* hebdo* mensuel* nuit restitu* rendre rapport* ramen* caution
     rent* hire borrow* daily weekly monthly return*`,
-  trading:
-    'stock* arrivage* fournisseur* grossiste* marchand negoce revente revend* parc metier declar* siret lots dealer trader resell* flip* wholesale',
+  trading: `stock* arrivage* fournisseur* grossiste* marchand negoce revente revend* parc metier declar* siret lots dealer trader resell* flip* wholesale negociant* commerce business activite pro professionnel* client* reprise* encheres reassort destock* palette* trade supplier* auction* forecourt bulk customer*`,
   measuring:
     'cm mm metre* dimension* mesur* mensuration* longueur largeur hauteur profondeur diametre poitrine hanche* entrejambe x inch* length width height depth waist chest measur*',
   searching: `cherch* recherch* rachete budget acquerir proposez wanted looking seeking wtb iso anyone preneur aurait rech`,
