@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
@@ -10,6 +11,18 @@ import { DRIZZLE_OPTIONS } from './schema.ts';
 
 const CONNECT_TIMEOUT_MS = 15_000;
 const QUEUE_POOL_SIZE = 4;
+
+/** A list of ids makes a new statement for each length, so the long ones are not kept. */
+const KEPT_UP_TO_PARAMETERS = 200;
+
+/** Planning under the policies costs more than running most statements. PostgreSQL keeps the plan of one that has a name. */
+function keepingPlans(connection: pg.Pool | pg.PoolClient): pg.PoolClient {
+  const query = (statement: pg.QueryConfig, values: unknown[]): Promise<pg.QueryResult> => {
+    const isKept = values.length > 0 && values.length <= KEPT_UP_TO_PARAMETERS;
+    return connection.query({ ...statement, name: isKept ? hash('sha1', statement.text) : undefined }, values);
+  };
+  return { query } as pg.PoolClient;
+}
 
 export class PostgresDatabase implements DatabaseEngine {
   readonly queueConnection: ConstructorOptions;
@@ -84,7 +97,7 @@ export class PostgresDatabase implements DatabaseEngine {
   }
 
   private sessionOn(connection: pg.Pool | pg.PoolClient): Tx {
-    const session = this.sessions.get(connection) ?? drizzle(connection, DRIZZLE_OPTIONS);
+    const session = this.sessions.get(connection) ?? drizzle({ client: keepingPlans(connection), ...DRIZZLE_OPTIONS });
     this.sessions.set(connection, session);
     return session;
   }

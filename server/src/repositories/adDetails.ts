@@ -18,7 +18,7 @@ export interface AdDetailRow extends AdRow {
 }
 
 /** One statement, so that revision, report and balance come from the same instant. */
-const detailsQuery = prepared('ad_details', tx =>
+const detailsQuery = prepared(tx =>
   tx.query.ads.findMany({
     where: sql`${ads.id} = any(${sql.placeholder('adIds')}::uuid[])`,
     with: {

@@ -22,9 +22,17 @@ export async function requireAdByLink(tx: Tx, linkHash: string): Promise<AdRow> 
   return found(ad);
 }
 
+const lockQuery = prepared(tx =>
+  tx
+    .select()
+    .from(ads)
+    .where(eq(ads.id, sql.placeholder('adId')))
+    .for('update')
+);
+
 /** Whoever changes an ad, or its reports, ticks or entries, takes this lock first. */
 export async function lockAd(tx: Tx, adId: string): Promise<AdRow> {
-  const [ad] = await tx.select().from(ads).where(eq(ads.id, adId)).for('update');
+  const [ad] = await lockQuery(tx).execute({ adId });
   return found(ad);
 }
 
@@ -38,9 +46,9 @@ export async function reviseAd(tx: Tx, adId: string, now: Date, changes: Partial
 
 const TOP_OF_HISTORY = { createdAt: 'infinity', id: '00000000-0000-0000-0000-000000000000' };
 
-function historyQuery(name: string, filter?: SQL): (tx: Tx) => { execute(values: Record<string, unknown>): Promise<ListedAd[]> } {
+function historyQuery(filter?: SQL): (tx: Tx) => { execute(values: Record<string, unknown>): Promise<ListedAd[]> } {
   const isOlder = sql`(${ads.createdAt}, ${ads.id}) < (${sql.placeholder('createdAt')}::timestamptz, ${sql.placeholder('id')}::uuid)`;
-  return prepared(name, tx =>
+  return prepared(tx =>
     tx
       .select(LISTED_COLUMNS)
       .from(ads)
@@ -50,8 +58,8 @@ function historyQuery(name: string, filter?: SQL): (tx: Tx) => { execute(values:
   );
 }
 
-const wholeHistory = historyQuery('history');
-const categoryHistory = historyQuery('category_history', eq(ads.category, sql.placeholder('category')));
+const wholeHistory = historyQuery();
+const categoryHistory = historyQuery(eq(ads.category, sql.placeholder('category')));
 
 export function listAds(
   tx: Tx,

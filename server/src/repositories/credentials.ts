@@ -9,7 +9,7 @@ export async function insertToken(tx: Tx, token: typeof tokens.$inferInsert): Pr
 }
 
 /** The join covers a token that was issued while its account was being hidden. */
-const tokenQuery = prepared('find_token', tx =>
+const tokenQuery = prepared(tx =>
   tx
     .select({ userId: tokens.userId, expiresAt: tokens.expiresAt })
     .from(tokens)

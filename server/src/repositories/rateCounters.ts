@@ -4,7 +4,7 @@ import { prepared } from '../db/prepared.ts';
 import { rateCounters } from '../db/tables/system.ts';
 import { found } from './found.ts';
 
-const hitQuery = prepared('count_hit', tx => {
+const hitQuery = prepared(tx => {
   const lapsed = lte(rateCounters.expiresAt, sql.placeholder('now'));
   return tx
     .insert(rateCounters)

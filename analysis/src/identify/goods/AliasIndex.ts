@@ -74,13 +74,13 @@ export class AliasIndex<Entry> {
 
   /** Earliest first and, from the same word, fullest first. Mentions may overlap. */
   find(phrases: Phrase[]): Mention<Entry>[] {
-    const keys = new Set(phrases.map(({ key }) => key)).add('');
+    const isSaid = (spelling: string): boolean => spelling === '' || phrases.some(({ key }) => key === spelling);
     const mentions: Mention<Entry>[] = [];
     for (const { key, start, end } of phrases) {
       this.spellOut(key.slice(0, OPENING_LENGTH));
       for (const naming of this.byKey.get(key) ?? []) {
         if (end - start > naming.words.length && /^\D+$/.test(key) && key.length < SHORTEST_SPLIT_NAME) continue;
-        const found = naming.qualifiers.map(spellings => spellings.findLast(spelling => keys.has(spelling)));
+        const found = naming.qualifiers.map(spellings => spellings.findLast(isSaid));
         if (!found.includes(undefined)) mentions.push({ ...naming, start, end, weight: key.length + found.join('').length });
       }
     }

@@ -10,7 +10,8 @@ interface Threads {
   qr: QrThread;
 }
 
-const IDLE_MS = 20_000;
+/** Starting the threads again costs seconds, and keeping them some 150 MB. */
+const IDLE_MS = 60_000;
 
 /** Reads images off the event loop. Its threads start with the first image and stop when none has come for a while. */
 export class TesseractImageReader implements ImageReader {

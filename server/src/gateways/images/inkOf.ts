@@ -40,14 +40,11 @@ export async function inkOf(jpeg: Buffer, size: Size, { lettersOnly = false } = 
   );
   const [darkest, lightest] = await Promise.all(localRange(background, small).map(pixels => enlarge(pixels, small, size)));
 
-  const raw = { ...size, channels: 1 } as const;
-  const ink = fromPixels(grey, size).composite([
-    { input: darkest, raw, blend: 'lighten' },
-    { input: lightest, raw, blend: 'darken' },
-    { input: grey, raw, blend: 'difference' },
-    { input: await textureMask(grey, size), raw, blend: 'multiply' },
-  ]);
-  const pixels = await ink.extractChannel(0).raw().toBuffer();
+  const pixels = await textureMask(grey, size);
+  for (let at = 0; at < pixels.length; at += 1) {
+    const shade = grey[at] ?? 0;
+    if (pixels[at]) pixels[at] = Math.max((darkest?.[at] ?? 0) - shade, shade - (lightest?.[at] ?? 0), 0);
+  }
   if (lettersOnly) eraseLongStrokes(pixels, size);
   return fromPixels(pixels, size).linear(-CONTRAST, 255).toColourspace('b-w').png({ compressionLevel: 1 }).toBuffer();
 }
