@@ -76,8 +76,9 @@ function wearOf(statement: Statement): Fault | null {
   return !clause.names('faint') && (clause.says('severe') || (clause.says('scratch') && !isLight)) ? 'cosmetic' : 'light_wear';
 }
 
-/** "Tout marche sauf le Bluetooth." */
-function isExceptedFromWorking({ clause, before, asked }: Statement): boolean {
+/** "Tout marche sauf le Bluetooth", "le flash ne sort plus, le reste fonctionne". */
+function isExceptedFromWorking({ clause, before, after, asked }: Statement): boolean {
+  if (clause.says('noLonger') && after.says('restWorks') && !clause.names('firstPerson', ...PAPERWORK)) return true;
   const followsClaim = before.says('works') || clause.says('works') || (before.says('yes') && asked.says('works'));
   return clause.says('exception') && followsClaim && !clause.denies('trouble') && !clause.names('scratch', 'wear', 'blemish');
 }

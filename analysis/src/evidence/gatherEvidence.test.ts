@@ -29,11 +29,20 @@ describe('firmness', () => {
   });
 });
 
+test('signals that share a sentence each quote their own clause', () => {
+  const { signals } = evidenceOf('Il me faut un acompte de 50 €, et écrivez-moi sur WhatsApp');
+  expect(Object.fromEntries(signals.map(({ code, quote }) => [code, quote]))).toEqual({
+    advance_payment: 'Il me faut un acompte de 50 €',
+    off_platform_contact: 'écrivez-moi sur WhatsApp',
+  });
+});
+
 describe('defects', () => {
   test.each([
     ['ad: Une bosse sur le côté', 'cosmetic'],
     ['ad: Poignée cassée', 'minor'],
     ["ad: Cuit très bien. Le voyant ne s'allume plus", 'minor'],
+    ['ad: Le flash ne se relève plus, tout le reste fonctionne', 'minor'],
     ['ad: La pompe ne vidange plus', 'major'],
     ['ad: Vendu pour pièces', 'dead'],
   ])('%s is %s', (script, variant) => {
@@ -61,10 +70,13 @@ describe('documents', () => {
     expect(Object.keys(evidenceOf('', { category, documents: [{ ...shown('invoice'), lines: [line] }] }).topics)).toEqual(topics);
   });
 
-  test('an activation lock on the screen is a locked device', () => {
-    const documents = [{ ...shown('label'), lines: ['iPhone associé à un propriétaire'] }];
-    expect(evidenceOf('', { documents }).signals).toMatchObject([{ code: 'locked_device', firm: true }]);
-  });
+  test.each(['iPhone associé à un propriétaire', "Le verrouillage d'activation empêche toute"])(
+    'a screen with the line "%s" is a locked device',
+    line => {
+      const documents = [{ ...shown('label'), lines: [line] }];
+      expect(evidenceOf('', { documents }).signals).toMatchObject([{ code: 'locked_device', firm: true }]);
+    }
+  );
 
   test('a screen that belies the ad quotes both sides', () => {
     const { signals } = evidenceOf('ad: Batterie à 98 %', { documents: [shown('battery', { battery_percent: 84 })] });

@@ -28,7 +28,10 @@ export function featuresOf(statement: Statement, votes: Votes, { own, near, aske
     names.forEach((name, index) => partnersOf(index).forEach(partner => features.add(`${tag}:${name} ${partner}`)));
 
   for (const [label, reading] of votes) add('rule', reading ? [label, `${label}/${reading.variant} ${reading.firm}`] : [label]);
-  if (answer) add('answer', [answer]);
+  if (answer) {
+    add('answer', [answer]);
+    addPairs('aq', [answer], () => asked.families.slice(0, MOST_PAIRED));
+  }
   if (isUnbranded) add('item', ['unbranded']);
   add('w', own.words);
   add('f', own.families);

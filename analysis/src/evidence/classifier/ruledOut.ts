@@ -8,7 +8,7 @@ export function ruledOutBy(turn: TextSpan, answer: Concept | undefined): SaidCod
     // Only the rule knows which hosts to trust.
     external_link: turn.names('webAddress'),
     refuses_verification: (answer === 'yes' || answer === 'reassurance' || turn.says('postponed')) && !turn.says('refusal', 'evasion'),
-    seller_away: turn.says('protectedPayment') && !turn.says('away', 'cannotMeet'),
+    seller_away: turn.says('protectedPayment', 'comeOver') && !turn.says('away', 'cannotMeet'),
   };
   return (Object.keys(isExplained) as SaidCode[]).filter(code => isExplained[code]);
 }

@@ -12,10 +12,11 @@ import { contradiction } from './contradiction.ts';
 /** These cover several things, so that having one and lacking another is no conflict. */
 const LOOSE_TOPICS: Topic[] = ['accessories', 'measurements', 'serial_number'];
 
-/** A topic that was claimed, and is denied in a later entry. */
+/** A topic that was plainly claimed, and is denied in a later entry. */
 export function topicConflicts(history: TopicStatement[]): Signal[] {
   const standing = new Map<Topic, TopicStatement>();
   return history.flatMap(latest => {
+    if (latest.state === 'claimed' && latest.isUnbacked) return [];
     const earlier = standing.get(latest.topic);
     if (!earlier || latest.state === 'denied') standing.set(latest.topic, latest);
     const isReversed = earlier && earlier.state !== 'denied' && latest.state === 'denied' && rankOf(earlier) < rankOf(latest);

@@ -18,7 +18,7 @@ const isAboutPart = ({ clause }: Statement): boolean =>
 
 function purchaseDateIn(statement: Statement, { asOf }: Deal): string | undefined {
   const { clause, before, asked } = statement;
-  const isPurchase = clause.says('bought') || (clause.says('dated') && (before.says('bought') || asked.names('bought')));
+  const isPurchase = clause.says('bought', 'ownedFor') || (clause.says('dated') && (before.says('bought') || asked.names('bought')));
   const date = isPurchase && !isAboutPart(statement) && !clause.names('until') ? dateIn(statement, asOf) : undefined;
   return date && date <= asOf ? date : undefined;
 }

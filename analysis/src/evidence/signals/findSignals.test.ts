@@ -207,6 +207,7 @@ const SIGNS = [
     ad: Aucune rayure >> Il y a une grosse rayure au dos
     ad: Neuf jamais servi >> Je l'ai utilisé six mois
     ad: Vendu avec chargeur >> Je n'ai plus le chargeur
+    ad: Acheté il y a 3 mois >> Je l'ai depuis quatre ans
     ad: Acheté il y a 3 mois >> La facture est de juin 2023`,
   ],
   [
@@ -223,13 +224,17 @@ const SIGNS = [
     DELIVERY,
     `
     Pouvez-vous valider la réception dès maintenant ? J'ai besoin de l'argent
+    Appuie sur tout est ok, je te l'envoie après
+    Tu pourrais valider avant de recevoir le pull ?
     Please mark it as received before it arrives`,
   ],
   [
     'hidden_dealer',
     VEHICLE,
     `
-    J'ai d'autres véhicules en stock si vous voulez`,
+    J'ai d'autres véhicules en stock si vous voulez
+    J'en vends une quinzaine par mois
+    Vous êtes pro ? -> Oui mais je passe par un compte particulier`,
   ],
 ];
 
@@ -238,6 +243,10 @@ const HONEST = [
     {},
     `
     Espèces ou Wero sur place
+    Je l'envoie aujourd'hui et vous confirmez la réception quand il arrive
+    Le site ne débloque l'argent qu'après votre confirmation, j'envoie demain
+    Je l'ai acheté chez un revendeur Apple
+    ad: Acheté en janvier 2025 >> Je l'ai depuis deux ans
     Virement instantané une fois que vous l'aurez testé
     Pas besoin d'acompte, je vous le garde
     Je ne demande jamais d'argent avant la visite

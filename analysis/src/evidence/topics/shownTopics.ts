@@ -5,7 +5,11 @@ import type { Deal } from '../deal.ts';
 import { monthsBetween } from '../facts/dates.ts';
 import { parsePassage } from '../parsing/parsePassage.ts';
 
-export type TopicStatement = TopicEvidence & { topic: Topic };
+export type TopicStatement = TopicEvidence & {
+  topic: Topic;
+  /** Only the classifier read it so. */
+  isUnbacked?: boolean;
+};
 
 const VALID_INSPECTION_MONTHS = 6;
 const SHOWN_BY_FACT: Partial<Record<FactName, Topic>> = {

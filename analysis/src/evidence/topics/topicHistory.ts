@@ -32,7 +32,7 @@ function saidTopics(judgements: Judgement[]): TopicStatement[] {
   return judgements.flatMap(({ statement, topics }) =>
     [...topics]
       .filter(([topic, { state, score, isBacked }]) => isBacked || score > (surest.get(keyOf(statement, topic, state !== 'claimed')) ?? 0))
-      .map(([topic, { state }]) => ({ topic, state, ...quoteClause(statement) }))
+      .map(([topic, { state, isBacked }]) => ({ topic, state, isUnbacked: !isBacked, ...quoteClause(statement) }))
   );
 }
 
@@ -44,7 +44,7 @@ export function topicHistory(deal: Deal, judgements: Judgement[]): TopicStatemen
 /** The latest statement stands, except that a mere claim does not undo a proof. */
 export function settleTopics(history: TopicStatement[]): Evidence['topics'] {
   const settled: Evidence['topics'] = {};
-  for (const { topic, ...latest } of history) {
+  for (const { topic, isUnbacked, ...latest } of history) {
     const standing = settled[topic];
     const isFreshAdmission = standing?.state === 'denied' && ADMISSION_STANDS.includes(topic) && rankOf(standing) === rankOf(latest);
     const isRepeat = standing?.state === latest.state && rankOf(standing) === rankOf(latest) && latest.state !== 'shown';

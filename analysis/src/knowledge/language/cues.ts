@@ -12,6 +12,8 @@ export const UNCUED_IN_MESSAGES: SaidCode[] = [
   'pressure',
   'asks_sensitive_data',
   'refuses_verification',
+  'early_confirmation',
+  'hidden_dealer',
 ];
 
 type Cue = Concept | Family;
@@ -128,8 +130,8 @@ export const CUES: Record<SaidCode | Topic, (Cue | [Cue, Cue])[]> = {
     ['concession', 'running'],
     ['pending', 'component'],
   ],
-  early_confirmation: ['confirmReceipt', ['clicking', 'receiving'], ['clicking', 'beforeArrival'], 'confirming', 'receiving'],
-  hidden_dealer: ['trade', 'trading', 'privateSeller'],
+  early_confirmation: ['confirmReceipt', ['clicking', 'receiving'], ['clicking', 'beforeArrival']],
+  hidden_dealer: ['trade', ['trading', 'self']],
 
   proof_of_purchase: ['invoice'],
   warranty: ['warranty'],

@@ -76,7 +76,8 @@ export const DEALINGS = {
     on a|an .. vessel|ship|rig|platform|boat|tour|posting|assignment|mission, housebound, bedridden, no_longer live|in, left france|the_country, other side|end of,
     rembarque, consulat, ambassade, emigrated, volunteering, ayant rejoint, pas sur le territoire, i have already? moved to,
     naviguant, navigue, installes|installe en|au|a .. depuis, pris un poste, having treatment,
-    rentre|reviens pas avant .. ete|printemps|automne|hiver|mois|an|annee`,
+    rentre|reviens pas avant .. ete|printemps|automne|hiver|mois|an|annee,
+    been posted|deployed|stationed to|in|at, not be on land`,
   farPlace: FAR_PLACES,
   cannotMeet: `
     pas .. plaisir|occasion|possibilite|loisir|chance .. ${MEET}, nous|se verrons|verra|croiserons|rencontrerons pas,
@@ -87,7 +88,8 @@ export const DEALINGS = {
     can not come and? see, sans .. nous rencontrer, collection .. not an option,
     saurais|puis .. presenter|montrer|recevoir|rencontrer,
     pickup|collection will not work,
-    nobody|no_one .. to show|meet|let, round|viewing|visit|meeting|pickup not an option, inutile .. vous deplacer`,
+    nobody|no_one .. to show|meet|let, round|viewing|visit|meeting|pickup not an option, inutile .. vous deplacer,
+    calling|coming|popping round|over .. not .. option|possible`,
   intermediary: `
     livre|livrer|livraison|apporte|amene .. camion|agence|societe|plateau, fais|ferai|faire livrer, sera livre|achemine .. domicile|chez,
     transporteur, livreur, coursier, convoyeur, demenageur, chauffeur, transitaire, intermediaire, mandataire, tiers de confiance, sequestre, notaire, huissier, mon|un|notre agent,

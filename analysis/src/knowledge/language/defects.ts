@@ -48,7 +48,7 @@ export const DEFECTS = {
     bruyant, bouche, obstrue, encrasse, entartre, illisible, indisponible, inactif, faible, est|sont|reste|restent bloque, claque, dur, mou, molle, instable, lent, passe|prend|va|fait|veut pas|plus|mal,
     pris sa retraite, fait|en greve, garde le silence, a fait son temps, boude, jete le eponge, dit adieu, fait la tete, sert plus a rien, permet|arrive|tient|tiennent plus|pas, given|gave up, on strike, has retired, seen better days, refuses to, dodgy, knackered, struggles to, sticky, stuck, randomly, derive, muet, grippe, packed up|in, has failed|gone, failing, cogne, =shot, tired, dead, fatigue, en moins, has play,
     blocked, clogged, unavailable, weak, stiff, loose, slow, loud,
-    =saute|=sautent, deraille, =sticks, are|is going, struggles, signes de faiblesse|fatigue, commence a fatiguer|lacher|faiblir, tient mal, fait plus rien, part tout seul, come off`,
+    =saute|=sautent, deraille, it|key|button|zip|door|drawer|trigger|lid|sometimes|that|which =sticks, are|is going, struggles, signes de faiblesse|fatigue, commence a fatiguer|lacher|faiblir, tient mal, fait plus rien, part tout seul, come off`,
   fitful: `
     parfois, de temps en temps, par moment, il arrive que, lui arrive, sans prevenir|raison, sans que on .. touche, de un coup, au bout de, des que on|je, a chaud|froid, en cote|montee|virage, dans les cotes|montees|virages, au freinage|ralenti, a le essorage|acceleration, un peu, souvent, depuis peu|hier|quelques|une_chute|que,
     sometimes, now and then|again, occasionally, every so often, after a while|few, the second you, as soon as you, when cold|hot|warm|braking, has started, a bit, under load`,
@@ -59,7 +59,8 @@ export const DEFECTS = {
     est la|une securite, par securite, est prevu|voulu, safety feature|cut, by design,
     comme tous|toutes ces|les, puisque ce est, des que on leve|lache|retire|ouvre, sans bouger|utilisation|activite,
     est sa securite, tant que .. verrouille|ferme|enclenche, voyant .. qui rappelle|indique|signale, celui qui rappelle,
-    indique|signifie|signale juste|simplement|seulement, quand .. a temperature, sur toutes|tous les .. modele`,
+    indique|signifie|signale juste|simplement|seulement, quand .. a temperature, sur toutes|tous les .. modele,
+    comme sur tous|toutes`,
   /** has|with|small|slight|an|one|only issue|problem, issue|problem with */
   hasTrouble: `a|ai|petit|gros|seul|leger|avec|presente|un probleme|souci, probleme|souci de|au|avec|sur`,
   /** A fault in an oven, a virtue in a laptop or an engine. */
@@ -113,6 +114,8 @@ export const DEFECTS = {
   /** A repair did not end the fault. */
   persists:
     'toujours pareil|la|present, revenu, revient, recommence, persiste, rien change, de|a nouveau, quand meme, came|is back, again, still does|there|happens',
+  noLonger: 'ne .. plus, no longer, any more, anymore',
+  restWorks: 'le reste fonctionne|marche, everything else works, the rest works',
   exception: `sauf, a part, hormis, excepte, mis a part, a le exception, except, apart from, other than`,
   vitalPart: `
     le micro,
@@ -152,7 +155,8 @@ export const DEFECTS = {
     car|quand|lorsque|que|because|as|when mon|ma|notre|my|our .. panne|mort|lache|rendu|died|broke|packed|failed, car .. casse mon|ma, ayant rendu le ame, old one .. died|broke|packed|failed,
     le portail, le appli|site a plante|bugue,
     my pc|car|phone can not,
-    mon|ma|mes dos|genou|epaule|hanche`,
+    mon|ma|mes dos|genou|epaule|hanche,
+    my bank|debit|credit card, ma carte bancaire|bleue`,
   onlyWrapping: `juste|seulement|que|uniquement|est le|la verre_trempe|film|protection|vitre_de_protection|reflet|poussiere, un reflet, only|just the|a screen? protector|reflection,
     une ombre, un cheveu, a shadow`,
   noDamage: `

@@ -17,7 +17,9 @@ export const DESCRIPTION = {
   used: `
     servi|utilise|porte|mis|mise|roule|joue .. fois|mois|an|ans|annee|semaine|saison|jours|hiver|automne|printemps|tout_le_ete|souvent|beaucoup|quotidien*|regulierement, me en sers|servais, je le|la|les utilise|porte|utilisais|portais,
     used|worn|wore .. times|twice|months|year|weeks|daily|every|season,
-    wore|used|worn it .. last|most|all`,
+    wore|used|worn it .. last|most|all,
+    ran|used|rode it .. every day|week|weekend, en servait|servais|servions .. tous|chaque|souvent,
+    ai danse|couru|skie|randonne avec`,
   untouched: `jamais repare|demonte|ouvert, aucune reparation, tout|pieces|ecran de origine, never repaired|opened, all original`,
   firstOwner:
     'premiere main, =1 ere|re|er|e main|proprietaire|proprio, premier|seul|unique|seule|premiere proprietaire|proprio, first|one|single|only|sole|original|=1 owner, owned from|since new',
@@ -25,7 +27,9 @@ export const DESCRIPTION = {
   boughtUsed: `achete|rachete|eu|pris .. occasion|seconde_main, bought .. used|second_hand|secondhand,
     bought it off, chap|guy|lady|bloke i bought, le ancien|precedent proprietaire|proprio, previous owner,
     proprietaire|proprio de avant,
-    man|woman|owner|person|guy|lady before me`,
+    man|woman|owner|person|guy|lady before me,
+    a qui je le ai achete|rachete, le ai rachete a,
+    le ai chine`,
   firmPrice:
     'prix ferme|fixe, non|pas negociable, pas de nego*, negocie pas, aucune nego*, firm, fixed price, no offers|haggling|lowball*, non|not negotiable',
   negotiable:
@@ -36,13 +40,19 @@ export const DESCRIPTION = {
   deliveryOnly:
     '=envoi|livraison|expedition uniquement|seulement, uniquement|seulement par|en? =envoi|livraison, pas de remise? main propre, shipping|delivery|postage|post only, no collection|pickup|meetups',
   trade: `
-    je suis .. marchand|negociant|revendeur|garagiste|professionnel_de, achat /|et? revente, mon|notre parc|showroom, autres vehicules|voitures .. disponible|stock|vente, je en vends .. par mois|semaine, frais de mise a la route, reprise possible, tva recuperable,
-    toutes tailles disponible, plusieurs .. en stock, prix de gros, i am a dealer|trader|reseller, i buy and sell, i flip, part exchange welcome, more in stock, other cars available`,
+    je suis .. marchand|negociant|revendeur|garagiste|professionnel_de, achat /|et? revente, mon|notre parc|showroom, autres vehicules|voitures .. disponible|stock|vente, en vends|vend|passe|rentre|ecoule|recois|importe .. par|chaque mois|semaine, frais de mise a la route, reprise possible, tva recuperable,
+    toutes tailles disponible, plusieurs .. en stock, prix de gros, i am a dealer|trader|reseller, i buy and sell, i flip, part exchange welcome, more in stock, other cars available,
+    je suis pro|professionnel|mandataire, mon|mes grossiste, mon fournisseur .. livre, chez mon fournisseur, me fournis chez, je les achete|rachete|revends, je achete et je? revends, pour les revendre, du|de|le negoce, en fais commerce, nouvel arrivage, reprise .. client,
+    # exemplaires en stock, je en ai .. en stock, compte particulier pour, i am in the trade, my supplier|wholesaler|forecourt, new stock, i .. sell them on,
+    vis de la revente, achete pour la|le revendre,  sell|shift .. of these a month|week, sell|trade .. for a living`,
   privateSeller: 'particulier, titre prive, private seller|sale|account',
   business: `siret, siren, professionnel, societe, notre garage|magasin|boutique|concession|entreprise, sarl, sas, horaires, ltd, our shop|store|dealership`,
   bought: `
     recu|offert|commande en|a_noel|il_y_a,
     achete, =achat, acquis, =facture, ticket, bought, purchased, got it, receipt, invoice, dated, comprado, acquistat*, gekauft`,
+  ownedFor: `
+    le ai|avons|possede|utilise|utilisons depuis, on le a|utilise depuis, me en sers depuis, me|nous a fait|servi|accompagne|suivi .. ans|annees,
+    had|owned it|them for|since, been using it|them for|since`,
   dated: `date de|du, remonte, dernier, ce est, ce etait, dated, dates from, is|was from`,
   newPrice: `prix|valeur .. neuf|neuve|achat|origine|boutique|magasin|initial|public|catalogue, neuf|neuve :? # €|=e|euro, # €|=e|euro neuf|neuve|new|en_magasin|en_boutique, achete|=paye|=payee|=payes|=payees|valeur|coutait|valait|=facture .. # €|=e|euro, bought|paid|rrp|retail*|originally|new_price .. #, cost me|new`,
   priceAgreement: `
@@ -77,7 +87,8 @@ export const DESCRIPTION = {
     releve #, bon|vrai chiffre|kilometrage,
     voiture|moto|vehicule|scooter a|en_a #, en tout .. # km, au total, has done #`,
   itIsA: `ce est le|la|un|une, il se agit, modele, version, it is the|a|an, model`,
-  whichModel: `quel|quelle .. modele|version|generation|reference|carte, modele|reference exact, est bien le|la|un|une, which|what|exact model|version|generation|card, is it the`,
+  whichModel: `quel|quelle .. modele|version|generation|reference|carte, modele|reference exact, est bien le|la|un|une, which|what|exact model|version|generation|card, is it the,
+    est ecrit|grave|marque|indique .. dos|dessous|etiquette|plaque, what does .. label|sticker|back say`,
   whichYear: `annee, millesime, circulation, quel age, est .. de #, year, how old`,
   firstRegistered: `en circulation, mec, premiere immat*, immatricule en|le, annee modele, millesime, first registered|registration,
     case b`,

@@ -140,7 +140,7 @@ export const WORD_FAMILIES = {
     dummy prop mockup print* drawing file display toy model ornament tombola raffle guide plan`,
   renting: `locati* loue louer loyer prete pret journee journalier* hebdo* mensuel* nuit restitu* rendre rapport* ramen* caution
     rent* hire borrow* daily weekly monthly return*`,
-  trading: `stock* arrivage* fournisseur* grossiste* marchand negoce revente revend* parc metier declar* siret lots dealer trader resell* flip* wholesale negociant* commerce business activite pro professionnel* client* reprise* encheres reassort destock* palette* trade supplier* auction* forecourt bulk customer*`,
+  trading: `stock* arrivage* fournisseur* grossiste* marchand negoce revente revend* parc metier declar* siret dealer trader resell* flip* wholesale negociant* commerce business activite client* reprise* encheres reassort destock* palette* trade supplier* auction* forecourt bulk customer*`,
   measuring:
     'cm mm metre* dimension* mesur* mensuration* longueur largeur hauteur profondeur diametre poitrine hanche* entrejambe x inch* length width height depth waist chest measur*',
   searching: `cherch* recherch* rachete budget acquerir proposez wanted looking seeking wtb iso anyone preneur aurait rech`,
@@ -179,7 +179,7 @@ export const WORD_FAMILIES = {
     tambour hublot joint* resistance thermostat compresseur buse cuve bol lame* bac tiroir* plaque foyer* bruleur* couvercle* charniere* poignee* reservoir
     pied* latte* assise dossier accoudoir* verin mecanisme ressort* plateau zip fermeture couture* doublure ourlet manche* col semelle* talon* anse* laniere* fermoir elastique cadran aiguille* couronne
     engine gearbox clutch pump brake* tyre* wheel* exhaust aircon bumper wing door mirror seat* fork frame chain screen display glass keyboard key keys button* switch socket battery lens speaker* fan
-    drum seal element hinge* handle* lid drawer* leg legs slat* spring* zipper seam* lining hem sleeve* collar sole heel* strap* clasp motor`,
+    drum seal element hinge* handle* lid drawer* leg legs slat* spring* zipper seam* lining hem sleeve* collar sole heel* strap* clasp motor flash`,
   lacking: 'manqu* absent* incomplet* perdu* dispar* tombe* parti moins missing lacking incomplete gone lost',
   body: 'genou* epaule* cheville* poignet* jambe* bras dos pieds bebe enfant* chat chien knee* shoulder* ankle* wrist* baby kids cat dog',
 };

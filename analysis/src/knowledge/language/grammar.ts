@@ -107,7 +107,9 @@ export const GRAMMAR = {
     =controle parental|qualite|vocal|tactile|de_securite|de_traction|de_pression|de_stabilite|de_vitesse|du_volume|a_distance, je|on|voyant|panneau de? =controle,
     bug|bugue|beugue|erreur|bloque|passe|marche_pas|fonctionne_pas|apparait|affiche chez moi, bloque disque|roue|volant|porte,
     banni de chambre|salon|maison|ecran|cuisine,
-    je le|la|les solde, barre|moteur de recherche`,
+    je le|la|les solde, barre|moteur de recherche,
+    site|plateforme|vinted|leboncoin ne? debloque|libere, manque # €|euro, dead spot|zone, veste|jupe|robe|manteau est? fendu,
+    qualite =du miroir`,
   /** The seller warns against something, or turns it away. */
   warning: `
     reponds pas aux demandes|propositions|offres,
@@ -122,7 +124,8 @@ export const GRAMMAR = {
     pour votre|ta securite, conseil|rappel de securite, doit jamais .. demander|reclamer, fuyez, soi disant, pretendu, une escroquerie, faux profil|compte|vendeur|acheteur,
     toute proposition|demande de, quelqu_un|acheteur|dame|monsieur|personne me a propose, qui veulent|proposent .. envoyer|payer, anyone offering|asking, someone offered me, for your safety,
     never share|give|send your,
-    connais le coup, me suis fait avoir|arnaquer avec|par, got burned|stung|scammed`,
+    connais le coup, me suis fait avoir|arnaquer avec|par, got burned|stung|scammed,
+    voulait|voulaient me verser|payer|virer, wanted to pay|wire me`,
   yes: `
     oui, si si, ok, bien sur, evidemment, tout a fait, absolument, exact, exactement, effectivement, en effet, affirmatif, carrement, volontiers,
     avec plaisir, de accord, ca marche, ce est? ca|fait|bon|possible|le_cas, je le|les ai, je vous|te le|la|les|ca envoie|donne|mets|fais|montre,

@@ -75,7 +75,8 @@ export const LEGITIMACY = {
     code|mot_de_passe de administrateur|admin .. societe|entreprise, affiche un cadenas,
     mac|telephone a ete perdu, un cadenas .. message|code|compte`,
   /** What a locked device shows in place of its setup. */
-  lockScreen: 'iphone|ipad|mac|watch|appareil associe|verrouille .. proprietaire, locked to owner',
+  lockScreen: `iphone|ipad|mac|watch|appareil associe|verrouille .. proprietaire, locked to owner,
+    verrouillage de activation empeche, activation lock prevents`,
   released: `
     sorti, desinscrit, desenrole,
     retire, supprime, deconnecte, deconnecterai, dissocie, desactive, efface, enleve, libre, vierge, clean, propre, ok, delie, desassocie, dejumele, debloque, deverrouille,
@@ -115,7 +116,8 @@ export const LEGITIMACY = {
     etalement .. mois, ferme le compte .. prelev*`,
   managed: `
     mdm, gestion a distance, profil de? entreprise|gestion, gere|supervise|enrole|verrouille|administre par .. entreprise|societe|employeur|organisation|ecole|lycee|boite|region|college, jamf, intune,
-    jamais|pas rendu|restitue .. employeur|entreprise|boite, remote management, managed|supervised|enrolled by|in, company|corporate profile|lock*`,
+    jamais|pas rendu|restitue .. employeur|entreprise|boite, remote management, managed|supervised|enrolled by|in, company|corporate profile|lock*,
+    appareil|ipad|tablette|mac est gere|supervise par`,
   emptyBox: `
     boite|carton|emballage|coffret|boitier|ecrin|flacon|packaging vide, boite|carton|emballage|ecrin uniquement|seulement, uniquement|seulement|juste|que la|le|les boite|carton|emballage|ecrin,
     vends|vente|annonce|agit|prix|achetez .. boite|carton|emballage seul|seule, vente|annonce|prix|offre porte|concerne|correspond sur|que|uniquement? conditionnement|emballage|carton|boite|ecrin, empty box|case|packaging, box|packaging only, only|just the box|packaging,

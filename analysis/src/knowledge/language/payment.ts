@@ -127,8 +127,32 @@ export const PAYMENT = {
   confirmReceipt: `
     valide|confirme|accuse .. reception|livraison, clique|appuie|appuyez|mets|mettez|mettre|valide|faire|faites|coche .. tout_est_ok|tout_est_bon|colis_recu|article_recu|bien_recu,
     liberer|debloquer fonds|argent|paiement, confirm .. receipt|delivery|received, mark .. received|delivered, press|click|tap|hit .. everything_is_ok, release funds|money|payment,
-    marque|confirme|valide|declare .. comme recu|livre, confirme|valide que tout est ok`,
-  beforeArrival:
-    'avant .. recevoir|recu|arrive*|ouvrir|reception|envoi|livraison, des maintenant, sans attendre, en|par avance, before .. arriv*|get|receiv*|open*|ship*, in advance, early',
-  onArrival: `a la? reception, quand|une_fois|des_que .. recu|recois|recevez, when|once .. arrives|received|get`,
+    marque|confirme|valide|declare .. comme recu|livre, confirme|valide que tout est ok,
+    valide|confirme la conformite, cloture|termine la commande|transaction, commande|article|colis .. en|comme recu|livre, dire|mets|mettez|indique|declare|confirme .. que vous|tu .. recu|eu,
+    mets|mettez|mettre|coche|clique_sur recu|conforme, say|confirm|tell .. you .. received|got, complete|close the order,
+    reception confirme|valide, marque recu|livre, =liberez|=debloquez fonds|argent|paiement, clique|appuie|appuyez|coche|indique .. conforme|je_ai_recu, accepte le colis sur, declare .. recu|livre,
+    dis|dites a vinted|leboncoin que, tell vinted|leboncoin, shows|order as received|delivered, accept the item`,
+  beforeArrival: `avant .. recevoir|recu|arrive*|ouvrir|reception|envoi|livraison, des maintenant, sans attendre, en|par avance, before .. arriv*|get|receiv*|open*|ship*, in advance, early,
+    pouvez|peux deja, quand meme, meme si, pas encore, en route|transit|attendant, plus tot, pas .. attendre, attendez|attends pas, sans ouvrir, comme si, anyway, already, even if|though, on its|the way, in transit, without opening, no need to wait,
+    avant de tester|deballer|essayer|venir,
+    avant le expedition`,
+  /** "Validez", with nothing said of what. */
+  confirms: `=validez|=valider|=valides|=confirmez|=confirmer|=confirmes, confirm,
+    =confirmiez|=validiez`,
+  /** What a buyer may rightly confirm before the parcel leaves. */
+  orderDetail: `adresse, point relais, taille, pointure, couleur, heure, horaire, creneau, rdv, rendez vous, venue, offre, panier, achat, commande, prix, choix, paiement, virement, lien, code, compte, confirmez|confirme moi, me le? confirmer,
+    address, size, colour, time, offer, order, purchase, price, payment, link, account, pickup point`,
+  willShip: `je .. =envoie|=expedie|=poste|=envoyer|=expedier, i .. ship|post|send,
+    je puisse .. poster|envoyer|expedier, colis suivra`,
+  atDispatch: `
+    des le envoi|expedition, numero de suivi, preuve de depot, pour|afin .. envoi|expedition|bordereau|etiquette, apres le achat, quand part, envoyez|envoies quand,
+    tracking number, when will you ship|send|post`,
+  needsMoney:
+    'besoin .. sous|argent|thune, touche|recois|debloque le|mon argent, paye plus vite, mon loyer, need the cash|money, so i get paid',
+  toReceive: '=recevoir|=recevras|=recevrez, =receive|=receiving',
+  hasArrived: 'le ai recu|recupere, bien recu|arrive, colis recupere, got it today|yesterday, it has? arrived',
+  onArrival: `a la? reception, quand|une_fois|des_que .. recu|recois|recevez, when|once .. arrives|received|get,
+    a le arrivee, apres .. recu|reception|livraison|teste|verifie|essai|essaye, suivi indique|dit|affiche livre, after .. arrives|checked|tested|delivery, says|shows delivered,
+    avant de valider|confirmer|cliquer, before you? confirm*|tap*,
+    quand|lorsque .. arrive|aurez|auras, une fois .. livre|arrive, apres votre|ta confirmation|validation, si tout va|est bien|conforme|bon|ok, when|once it turns|shows up, if all is well`,
 };

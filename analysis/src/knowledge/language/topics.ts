@@ -46,7 +46,8 @@ export const TOPIC_WORDS = {
   bare: `vendu|vendue|livre nu|seul|seule, console|telephone|appareil|machine|tablette seul|seule, console|phone|unit|tool|tablet only, bare unit|tool`,
   battery: `batterie, battery, =batteries, autonomie, accu, capacite max*, soh, bateria, batteria, akku, tient|tiennent|holds .. charge,
     cycles de charge, cycle count, km avec une charge,
-    a charge lasts`,
+    a charge lasts,
+    reglages|settings .. # %`,
   chargeLevel: `charge|recharge|eteint|coupe a #, charged to #`,
   healthy: `
     bon, bonne, neuf, neuve, excellent, parfait, parfaitement, impeccable, impec, nickel, top, super, ok, tient, tiennent, dure, change, remplace, recent, saine, # h|heure|km|jour|min|minute|cycle|semaine|hours|hrs|days|miles, journee,
@@ -65,7 +66,8 @@ export const TOPIC_WORDS = {
     tient|dure #|dix|vingt|trente minutes max|maxi|a_peine|seulement,
     lache|coupe|eteint|meurt .. au_bout|apres, faut la changer|remplacer,
     marque|indique|affiche|dit|says service,
-    conseille|recommande de la remplacer|changer`,
+    conseille|recommande de la remplacer|changer,
+    a plat au bout|apres`,
   serial:
     'imei, numero de? serie|chassis|cadre|identification|grave, vin, serial, se / ne, sn, date code, code date, bicycode, frame|chassis number',
   erased: `efface, illisible, gratte, arrache, lime, meule, decolle, scratched|rubbed|filed|worn off, unreadable, removed`,
@@ -118,12 +120,14 @@ export const TOPIC_WORDS = {
     accident, accidente, sinistre, collision, accrochage, a|ai tape, percute, embouti, choc avant|arriere|frontal|lateral, vge, vei, passe au marbre, procedure .. expert*, airbags .. declenche, chute, glissade, tonneau, sortie de route,
     crash, crashed, written|write off, cat ne|se, rear ended, salvage, prang, been dropped,
     lorry|car|van|truck|someone|somebody .. went|ran|drove|backed into, rentre dedans, a pris un choc, cartonne, dans|au fosse,
-    connu|subi|eu .. choc`,
+    connu|subi|eu .. choc,
+    a glisse sur .. metres|gravier*|verglas|bitume, a coupe la route`,
   accidentFree: `
     jamais tombe|chute|couche|tape,
     accident|crash free,
     never dropped|been_dropped|been_down,
-    connu|subi|eu aucun choc`,
+    connu|subi|eu aucun choc,
+    jamais touche le sol|bitume`,
   timingBelt: 'distribution, courroie, cambelt, cam|timing|wet belt|chain, the belt, moteur a chaine',
   /** Lines of an invoice. */
   timingKit: 'kit|courroie|chaine .. distribution, timing|cam belt|chain|kit, cambelt',
@@ -131,7 +135,8 @@ export const TOPIC_WORDS = {
     'main de oeuvre, reparation|remplacement ecran|batterie|vitre|connecteur, forfait reparation, labour, screen|battery repair|replacement',
   timingChain: `moteur|distribution a|par chaine, est une chaine, chaine de distribution, timing chain, chain driven`,
   done: 'fait, refait, change, remplace, neuf, neuve, ok, recent, effectue, a jour, chaine, a|en #, done, changed, replaced, new, chain, at|in #',
-  due: `a faire|refaire|=changer|prevoir|=remplacer, prevoir, de origine, faudra, pas|non|jamais .. fait|refait|change|remplace|touche, depasse, due, overdue, original, needs, not|never .. done|changed|replaced`,
+  due: `a faire|refaire|=changer|prevoir|=remplacer, prevoir, de origine, faudra, pas|non|jamais .. fait|refait|change|remplace|touche, depasse, due, overdue, original, needs, not|never .. done|changed|replaced,
+    monte|pose a|en usine`,
   dimension: `
     # me|metre de? long|large|haut,
     # cm|mm|centimetre|inches, # x|×|* #, # me # x|de|sur, dimension|mesure|mensuration|longueur|largeur|hauteur|profondeur|diametre|epaule|aisselle|entrejambe|semelle_interieure|tour_de|a_plat .. #,

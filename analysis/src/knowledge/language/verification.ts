@@ -66,6 +66,7 @@ export const VERIFICATION = {
     photo porte,
     sans .. permis|assurance|casque|moi|presence|rdv|rendez|identite|caution, seul, without .. licence|license|insurance|me, alone, unaccompanied,
     le dimanche|lundi|week_end, avant|apres # h, ce genre de, plus de|la photo|video .. vente`,
+  comeOver: '=venez, a venir voir|chercher|recuperer, passez le|la voir|essayer, come round|over',
   invitation: `
     possible, possibilite, bienvenu, pouvez, pourrez, peux, pourras, peut, pourra, venez, viens, sur place, sur demande, volontiers, avec plaisir, sans|pas|aucun souci|probleme, bien sur, devant vous|toi, ensemble, avant achat|de_payer|de_acheter,
     je vous|te .. montre|montrerai|fais|ferai|envoie|enverrai|donne|donnerai|laisse, verrez, disposition, au contraire,
