@@ -51,7 +51,8 @@ export function HistoryScreen(): ReactNode {
         maintainVisibleContentPosition={{ disabled: true }}
         refreshing={refresh.isBusy}
         onRefresh={refresh.run}
-        onEndReached={loadMore.run}
+        // In a browser a hidden list has no height, so it is always at its end.
+        onEndReached={() => navigation.isFocused() && loadMore.run()}
         ListEmptyComponent={hasMore ? null : <NoAds isFiltered={hasAnyAd} onShowAll={() => setCategory(null)} />}
         ListFooterComponent={
           hasMore ? <LoadingState error={filling.error ?? loadMore.error} onRetry={filling.error ? filling.reload : loadMore.run} /> : null
