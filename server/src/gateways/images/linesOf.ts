@@ -22,8 +22,8 @@ function splitAtColumns({ words, rowAttributes }: Line): Word[][] {
   return runs;
 }
 
-/** No dictionary holds a link, a serial number or a price, so Tesseract doubts them even when it reads them right. */
-const UNSPELLABLE = /https?:|www\.|\b(?=\w*\d\w*\d)[A-Z\d]{10,20}\b|^\d+[.,]\d\d$|^\d[\d ,.]*(?:€|e$)|^[€£]\d/;
+/** No dictionary holds a link, a serial number or a figure with its unit, so Tesseract doubts them even when it reads them right. */
+const UNSPELLABLE = /https?:|www\.|\b(?=\w*\d\w*\d)[A-Z\d]{10,20}\b|^\d+[.,]\d\d$|^\d[\d ,.]*(?:€|%|e$|km$|G[oB]$)|^[€£]\d/;
 
 const spell = (words: Word[]): string => words.map(({ text }) => text).join(' ');
 
