@@ -123,3 +123,12 @@ it('neither praises nor buys a price far below a range that is too loose to call
   expect(verdict).toBe('check_first');
   expect(findings.map(({ code }) => code).filter(code => /price|cheap/.test(code))).toEqual(['oddly_cheap']);
 });
+
+it('counts an often faked item as a risk when it is bought unseen with no receipt', () => {
+  const bag = { title: 'Sac Louis Vuitton Neverfull MM', description: 'Cadeau, pas de facture.', marketplace: 'vinted' };
+  const isExposed = given => contentOf(pricedAt(1, { ...bag, ...given })).findings.some(({ code }) => code === 'often_faked');
+  expect(isExposed({ buyingMethod: 'delivery' })).toBe(true);
+  expect(isExposed({ buyingMethod: 'pickup' })).toBe(false);
+  expect(isExposed({ buyingMethod: 'delivery', description: 'Avec sa facture.' })).toBe(false);
+  expect(isExposed({ ...PHONE, buyingMethod: 'delivery' })).toBe(false);
+});

@@ -66,7 +66,8 @@ export interface Situation {
 export type Reason =
   | { kind: 'deal_breaker' | 'warning' | 'open_defect' | 'defect'; signal: Signal }
   | { kind: 'scam_signs'; signals: Signal[] }
-  | { kind: 'unknown_facts' | 'denied_facts'; topics: Topic[] }
+  | { kind: 'unknown_facts'; topics: Topic[] }
+  | { kind: 'denied_fact'; topic: Topic }
   | { kind: 'weak_point'; point: WeakPoint }
   | { kind: 'unavailable' | 'damage_in_photo' | 'no_estimate' | 'no_asked_price' | 'oddly_cheap' | 'overpriced' | 'fair' };
 

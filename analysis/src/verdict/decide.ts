@@ -46,8 +46,8 @@ function reasonToPass({ evidence: { signals } }: Situation): Reason | null {
 function factsInTheWay({ product, evidence }: Situation): Reason | null {
   const essential = product.keyFacts.filter(fact => fact.essential).map(fact => fact.topic);
   const hasDefect = evidence.signals.some(isDefect);
-  const denied = essential.filter(topic => evidence.topics[topic]?.state === 'denied' && !(hasDefect && DEFECT_TOPICS.includes(topic)));
-  if (denied.length) return { kind: 'denied_facts', topics: denied };
+  const denied = essential.find(topic => evidence.topics[topic]?.state === 'denied' && !(hasDefect && DEFECT_TOPICS.includes(topic)));
+  if (denied) return { kind: 'denied_fact', topic: denied };
   // What only a language model read settles nothing, so an ad that gives it orders cannot clear itself.
   const unknown = essential.filter(topic => !evidence.topics[topic] || evidence.topics[topic].proposed);
   return unknown.length ? { kind: 'unknown_facts', topics: unknown } : null;

@@ -89,13 +89,12 @@ function reasonSentence(situation: Situation, reason: Reason, voice: Voice): Bil
     const signs = voice.list(reason.signals.slice(0, NAMES_AT_MOST).map(signal => adviceFor(signal).name));
     return { fr: `Plusieurs signes d'arnaque se cumulent : ${signs}.`, en: `Several signs of a scam add up: ${signs}.` };
   }
-  if ('topics' in reason) {
+  if (reason.kind === 'denied_fact') {
+    const fact = voice.say(TOPIC_ADVICE[reason.topic].denied).slice(0, -1);
+    return { fr: `${fact}, ce qui pose problème à ce prix.`, en: `${fact}, which is a problem at this price.` };
+  }
+  if (reason.kind === 'unknown_facts') {
     const facts = voice.list(reason.topics.slice(0, NAMES_AT_MOST).map(topic => TOPIC_ADVICE[topic].name));
-    if (reason.kind === 'denied_facts')
-      return {
-        fr: `À ce prix, ce que dit le vendeur sur ${facts} pose problème.`,
-        en: `At this price, what the seller says about ${facts} is a problem.`,
-      };
     return situation.buyingMethod === 'delivery'
       ? {
           fr: `Pour acheter sans voir l'article, il manque une réponse sur ${facts}.`,
@@ -157,7 +156,7 @@ function stepToCheck({ noRangeReason }: Situation, reason: Reason): Bilingual {
   }
   if (reason.kind === 'open_defect' && isSeriousDefect(reason.signal))
     return { fr: 'Faites chiffrer la réparation avant de parler du prix.', en: 'Have the repair costed before you talk about price.' };
-  if (reason.kind === 'denied_facts')
+  if (reason.kind === 'denied_fact')
     return { fr: "N'achetez que si vous pouvez lever ce doute autrement.", en: 'Buy only if you can settle that doubt some other way.' };
   return {
     fr: "Envoyez au vendeur les questions ci-dessous, et ne payez rien d'ici sa réponse.",

@@ -7,6 +7,8 @@ import type { Situation } from '../../types/situation.ts';
 import type { Bilingual } from '../../types/wording.ts';
 import type { Draft } from './draft.ts';
 
+const WORTH_FAKING_FROM_EUROS = 150;
+
 const UNAVAILABLE: Record<Exclude<AdState, 'live'>, Bilingual> = {
   reserved: { fr: "L'article est réservé par un autre acheteur.", en: 'The item is reserved for another buyer.' },
   sold: { fr: "L'article est indiqué comme vendu.", en: 'The item is marked as sold.' },
@@ -66,7 +68,28 @@ function missingCover({ route }: Situation): Draft[] {
   return route.cover === 'none' ? [{ code: 'no_cover', severity: 'caution', text: route.text, why: route.why }] : [];
 }
 
+/** The seller has done nothing wrong: the risk comes from the brand, the price and buying unseen. */
+function fakeExposure({ identity, buyingMethod, stakeEuros, evidence: { signals, topics } }: Situation): Draft[] {
+  const purchase = topics.proof_of_purchase;
+  const isCovered = (purchase && purchase.state !== 'denied') || signals.some(({ code }) => code === 'counterfeit');
+  if (!identity.oftenFaked || buyingMethod !== 'delivery' || stakeEuros < WORTH_FAKING_FROM_EUROS || isCovered) return [];
+  return [
+    {
+      code: 'often_faked',
+      severity: 'caution',
+      text: {
+        fr: "Cet article est souvent contrefait, et vous l'achèteriez sur photos, sans facture annoncée.",
+        en: 'This item is often faked, and you would be buying it from photos, with no receipt on offer.',
+      },
+      advice: {
+        fr: 'Prenez la vérification du site si elle est proposée au paiement ; sinon, préférez le voir en main propre.',
+        en: "Take the site's item verification if the checkout offers it; otherwise, prefer to see it in person.",
+      },
+    },
+  ];
+}
+
 export function risks(situation: Situation): Draft[] {
   const signals = situation.evidence.signals.filter(signal => !isDisclosedFlaw(signal));
-  return [...availability(situation), ...signalDrafts(signals), ...missingCover(situation)];
+  return [...availability(situation), ...signalDrafts(signals), ...fakeExposure(situation), ...missingCover(situation)];
 }
