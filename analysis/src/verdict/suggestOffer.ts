@@ -24,21 +24,22 @@ function roundDown(cents: number): number {
   return Math.floor(cents / step) * step || Math.floor(cents);
 }
 
-function argue(asked: number, { lowCents, highCents, confidence }: Estimate, { signals, agreedPrice, remarks }: Evidence): Offer {
+function argue(asked: number, { lowCents, highCents, confidence, basis }: Estimate, { signals, agreedPrice, remarks }: Evidence): Offer {
   const middle = Math.sqrt(lowCents * highCents);
+  const isRough = confidence === 'low' || basis.level !== 'model';
   const less = (discount: number): number => asked * (1 - discount);
   const defects = signals.filter(isDefect);
   const repairCents = Math.max(0, ...defects.map(defect => defect.repairCostCents ?? 0));
 
   if (asked > highCents) {
     // A rough range is no ground for asking the seller to halve the price.
-    if (confidence === 'low' && less(DEEPEST_ROUGH_DISCOUNT) > highCents)
+    if (isRough && less(DEEPEST_ROUGH_DISCOUNT) > highCents)
       return { cents: roundDown(less(DEEPEST_ROUGH_DISCOUNT)), ground: 'rough_range' };
     if (!defects.length) return { cents: roundDown(Math.min(highCents, Math.max(middle, less(USUAL_DISCOUNT)))), ground: 'range_top' };
   }
   if (repairCents)
     return { cents: roundDown(Math.min(highCents, Math.max(asked - repairCents, less(DEEPEST_REPAIR_DISCOUNT)))), ground: 'repair_cost' };
-  const ceiling = defects.some(isSeriousDefect) && confidence !== 'low' ? middle : highCents;
+  const ceiling = defects.some(isSeriousDefect) && !isRough ? middle : highCents;
   if (defects.length) return { cents: roundDown(Math.min(ceiling, less(DEFECT_DISCOUNT))), ground: 'defect' };
   if (agreedPrice) return { cents: asked, ground: 'agreed' };
   if (asked <= middle) return { cents: asked, ground: 'already_fair' };

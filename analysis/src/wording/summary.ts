@@ -10,6 +10,7 @@ import type { Voice } from './voice.ts';
 
 const NAMES_AT_MOST = 3;
 const SLIGHTLY_ABOVE = 1.2;
+const FAR_ABOVE = 2;
 const SHORT_CLAUSE = /^[^.!?\n]{1,70}$/;
 
 /** Only the ad is quoted here: an entry's words must stay in citations, where deleting the entry erases them. */
@@ -64,6 +65,11 @@ function priceReason(situation: Situation, voice: Voice): Bilingual {
     return { fr: "L'article est donné et le texte ne contient aucune alerte.", en: 'The item is free and the text raises no alarm.' };
   const asked = voice.money(askedCents);
   const market = voice.say(benchmark(identity, estimate, voice));
+  if (estimate.basis.level !== 'model' && askedCents > estimate.highCents * FAR_ABOVE)
+    return {
+      fr: `${asked} dépasse de loin les prix courants (${voice.range(estimate)}), ce que seul un modèle à part justifierait.`,
+      en: `${asked} is far above usual prices (${voice.range(estimate)}), which only a special model would justify.`,
+    };
   if (askedCents > estimate.highCents * SLIGHTLY_ABOVE)
     return { fr: `${asked}, c'est cher pour ${market}.`, en: `${asked} is high for ${market}.` };
   if (askedCents > estimate.highCents)
