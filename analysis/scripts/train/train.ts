@@ -31,7 +31,8 @@ const FEWEST_EXAMPLES = 2;
 /** By a feature's tag. A rule knows more than any word, and one name more than a pair. */
 const PACES: Record<string, number> = { bias: 20, rule: 8, answer: 4, c: 2, f: 2, w: 2, ww: 1.5, nc: 2, nf: 2 };
 const WEIGHTS = { perExample: 3, perVariantExample: 1, most: 2000 };
-const THRESHOLDS = [-1, -2, -3, 0].flatMap(voted => [0.5, 0, 1, -0.5, 2].map(unvoted => ({ voted, unvoted })));
+/** The examples trick the rules far more often than real text does, so a vote always gets the benefit of the doubt. */
+const THRESHOLDS = [-1, -2, -3].flatMap(voted => [0.5, 0, 1, -0.5, 2].map(unvoted => ({ voted, unvoted })));
 /** How many misses one false alarm is worth. Accusing an honest seller costs more than missing one of a scammer's several signs. */
 const FALSE_ALARM_COST = { signal: 2, topic: 0.7 };
 /** Conversations have the mix of plain and tricky wording that buyers meet, so they count for more in choosing a threshold. */

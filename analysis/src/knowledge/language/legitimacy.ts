@@ -119,7 +119,8 @@ export const LEGITIMACY = {
     jamais|pas rendu|restitue .. employeur|entreprise|boite, remote management, managed|supervised|enrolled by|in, company|corporate profile|lock*,
     appareil|ipad|tablette|mac est gere|supervise par`,
   emptyBox: `
-    boite|carton|emballage|coffret|boitier|ecrin|flacon|packaging vide, boite|carton|emballage|ecrin uniquement|seulement, uniquement|seulement|juste|que la|le|les boite|carton|emballage|ecrin,
+    boite|carton|emballage|coffret|boitier|ecrin|flacon|packaging vide, boite|carton|emballage|ecrin uniquement|seulement, uniquement|seulement|juste la|le|les boite|carton|emballage|ecrin,
+    vends|cede|ai|a|est|rien|plus|reste|concerne|comprend|achetez|recevrez|recevras|aurez|envoie que la|le|les boite|carton|emballage|ecrin,
     vends|vente|annonce|agit|prix|achetez .. boite|carton|emballage seul|seule, vente|annonce|prix|offre porte|concerne|correspond sur|que|uniquement? conditionnement|emballage|carton|boite|ecrin, empty box|case|packaging, box|packaging only, only|just the box|packaging,
     =carton|emballage|ecrin|coffret seul, outer packaging|box,
     est le carton|emballage|coffret que, listing|price is for .. box|packaging,
