@@ -89,5 +89,5 @@ export const GENERAL_VEHICLES: ProductType = {
     },
   ],
   weakPoints: [],
-  samples: ['Quad Kymco MXU 300', 'Jet-ski Sea-Doo Spark', 'Bateau Quicksilver 505 Open'],
+  samples: ['Quad Kymco MXU 300', 'Jet-ski Sea-Doo Spark', 'Bateau Quicksilver 505 Open', 'Quad Yamaha Raptor 700'],
 };
