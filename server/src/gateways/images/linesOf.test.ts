@@ -14,3 +14,7 @@ it.each(['87%', '98000km', '128Go', '490€'])('keeps the doubted figure %s besi
 it('takes no figure from an image that has no sure text', () => {
   expect(read(lineOf('87%', 42))).toEqual([]);
 });
+
+it('drops a measure that is little more than a guess', () => {
+  expect(read(lineOf('Capacité', 95), lineOf('24%', 20))).toEqual(['Capacité']);
+});

@@ -22,8 +22,8 @@ function splitAtColumns({ words, rowAttributes }: Line): Word[][] {
   return runs;
 }
 
-/** No dictionary holds a link, a serial number or a figure with its unit, so Tesseract doubts them even when it reads them right. */
-const UNSPELLABLE = /https?:|www\.|\b(?=\w*\d\w*\d)[A-Z\d]{10,20}\b|^\d+[.,]\d\d$|^\d[\d ,.]*(?:€|%|e$|km$|G[oB]$)|^[€£]\d/;
+/** No dictionary holds a link, a serial number or a price, so Tesseract doubts them even when it reads them right. */
+const UNSPELLABLE = /https?:|www\.|\b(?=\w*\d\w*\d)[A-Z\d]{10,20}\b|^\d+[.,]\d\d$|^\d[\d ,.]*(?:€|e$)|^[€£]\d/;
 
 const spell = (words: Word[]): string => words.map(({ text }) => text).join(' ');
 
@@ -31,7 +31,10 @@ const spell = (words: Word[]): string => words.map(({ text }) => text).join(' ')
 const isSure = ({ text, confidence }: Word): boolean =>
   /\p{Ll}{4}/u.test(text) ? confidence >= PLAUSIBLE : confidence >= CONFIDENT && /\p{L}{2}|[\dSML]/u.test(text);
 
-const isLegible = (words: Word[]): boolean => words.some(isSure) || UNSPELLABLE.test(spell(words));
+const isMeasure = (words: Word[]): boolean =>
+  /^\d[\d ,.]*(?:%|km|G[oB])$/.test(spell(words)) && words.every(({ confidence }) => confidence >= PLAUSIBLE);
+
+const isLegible = (words: Word[]): boolean => words.some(isSure) || isMeasure(words) || UNSPELLABLE.test(spell(words));
 
 /** In sans-serif type, "I", "l" and "|" are one stroke. */
 const mendStrokes = (text: string): string =>

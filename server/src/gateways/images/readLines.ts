@@ -9,6 +9,8 @@ type PageText = Omit<ImageText, 'codes'>;
 
 /** Under this width of a character, as in a desktop screenshot, words are lost unless the image is enlarged. */
 const SMALL_PRINT_PX = 9;
+/** Small digits are misread, so an enlarged reading is preferred even when it is a little shorter. */
+const ENLARGED_WINS_FROM = 0.8;
 const SMALLEST_SIDE_PX = 16;
 const FEW_LINES = 3;
 /** Automatic page layout drops a lone value, such as a price at the end of its row. */
@@ -24,7 +26,7 @@ async function readUpright(ocr: OcrThreads, jpeg: Buffer): Promise<PageText> {
   const attempt = async (scale: number, options?: { lettersOnly: boolean }): Promise<void> => {
     const ink = await inkOf(jpeg, { width: Math.ceil(width * scale), height: Math.ceil(height * scale) }, options);
     const found = linesOf(await ocr.recognise(ink, SPARSE_TEXT), scale);
-    if (countCharacters(found) > countCharacters(lines)) lines = found;
+    if (countCharacters(found) > countCharacters(lines) * (scale > 1 ? ENLARGED_WINS_FROM : 1)) lines = found;
   };
 
   await attempt(1);
