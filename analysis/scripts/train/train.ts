@@ -35,6 +35,8 @@ const WEIGHTS = { perExample: 3, perVariantExample: 1, most: 2000 };
 const THRESHOLDS = [-1, -2, -3].flatMap(voted => [0.5, 0, 1, -0.5, 2].map(unvoted => ({ voted, unvoted })));
 /** How many misses one false alarm is worth. Accusing an honest seller costs more than missing one of a scammer's several signs. */
 const FALSE_ALARM_COST = { signal: 2, topic: 0.7 };
+/** Honest ads are full of the words of damage, so a defect needs more proof. */
+const FALSE_DEFECT_COST = 3.5;
 /** Conversations have the mix of plain and tricky wording that buyers meet, so they count for more in choosing a threshold. */
 const WORTH = { sentence: 1, conversation: 5 };
 
@@ -96,7 +98,7 @@ export function crossValidate(corpus: Corpus, label: string): Trial[] {
 export const passes = ({ scores }: Trial, { voted, unvoted }: Thresholds): boolean => scores.voted > voted || scores.unvoted > unvoted;
 
 export function chooseThresholds(label: string, trials: Trial[]): Thresholds {
-  const falseAlarm = FALSE_ALARM_COST[label.includes('=') ? 'topic' : 'signal'];
+  const falseAlarm = label === 'defect' ? FALSE_DEFECT_COST : FALSE_ALARM_COST[label.includes('=') ? 'topic' : 'signal'];
   const costOf = (thresholds: Thresholds): number =>
     trials
       .filter(trial => passes(trial, thresholds) !== trial.holds)

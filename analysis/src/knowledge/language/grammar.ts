@@ -74,7 +74,7 @@ export const GRAMMAR = {
   /** Holds a word that would otherwise raise a signal or a negation. */
   harmless: ` jupe|robe .. fendu,
     motif|imprime|decor .. tache, ceinture|bracelet .. trous, fermeture|a|bande =scratch, trous de # mm, jean troue|dechire, mon|ma ancien|ancienne|autre .. casse|panne|hs|lache|mort, tient|dure|roule|tourne|monte plus de #, replique .. airsoft, pare choc avant|arriere,
-    pensais|croyais .. perdu,
+    pensais|croyais .. perdu, need|needs a new home|owner|family, bootloader verrouille|locked, mort de faim|soif|fatigue,
     un|petit|dernier =mot,
     qui|ca dechire, casse les prix|la_baraque, mort de rire, a tomber, tout casser,
     plus rapide|rapidement|vite|facilement|fort|longtemps|loin|souvent,

@@ -108,6 +108,9 @@ Anna | 2017 | 549 | 340
 Mara [X] | 2020 | 1199 | 780
 Bianca | 2019 | 2199 | 1500
 
+# Philips | pod-coffee-machine | famous
+~Senseo | 2018 | 75 | 20
+
 # Nespresso | pod-coffee-machine | famous
 Essenza [Mini] | 2017 | 99 | 38
 Inissia | 2014 | 99 | 30
@@ -160,6 +163,9 @@ Gen5 [Detect] | 2023 | 949 | 490
 Outsize | 2020 | 799 | 330
 V16 | 2025 | 849 | 620
 Omni-glide | 2021 | 399 | 160
+
+# Numatic | vacuum-cleaner
+{Henry/Hetty} | 2016 | 199 | 75
 
 # Dyson | vacuum-cleaner
 [Cinetic] Big Ball | 2016 | 449 | 130
